@@ -1,0 +1,27 @@
+import type { CoverageItem, Gender, Product } from '@naranhi/core/lib/catalog';
+import type { Quote } from '@naranhi/core/lib/price';
+
+/** A product as a file states it. */
+export interface ProductDraft {
+  product: Omit<Product, 'policy' | 'updatedAt'>;
+  premiums: Quote[];
+  coverages: Omit<CoverageItem, 'productId'>[];
+}
+
+/** Why a disclosed figure did not become a premium row. */
+export type LeftOutReason =
+  'zero' | 'notWon' | 'yearly' | 'single' | 'unknownCycle' | 'unknownAge' | 'conflicting';
+
+/** What a download speaks for, and so all that it may replace. */
+export type DownloadScope =
+  /** One of the association's categories, for the insurers in the file. */
+  | { source: 'klia'; listing: string; insurerIds: string[] }
+  /** One query: `listing` is its conditions other than age and gender. */
+  | { source: 'damoa'; listing: string; age: number; gender: Gender };
+
+/** An association's download, read. Its products' `disclosedAt` is set by the import. */
+export interface Download {
+  scope: DownloadScope;
+  drafts: ProductDraft[];
+  leftOut: { productName: string; row: number; gender: Gender; reason: LeftOutReason }[];
+}

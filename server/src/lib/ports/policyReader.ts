@@ -1,0 +1,21 @@
+/** The piece of one clause that stands on one PDF page. */
+export interface PolicyChunk {
+  /** Chunks of one clause share this number, which rises through the document. */
+  clause: number;
+  kind: 'article' | 'appendix' | 'summary' | 'statute';
+  /** `MAIN_CONTRACT`, or the name of the rider or other section. */
+  part: string;
+  /** As in 제14조(보장의 개시) or 별표1(보험금 지급기준표). */
+  heading: string;
+  /** The PDF's page, counted from 1. */
+  page: number;
+  /** Wrapped lines are rejoined; a line break ends a paragraph, list item or table row. */
+  text: string;
+}
+
+/** Documents are addressed by a product's `policy.version`. */
+export interface PolicyReader {
+  readPdf(version: string): Promise<Buffer | null>;
+  /** In document order. */
+  readChunks(version: string): Promise<PolicyChunk[]>;
+}
