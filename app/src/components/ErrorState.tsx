@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      role="alert"
+      icon="circle-alert"
+      title={title ?? t('common.error.title')}
+      message={message ?? t('common.error.message')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { defineCopy } from './defineCopy';
+
+export const compare = defineCopy({ ko: {}, en: {} });

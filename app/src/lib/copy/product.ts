@@ -1,0 +1,3 @@
+import { defineCopy } from './defineCopy';
+
+export const product = defineCopy({ ko: {}, en: {} });

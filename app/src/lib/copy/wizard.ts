@@ -1,0 +1,3 @@
+import { defineCopy } from './defineCopy';
+
+export const wizard = defineCopy({ ko: {}, en: {} });
