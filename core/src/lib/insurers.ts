@@ -29,14 +29,14 @@ export function resolveInsurer(given: string): { insurerId: string; insurerName:
       { insurerId: fold(given).replace(/,/g, ''), insurerName: cleanLine(given) };
 }
 
-/** Every name that a person might type for an insurer, folded. */
+/** Every name that a person might type for an insurer, in lower case. */
 export function typedNames(insurerName: string): string[] {
   const known = findKnownInsurer(insurerName);
   const names = known
     ? [insurerName, known.name, known.nameEn, ...(known.spellings ?? []), ...known.aliases]
     : [insurerName];
   const variants = names
-    .map(fold)
+    .map((name) => name.toLowerCase())
     .flatMap((name) => [
       name,
       name.replace(/손해보험$/, '손보'),

@@ -33,6 +33,9 @@ export interface PriceRequest {
   maxPremiumKrw?: number | null;
 }
 
+/** With no age given, figures are shown for the one that the associations quote for. */
+export const REFERENCE_AGE = 40;
+
 export type Quote = Omit<PremiumRow, 'productId'>;
 
 function lowest<T>(items: readonly T[], rank: (item: T) => number): T | undefined {
@@ -52,8 +55,7 @@ function distance(
   figure: Pick<ReferencePremium, 'gender' | 'age' | 'paymentPeriodYears'>,
   request: PriceRequest,
 ): number {
-  // With no age given, show the one that the associations quote for.
-  const age = request.age ?? 40;
+  const age = request.age ?? REFERENCE_AGE;
   const otherGender = figure.gender && request.gender && figure.gender !== request.gender ? 1 : 0;
   const years = figure.age === null ? 999 : Math.abs(figure.age - age) * 2 + +(figure.age > age);
   const period = periodRank(figure.paymentPeriodYears, request.paymentPeriodYears);

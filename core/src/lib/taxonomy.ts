@@ -35,7 +35,7 @@ export function categoryOf(type: CoverageType): Category {
 }
 
 export function specificsOf(category: Category): SpecificCoverage[] {
-  return SPECIFICS.filter((type) => categoryOf(type) === category);
+  return SPECIFICS.filter((type) => type.startsWith(category));
 }
 
 /** The ids of which a product needs one to match a request for `wanted`. */

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import {
+  PAGE_SIZE,
+  type HiddenCounts,
+  type SearchItem,
+  type SearchQuery,
+  type Sort,
+} from '../contract/products';
+import { choosePrice } from '../price';
+import { applyFilters } from './applyFilters';
+import { activeFilters } from './filters';
+import { FIELD_ORDERS, placeOf, type FieldSort } from './order';
+import { quotesNear } from './packedQuotes';
+import { pageByField, pageByPremium } from './paging';
+import type { SearchIndex } from './searchIndex';
+
+export const DEFAULT_SORT: Sort = 'insurerAsc';
+
+/** The last sort key and id shown, so that an import in mid-scroll repeats or drops nothing. */
+export const cursorSchema = z.union([
+  z.object({
+    sort: z.enum(Object.keys(FIELD_ORDERS) as FieldSort[]),
+    key: z.string(),
+    id: z.string(),
+  }),
+  z.object({
+    sort: z.enum(['premiumAsc', 'premiumDesc']),
+    key: z.int().nullable(),
+    id: z.string(),
+  }),
+]);
+export type Cursor = z.infer<typeof cursorSchema>;
+
+export interface SearchResult {
+  count: number;
+  items: SearchItem[];
+  next: Cursor | null;
+  hidden: HiddenCounts;
+}
+
+/** One page of the products that match. `cursor` must come from a search with the same sort. */
+export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor): SearchResult {
+  const { sort = DEFAULT_SORT, limit = PAGE_SIZE, includeUndisclosed = false } = query;
+  const filters = activeFilters(index, query);
+  const { products, count, hidden } = applyFilters(index.all, filters, includeUndisclosed);
+
+  // One more than a page tells whether another follows.
+  const byPremium = sort === 'premiumAsc' || sort === 'premiumDesc';
+  const positions = byPremium
+    ? pageByPremium(index, products, {
+        premiums: index.premiumsFor(query),
+        paymentPeriodYears: query.paymentPeriodYears,
+        direction: sort === 'premiumAsc' ? 1 : -1,
+        after: cursor?.sort === sort ? cursor : undefined,
+        limit: limit + 1,
+      })
+    : pageByField(index, products, {
+        sort,
+        after: cursor?.sort === sort ? cursor : undefined,
+        limit: limit + 1,
+      });
+
+  const items = positions.slice(0, limit).map((position): SearchItem => {
+    const entry = index.entries[position]!;
+    return Object.assign(choosePrice(entry, quotesNear(entry.quotes, query), query), entry.summary);
+  });
+
+  const last = positions.length > limit ? items[limit - 1] : undefined;
+  let next: Cursor | null = null;
+  if (last && byPremium) next = { sort, key: last.monthlyPremiumKrw, id: last.id };
+  else if (last && !byPremium) next = { sort, ...placeOf(sort, last) };
+  return { count, items, next, hidden };
+}

@@ -1,0 +1,90 @@
+import { add, addAll, emptySet, groupPositions, type Bitset } from '../../utils/bitset';
+import { compareCodeUnits } from '../../utils/text';
+import { MAX_AGE, type Gender, type ProductSummary } from '../catalog';
+import { categoryOf, isCategory, type CoverageType } from '../taxonomy';
+import type { SearchEntry } from './entry';
+import { sortedPositions, type FieldSort } from './order';
+import { personKey } from './packedQuotes';
+import { buildPremiumColumn, type PremiumColumn } from './premiumColumn';
+import { buildTextIndex, type TextIndex } from './textIndex';
+
+/** For each value of a field, the products that have it. Null gathers the undisclosed. */
+export type Facet<Value = string> = ReadonlyMap<Value | null, Bitset>;
+
+/** A read-only index of one catalog. A product is known by its position in `entries`. */
+export interface SearchIndex {
+  /** In id order, so that a lower position also wins a tie. */
+  entries: readonly SearchEntry[];
+  all: Bitset;
+  byEntryAge: Facet<number>;
+  byGender: Facet;
+  bySaleStatus: Facet;
+  byCoverage: Facet;
+  /** By category, the products that name none of its specific coverages. */
+  byBareCategory: Facet;
+  byRenewal: Facet;
+  byInsurer: Facet;
+  byRefund: Facet;
+  byUnderwriting: Facet;
+  byChannel: Facet;
+  text: TextIndex;
+  orders: Record<FieldSort, Uint32Array>;
+  premiumsFor(person: { age?: number; gender?: Gender }): PremiumColumn;
+}
+
+const AGES = Array.from({ length: MAX_AGE + 1 }, (_, age) => age);
+
+/** An unknown bound excludes nobody. */
+function entryAges({ minAge, maxAge }: ProductSummary): number[] {
+  return AGES.slice(minAge ?? 0, (maxAge ?? MAX_AGE) + 1);
+}
+
+function bareCategories({ coverageTypes }: ProductSummary): CoverageType[] {
+  const detailed = coverageTypes.filter((type) => !isCategory(type)).map(categoryOf);
+  return coverageTypes.filter((type) => isCategory(type) && !detailed.includes(type));
+}
+
+export function buildSearchIndex(unsorted: Iterable<SearchEntry>): SearchIndex {
+  const entries = [...unsorted].sort((a, b) => compareCodeUnits(a.summary.id, b.summary.id));
+  const products = entries.map((entry) => entry.summary);
+  const all = emptySet(entries.length);
+  entries.forEach((_, position) => add(all, position));
+  // Laid out on first use, so that a new catalog is ready sooner and is smaller beside the old one.
+  const columns = new Map<number | null, PremiumColumn>();
+
+  return {
+    entries,
+    all,
+    byEntryAge: groupPositions(products, entryAges),
+    byGender: groupPositions(products, (product) => product.genders),
+    bySaleStatus: groupPositions(products, (product) => [product.saleStatus]),
+    byCoverage: groupPositions(products, (product) => product.coverageTypes),
+    byBareCategory: groupPositions(products, bareCategories),
+    byRenewal: groupPositions(products, (product) => [product.renewalType]),
+    byInsurer: groupPositions(products, (product) => [product.insurerId]),
+    byRefund: groupPositions(products, (product) => [product.refundType]),
+    byUnderwriting: groupPositions(products, (product) => [product.underwritingType]),
+    byChannel: groupPositions(products, ({ salesChannels }) =>
+      salesChannels.length > 0 ? salesChannels : [null],
+    ),
+    text: buildTextIndex(entries),
+    orders: {
+      insurerAsc: sortedPositions('insurerAsc', products),
+      nameAsc: sortedPositions('nameAsc', products),
+      disclosedDesc: sortedPositions('disclosedDesc', products),
+    },
+    premiumsFor({ age, gender }) {
+      const person = gender && age !== undefined ? personKey(gender, age) : null;
+      let column = columns.get(person);
+      if (!column) columns.set(person, (column = buildPremiumColumn(entries, person)));
+      return column;
+    },
+  };
+}
+
+/** A new set of the products that have any of `values`. */
+export function withAnyOf(index: SearchIndex, facet: Facet, values: readonly string[]): Bitset {
+  const found = emptySet(index.entries.length);
+  for (const value of values) addAll(found, facet.get(value));
+  return found;
+}

@@ -1,0 +1,26 @@
+import { getChoseong } from 'es-hangul';
+import { addAll, groupPositions, type Bitset } from '../../utils/bitset';
+import { typedNames } from '../insurers';
+import type { SearchEntry } from './entry';
+
+export interface TextIndex {
+  /** The products whose text holds a character. A syllable also counts as its first consonant. */
+  byCharacter: ReadonlyMap<string, Bitset>;
+  insurers: { names: string[]; nameLines: string; products: Bitset }[];
+}
+
+export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
+  const byCharacter = groupPositions(entries, (entry) => entry.text);
+  for (const [character, products] of [...byCharacter]) {
+    if (!/[가-힣]/.test(character)) continue;
+    const initial = getChoseong(character);
+    byCharacter.set(initial, addAll(products.slice(), byCharacter.get(initial)));
+  }
+
+  const byInsurer = groupPositions(entries, (entry) => [entry.summary.insurerName]);
+  const insurers = [...byInsurer].map(([name, products]) => {
+    const names = typedNames(name);
+    return { names, nameLines: names.join('\n'), products };
+  });
+  return { byCharacter, insurers };
+}

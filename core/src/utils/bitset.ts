@@ -1,0 +1,60 @@
+/** A set of small whole numbers, 32 to a word. Sets that meet must have the same capacity. */
+export type Bitset = Int32Array;
+
+export function emptySet(capacity: number): Bitset {
+  return new Int32Array(Math.ceil(capacity / 32));
+}
+
+export function add(set: Bitset, member: number): void {
+  set[member >>> 5]! |= 1 << member;
+}
+
+export function has(set: Bitset, member: number): boolean {
+  return (set[member >>> 5]! & (1 << member)) !== 0;
+}
+
+/** Adds the members of `other` to `target`, and returns it. */
+export function addAll(target: Bitset, other: Bitset | undefined): Bitset {
+  if (other) for (let word = 0; word < target.length; word++) target[word]! |= other[word]!;
+  return target;
+}
+
+/** Removes from `target` what `other` lacks, and returns it. */
+export function keepOnly(target: Bitset, other: Bitset | undefined): Bitset {
+  if (!other) return target.fill(0);
+  for (let word = 0; word < target.length; word++) target[word]! &= other[word]!;
+  return target;
+}
+
+/** Removes from `target` the members that fail `test`, and returns it. */
+export function keepWhere(target: Bitset, test: (member: number) => boolean): Bitset {
+  for (let word = 0; word < target.length; word++) {
+    for (let rest = target[word]!; rest !== 0; rest &= rest - 1) {
+      const bit = rest & -rest;
+      if (!test(word * 32 + 31 - Math.clz32(bit))) target[word]! ^= bit;
+    }
+  }
+  return target;
+}
+
+export function countBits(word: number): number {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** For each value that `valuesOf` gives, the positions of the items that have it. */
+export function groupPositions<Item, Value>(
+  items: readonly Item[],
+  valuesOf: (item: Item) => Iterable<Value>,
+): Map<Value, Bitset> {
+  const groups = new Map<Value, Bitset>();
+  items.forEach((item, position) => {
+    for (const value of valuesOf(item)) {
+      let group = groups.get(value);
+      if (!group) groups.set(value, (group = emptySet(items.length)));
+      add(group, position);
+    }
+  });
+  return groups;
+}
