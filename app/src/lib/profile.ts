@@ -1,0 +1,71 @@
+import { genderSchema, MAX_AGE } from '@naranhi/core/lib/catalog';
+import { z } from 'zod';
+import { daysInMonth } from '../utils/calendar';
+import { ageOf, todayInKorea } from './age';
+
+export const profileSchema = z.object({
+  birthYear: z.int().nullable(),
+  birthMonth: z.int().min(1).max(12).nullable(),
+  birthDay: z.int().min(1).max(31).nullable(),
+  gender: genderSchema.nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const EMPTY_PROFILE: Profile = {
+  birthYear: null,
+  birthMonth: null,
+  birthDay: null,
+  gender: null,
+};
+
+/** The form reports one of these as an error's message, and the screen words it. */
+export type ProfileProblem = 'year' | 'yearMissing' | 'month' | 'day' | 'future' | 'tooOld';
+type BirthField = 'birthYear' | 'birthMonth' | 'birthDay';
+
+function findProblem(profile: Profile, now: Date): [BirthField, ProfileProblem] | null {
+  const { birthYear: year, birthMonth: month, birthDay: day } = profile;
+  const yearOnly = month === null && day === null;
+  if (year === null) return yearOnly ? null : ['birthYear', 'yearMissing'];
+  if (!ageOf({ ...EMPTY_PROFILE, birthYear: year }, now)) return ['birthYear', 'year'];
+  if (yearOnly) return null;
+  if (!month || month > 12) return ['birthMonth', 'month'];
+  if (!day || day > daysInMonth(year, month)) return ['birthDay', 'day'];
+  if (new Date(year, month - 1, day) > todayInKorea(now)) return ['birthDay', 'future'];
+  return ageOf(profile, now) ? null : ['birthYear', 'tooOld'];
+}
+
+/** Null for an empty field, and NaN for anything but digits. */
+function readDigits(typed: string): number | null {
+  const text = typed.normalize('NFKC').trim();
+  if (text === '') return null;
+  return /^\d+$/.test(text) ? Number(text) : NaN;
+}
+
+export const profileFormSchema = z
+  .object({
+    birthYear: z.string(),
+    birthMonth: z.string(),
+    birthDay: z.string(),
+    gender: genderSchema.nullable(),
+  })
+  .transform((form, context): Profile => {
+    const profile = {
+      birthYear: readDigits(form.birthYear),
+      birthMonth: readDigits(form.birthMonth),
+      birthDay: readDigits(form.birthDay),
+      gender: form.gender,
+    };
+    const problem = findProblem(profile, new Date());
+    if (problem) context.addIssue({ code: 'custom', path: [problem[0]], message: problem[1] });
+    return profile;
+  });
+export type ProfileFormValues = z.input<typeof profileFormSchema>;
+
+export function toProfileForm(profile: Profile): ProfileFormValues {
+  return {
+    birthYear: String(profile.birthYear ?? ''),
+    birthMonth: String(profile.birthMonth ?? ''),
+    birthDay: String(profile.birthDay ?? ''),
+    gender: profile.gender,
+  };
+}
