@@ -1,0 +1,42 @@
+import { pino } from 'pino';
+import { readServerSettings } from './lib/settings';
+import { createModelServer } from './plugins/modelServer';
+import { openServerStores } from './plugins/postgres/serverStores';
+import { createServer } from './server';
+import { createAnswerer } from './services/answerer';
+import { listen } from './utils/listen';
+
+async function main(): Promise<void> {
+  const settings = readServerSettings(process.env);
+  const { LLM_BASE_URL: baseUrl, LLM_MODEL: modelName } = settings;
+  const logger = pino({ base: { pid: process.pid } });
+  const stores = await openServerStores(settings.DATABASE_URL);
+  const model = baseUrl && modelName ? createModelServer({ baseUrl, model: modelName }) : null;
+  const server = createServer({
+    ...stores,
+    answerer: createAnswerer({ policies: stores.policies, model }),
+    logger,
+    limits: {
+      perMinute: settings.RATE_LIMIT_PER_MINUTE,
+      questionsPerMinute: settings.QA_RATE_LIMIT_PER_MINUTE,
+      trustedProxies: settings.TRUSTED_PROXIES,
+    },
+  });
+
+  await server.start();
+  const listening = await listen(server.app, { host: settings.HOST, port: settings.PORT });
+  // The listeners stay, since npm passes on a signal that the terminal has already sent.
+  const told = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  logger.info({ url: listening.url }, 'listening');
+
+  await told;
+  await listening.close();
+  await server.stop();
+  await stores.close();
+  logger.info('stopped');
+}
+
+main().catch((error: unknown) => {
+  console.error(`The server cannot run: ${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+});

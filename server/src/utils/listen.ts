@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+const DRAIN_LIMIT_MS = 20_000;
+
+export interface Listening {
+  url: string;
+  /** Takes no new request, and resolves once those in flight are answered. */
+  close(): Promise<void>;
+}
+
+export async function listen(
+  handler: RequestListener,
+  { host, port }: { host: string; port: number },
+): Promise<Listening> {
+  // The keep-alive outlasts a load balancer's usual 60 s, so that the balancer hangs up first.
+  const server = createServer({ keepAliveTimeout: 65_000, requestTimeout: 30_000 }, handler);
+  await once(server.listen(port, host), 'listening');
+  const address = server.address() as AddressInfo;
+
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${address.port}`,
+    async close() {
+      server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+      const sweep = setInterval(() => server.closeIdleConnections(), 100);
+      const limit = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT_MS);
+      await once(server.close(), 'close');
+      clearInterval(sweep);
+      clearTimeout(limit);
+    },
+  };
+}
