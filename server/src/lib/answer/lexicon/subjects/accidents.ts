@@ -1,0 +1,80 @@
+import { subjects, type Subject } from '../entries';
+import { ANY_INJURY, MEDICAL_BILLS, TRAFFIC } from './covers';
+
+const INJURIES = `
+  골절 | 부러지-, 뼈 + 금/다치-, 금이 가-, fracture, broken/break/broke + bone/arm/leg/wrist/ankle/rib/hip/finger
+  깁스 | 기브스, 반깁스, 석고, 부목, cast, splint
+  화상 | 데이-, 데었, 데여, 뜨거운 물, burn, scald | 부식
+  염좌, 인대, 탈구, 연골 | 삐-, 삐끗, 접질리-, 십자인대, 아킬레스, 힘줄, sprain, ligament, dislocat, tendon
+  창상봉합, 봉합 | 꿰매-, 찢어지-, 베이-, stitches, laceration
+  흉터, 반흔, 추상 | 흉, scar, disfigure
+  뇌진탕, 뇌손상 | 머리 + 다치-/부딪, concussion, head injury`;
+
+const LASTING_HARM = `
+  눈이 멀었, 실명 | 눈 + 안 보이-/멀-, 시력 + 잃-, blind, lose + sight/eye | 눈의 장해
+  청력 | 귀 + 안 들리-/먹-, 난청, deaf, hearing loss | 귀의 장해
+  절단, 잃었을 때 | 손가락/발가락/팔/다리/손/발 + 잘리-/잃-, amputat, lose + finger/limb/arm/leg
+  마비, 식물인간 | 뇌사, 혼수, paraly, coma, vegetative | 신경계`;
+
+const CAUSES = `
+  상해, 재해 | 다치-, 부상, injur, hurt, accident | 우발적인 외래의 사고, 우연한 외래의 사고
+  추락, 낙상 | 넘어지-, 미끄러지-, 계단, 빙판, fall, fell, slip
+  익수, 익사 | 물에 빠지-, drown
+  개물림 | 개/강아지/뱀/동물 + 물리-/물려, 벌에 쏘이-, bitten, dog bite, sting
+  폭행, 강력범죄, 폭력 | 강도, 맞아서, 범죄 피해, 학폭, 왕따, assault, mugg, bully, violent crime | 가해
+  유괴, 납치, 인질 | kidnap, hostage, hijack, abduct
+  중독, 유독 | 연탄가스, 일산화탄소, poison
+  감전, 낙뢰 | 벼락, electric shock, lightning
+  스키, 스노보드, 축구, 운동경기 | 운동하-, 운동 중, 헬스, 농구, 야구, 수영, 마라톤, 스포츠, ski, skiing, snowboard, soccer, football, sport, gym | 동호회
+  전문등반, 암벽, 빙벽 | 등산, 등반, 클라이밍, 트레킹, climb, mountaineer, hiking, trekking | 동호회
+  스카이다이빙, 행글라이딩, 패러글라이딩 | 번지, 글라이더, 낙하산, skydiv, paraglid, bungee, hang glid | 동호회
+  스쿠버다이빙, 수상보트 | 스쿠버, 스킨스쿠버, 스노클링, 다이빙, 서핑, 래프팅, 제트스키, scuba, diving, snorkel, surf, rafting, jet ski | 동호회
+  동호회 | 위험한 + 운동/취미/스포츠/활동, 익스트림, 레저, 액티비티, extreme sport, dangerous + sport/hobby/activit, adventure
+  시운전, 흥행 | 레이싱, 경주, 서킷, 카레이스, racing, race | 경기용
+  선박 | 배 타-, 배를 타-, 어선, 선원, 크루즈, 낚싯배, ship, boat, cruise
+  자전거 | 따릉이, bicycle, cycling, bike`;
+
+const EXCLUDED_CAUSES = `
+  자살, 자신을 해친 | 자해, 극단적 선택, 극단적인 선택, 스스로 + 목숨/죽-/생을, suicide, self harm, self inflicted, kill myself, own life | 고의
+  고의 | 일부러, 작정하고, on purpose, intentional, deliberate
+  고의로 피보험자를 해친 | 살해, 살인, 죽이-, 해치-, 보험금 + 노리-, murder, kills | 수익자의 고의
+  전쟁, 내란, 폭동 | 테러, 시위, 내전, 쿠데타, war, terror, riot, civil unrest | 무력행사
+  지진, 천재지변, 해일, 분화 | 자연재해, 쓰나미, 화산, earthquake, natural disaster, tsunami, volcan | 자연의 힘
+  태풍, 홍수, 풍수재 | 폭우, 폭설, 침수, 장마, typhoon, flood, storm, hurricane | 천재지변, 자연의 힘
+  핵연료, 방사능 | 원전, 피폭, nuclear, radioactiv`;
+
+const DRIVING = `
+  교통사고, 교통상해, 교통재해, 자동차사고 | 차 사고, 차에 치이-, 접촉사고, 추돌, car accident, traffic accident, car crash, hit by a car | 운수사고
+  음주운전, 음주 | 술 + 마시-/먹-/취하-, 만취, 취해서, 숙취, 한잔, drunk, dui, alcohol, drinking, intoxicat
+  무면허 | 면허 + 없-/안 따-, unlicensed, without a license, without a licence, no license
+  도주, 뺑소니 | 도망, 달아나-, hit and run, flee, fled
+  이륜자동차, 이륜차, 오토바이 | 바이크, 스쿠터, motorcycle, motorbike, scooter | 원동기장치
+  전동킥보드, 개인형 이동장치 | 킥보드, 전동휠, 전기자전거, e scooter, electric scooter | 원동기장치, 이륜자동차
+  대중교통 | 버스, 지하철, 택시, 기차, 전철, ktx, public transport, bus, subway, taxi, train
+  영업용, 영업목적 | 배달, 대리운전, 화물차, 택배, 유상운송, commercial, delivery
+  보행, 횡단보도 | 걷다가, 걸어가-, 길 건너-, 길을 건너-, pedestrian, crosswalk | 탑승하지
+  건설기계, 농업기계 | 경운기, 트랙터, 굴삭기, 포크레인, 지게차, 덤프, tractor, forklift, excavator`;
+
+const DRIVERS_COSTS = `
+  벌금 | 벌금형, fine, penalty
+  교통사고처리지원금, 형사합의 | 합의금, 합의 + 피해자/사고, 공탁, 교사처, settlement
+  변호사선임, 변호사 | 재판 비용, 소송 비용, 법률 비용, 기소, 구속, lawyer, attorney, legal fee, legal cost | 방어비용
+  면허정지, 면허취소 | 면허 + 정지/취소, license/licence + suspen/revo/cancel
+  어린이보호구역, 스쿨존 | 민식이, 학교 앞, school zone | 제5조의13
+  중대법규위반, 중과실 | 신호위반, 중앙선, 과속, 12대, speeding, red light
+  자동차사고부상, 부상등급, 부상치료 | 자부상, 자부치, 상해등급, 상해급수, injury grade
+  과태료, 범칙금 | 딱지, 주차위반, 주정차, 단속 카메라, parking ticket, speeding ticket, traffic ticket
+  자기차량손해, 차량손해, 차량수리 | 자차, 차/자동차/차량/범퍼 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen
+  긴급출동, 견인 | 렉카, 레커, 방전, 펑크, 타이어, towing, tow, roadside, flat tire
+  렌터카, 렌트카, 대차료 | 렌트비, 렌트, rental car, rent a car, car rental | 대여
+  보복운전 | 난폭운전, road rage
+  보험료 할증 | 할증, surcharge`;
+
+export const ACCIDENTS: Subject[] = [
+  ...subjects('loss', `${MEDICAL_BILLS}, 상해수술, 재해수술, 상해입원, 재해입원`, INJURIES),
+  ...subjects('loss', '장해', LASTING_HARM),
+  ...subjects('loss', ANY_INJURY, CAUSES),
+  ...subjects('loss', `${ANY_INJURY}, 사망보험금`, EXCLUDED_CAUSES),
+  ...subjects('loss', `${TRAFFIC}, ${ANY_INJURY}, 사망보험금`, DRIVING),
+  ...subjects('loss', '', DRIVERS_COSTS),
+];

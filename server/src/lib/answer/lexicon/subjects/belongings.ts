@@ -1,0 +1,56 @@
+import { subjects, type Subject } from '../entries';
+import { LIABILITY, PET } from './covers';
+
+const TRAVEL = `
+  휴대품 | 소지품, 짐, 가방, 캐리어, 카메라, 노트북, 태블릿, belongings, personal effects, suitcase, camera, laptop, bag
+  휴대폰, 휴대전화, 이동통신단말기 | 핸드폰, 스마트폰, 폰, 아이폰, 액정, phone, smartphone, iphone | 휴대품
+  도난 | 도둑, 소매치기, 훔치-, 털리-, 날치기, 절도, theft, stolen, steal, pickpocket, robbed, burglar
+  분실 | 잃어버리-, 두고 오-, 놓고 오-, 두고 내리-, 놓고 내리-, lost, misplace | 방치
+  유가증권, 현금 | 지갑, 상품권, cash, wallet | 통화
+  여권 | passport | 여행증명서
+  항공편, 항공기 지연, 결항 | 비행기/항공기/항공 + 늦-/지연/연착/취소/놓치-/안 뜨-, 연착, 오버부킹, flight
+  수하물, 수화물 | 짐/캐리어/가방 + 늦게/안 오-/안 나오-/지연/도착, baggage, luggage
+  여행중단, 여행취소 | 여행 + 중단/취소/못 가-/포기, 조기 귀국, 중도 귀국, 일찍/급히/중간에 + 귀국/돌아오-, trip + cancel/interrupt/cut short, curtail
+  구조송환, 특별비용, 수색구조 | 조난, 송환, 유해, 시신, 구조 비용, 가족 + 현지/오는 비용, repatriat, rescue`;
+
+const HOME = `
+  화재 | 불이 나-, 불나-, 불에 타-, fire | 폭발
+  누수, 급배수 | 물이 새-, 물 새-, 아랫집, 아래층, 배관, 동파, leak, water damage, burst pipe | 일상생활배상, 일상생활중배상
+  가전제품, 고장수리 | 냉장고, 세탁기, 에어컨, 티비, 보일러, appliance
+  가재, 가재도구 | 살림, 가구, furniture, household contents
+  붕괴, 침강 | 무너지-, 산사태, 싱크홀, collapse, landslide
+  임시거주비 | 임시 거처, temporary housing
+  보이스피싱, 금융사기 | 피싱, 스미싱, 해킹, 중고거래, phishing, scam, hack, cyber
+  전세보증금, 임대차보증금 | 전세, 월세, rental deposit`;
+
+const HARM_TO_OTHERS = `
+  배상책임 | 배상, 일배책, 물어주-, 물어내-, 변상, liabilit, liable, third party
+  타인의 재물, 재물손해, 대물 | 남의/친구/다른 사람/호텔/숙소/가게/이웃 + 망가뜨리-/깨뜨리-/부수-/파손/고장 내-/깨-, someone/other people/hotel + property/damage/break/broke
+  타인의 신체, 대인 | 남을/사람을/친구를/행인 + 다치게/물-/때리-, 다른 개/다른 강아지/남의 개 + 물-, bites, injure/hurt + someone`;
+
+const PETS = `
+  반려동물, 반려견, 반려묘 | 강아지, 고양이, 애완, 댕댕이, 냥이, 펫, 우리 개, 개가, 애견, pet, dog, cat, puppy, kitten
+  동물병원, 수의사 | vet, veterinar, animal hospital`;
+
+const PET_CARE = `
+  슬개골, 고관절 | 쓸개골, patella, hip dysplasia | 슬관절
+  중성화 | 거세, neuter, spay | 불임
+  심장사상충, 기생충 | 구충, 진드기, 벼룩, heartworm, flea, tick, parasite, deworm | 필라리아
+  이물제거, 이물 | 삼키-, 주워 먹-, swallow, foreign body, foreign object
+  광견병, 파보, 디스템퍼 | 켄넬코프, rabies, parvo, distemper
+  안락사 | euthan, put down, put to sleep
+  사료, 처방식 | 간식, pet food, prescription diet | 식이요법, 음식물
+  목욕, 약욕 | 샴푸, 발톱, 귀 청소, 항문낭, grooming, bath, nail
+  마이크로칩, 동물등록 | 내장칩, microchip
+  훈련, 행동교정 | 분리불안, 짖-, training, behavio | 문제행동
+  위탁비용, 위탁 | 애견호텔, 펫시터, 맡기-, boarding, kennel, pet sitter
+  양도, 입양 | 분양, 파양, 주인 + 바뀌-, rehome, adopt, new owner
+  맹견 | 도사견, 핏불, 로트와일러, pit bull, dangerous breed`;
+
+export const BELONGINGS: Subject[] = [
+  ...subjects('loss', '', TRAVEL),
+  ...subjects('loss', '', HOME),
+  ...subjects('loss', LIABILITY, HARM_TO_OTHERS),
+  ...subjects('loss', '', PETS),
+  ...subjects('loss', PET, PET_CARE),
+];

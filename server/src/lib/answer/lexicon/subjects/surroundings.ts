@@ -1,0 +1,40 @@
+import { subjects, type Subject } from '../entries';
+
+const SETTINGS = `
+  해외, 국외, 외국 | 미국, 일본, 유럽, 중국, 동남아, 현지, 유학, 이민, 출장, abroad, overseas, foreign, outside korea, another country
+  국내 | 한국, 귀국, in korea, back home
+  여행 | 휴가, 관광, travel, trip, vacation, holiday
+  운전 | 차 몰-, 차를 몰-, drive, driving
+  배우자 | 남편, 아내, 와이프, 신랑, 집사람, spouse, wife, husband
+  자녀, 어린이 | 아이, 애, 아기, 애기, 아들, 딸, child, kid, baby, son, daughter
+  가족, 친족 | 부모, 엄마, 아빠, 어머니, 아버지, 형제, family, parent, relative
+  태아 | 뱃속, fetus, unborn
+  질병 | 병, 아프-, 질환, illness, disease, sick, ill
+  진단 | 걸리-, 판정, diagnos
+  파손, 손상 | 깨지-, 망가지-, 고장, 떨어뜨리-, 부서지-, damage, broken
+  군인, 군복무 | 군대, 입대, military, army
+  학교, 유치원, 어린이집 | school, kindergarten, daycare
+  흡연, 비흡연 | 담배, 금연, smok
+  특약, 특별약관 | rider, add on`;
+
+/** What people ask of an insurer, and a policy rarely says. */
+const OUTSIDE = `
+  주가, 시가총액 | 주식, 코스피, 비트코인, 코인, 부동산, stock price, share price, stock, bitcoin, crypto
+  지급여력비율, 신용등급, 당기순이익 | 매출, 영업이익, 순이익, 실적, 재무, 점유율, solvency, credit rating, revenue, market share
+  대표이사 이름 | 대표이사, 사장, 회장, 직원 수, 연봉, 채용, 창립, 설립, ceo, founded, employees
+  부지급률, 민원 건수, 손해율 | 거절률, 거절 비율, 승인율, 만족도, 후기, 평판, 리뷰, 가입자 수, 몇 명이나 가입, 판매량, approval rate, denial rate, review, satisfaction, how many people, how many customers
+  모집수수료, 판매수수료 | 설계사 + 수당/수수료/커미션/얼마 받/연락처/이름/전화번호, commission
+  사은품, 경품 | 이벤트, 캐시백, 쿠폰, 포인트, 마일리지, 기프티콘, 프로모션, 제휴, 라운지, gift, promotion, cashback, coupon, mileage, lounge, loyalty
+  영업시간, 운영시간 | 상담 시간, 지점/본사/센터/창구 + 어디/위치/주소/몇 시/주차/가까운/주말, opening hours, office hours, branch, headquarters
+  로그인, 비밀번호 | 앱/어플 + 설치/다운/오류/안 되-, 아이디, password, log in, login
+  날씨 | 맛집, 로또, 운세, 레시피, 점심 메뉴, 관광지, 환전, weather, restaurant, recipe, lottery
+  비자 | visa
+  제휴병원, 협력병원 | 병원/의사 + 잘하는/유명한/가까운/근처/예약/소개, 명의 + 병원, nearest + hospital/vet/clinic
+  보험료 예시 | 세/살/남자/여자/남성/여성/한 달/월/매달 + 보험료가 얼마/보험료는 얼마/보험료 얼마, 견적, how much is the premium, how much is the monthly premium, premium for a, quote
+  상속세, 증여세 | inheritance tax, gift tax, estate tax
+  국민연금, 기초연금, 주택연금 | 공무원연금, national pension, state pension`;
+
+export const SURROUNDINGS: Subject[] = [
+  ...subjects('setting', '', SETTINGS),
+  ...subjects('outside', '', OUTSIDE),
+];

@@ -1,0 +1,168 @@
+import type { Topic } from '../entries';
+
+/** Changing, renewing and ending a contract, and disputes over it. */
+export const KEEPING_TOPICS: Topic[] = [
+  {
+    name: 'changing the contract',
+    heading: /(계약|특약)내용의?변경/,
+    terms: '계약내용의 변경, 계약 변경, 수익자 변경, 계약자 변경, 감액완납',
+    cues: `수익자/받는 사람/받을 사람/계약자/명의/가입금액/납입기간/납입주기/보장금액/개시나이/지급형태 + 바꾸-/변경/넘기-/돌리-
+      보험료/가입금액/보장/금액 + 줄이-/낮추-/감액하-, 명의 이전, 연금 + 앞당기-/늦추-/당기-/미루-/바꾸-/변경
+      change/switch/transfer + beneficiary/owner/policyholder, reduce/lower/decrease + sum/cover/premium/amount`,
+    phrases: '변경할 수 있, 보험수익자를 변경, 승낙을 얻어, 감액, 피보험자가 서면',
+  },
+  {
+    name: 'beneficiary',
+    heading: /수익자의?지정/,
+    terms: '보험수익자의 지정, 수익자 지정, 법정상속인',
+    cues: `수익자/받는 사람/받을 사람 + 안 정하-/정하지/지정/없-/따로, 누가/누구 + 받-/타-/가져가-/지급/가나/나오-/수령
+      who + receive/gets/get the/paid to, no/not/didnt/without/name/designate + beneficiary`,
+    hints: '수익자, 상속, beneficiary, heir',
+    phrases: '지정하지 않은 때, 법정상속인',
+  },
+  {
+    name: 'several holders',
+    heading: /대표자의?지정/,
+    terms: '대표자',
+    cues: '수익자/계약자/상속인 + 여러/두 명/2명/둘 이상, multiple/several/two + beneficiaries/policyholders',
+    phrases: '2명 이상, 대표자를 1명',
+  },
+  {
+    name: 'cancelling',
+    heading: /임의해지|^(보험)?계약의해지$/,
+    terms: '임의해지',
+    cues: `해지/해약 + 하고 싶/할 수/가능/언제든/아무 때/방법/하려/해도, 보험/계약 + 깨-/그만두-/끊-/그만하-/없애-
+      cancel/terminate/quit/end + any time/anytime/policy/contract/insurance`,
+    hints: '해지, 해약, cancel, terminate',
+    phrases: '언제든지 계약을 해지, 환급금을 지급',
+  },
+  {
+    name: 'withdrawing consent',
+    heading: /서면동의철회/,
+    terms: '서면동의 철회',
+    cues: '동의 + 철회/취소/무르-/거두-, withdraw/revoke + consent',
+    phrases: '서면동의를 장래를 향하여 철회, 언제든지',
+  },
+  {
+    name: 'surrender value',
+    heading: /^(해약|해지)환급금|보험료의?환급/,
+    terms: '해약환급금, 해지환급금',
+    cues: `해지/해약/깨-/그만두-/중도/중간에 + 돌려/환급/환불/원금/손해/낸 돈/얼마, 무해지, 저해지, 남은 + 보험료/기간 + 돌려/환불/환급
+      surrender, cash value, cancel/terminate + money back/refund/get back/early`,
+    hints: '환급금, 원금',
+    phrases: '산출방법서에 따라 계산, 환급금, 경과하지 않은 기간, 적거나 없, 단기요율',
+  },
+  {
+    name: 'termination by the insurer',
+    heading: /중대사유/,
+    terms: '중대사유',
+    cues: `보험사가/회사가/보험사에서/강제로/일방적 + 해지/끊-/자르-, 허위/거짓/가짜/부풀리-/조작/위조 + 청구, 보험사기
+      insurer/company + cancel/terminate, false/fraudulent/fake + claim`,
+    phrases: '고의로 보험금 지급사유를 발생, 위조 또는 변조, 1개월 이내, 해지할 수',
+  },
+  {
+    name: 'unlawful sale',
+    heading: /위법계약/,
+    terms: '위법계약',
+    cues: '법/금소법/소비자보호법 + 위반/어기-, 불법/위법/강요/강매/부당 + 판매/가입/권유/계약, illegal/unlawful + sale/sold/contract',
+    phrases: '위반사항, 1년 이내, 5년, 해지를 요구',
+  },
+  {
+    name: 'end of the contract',
+    heading: /(계약|특약|약관)의?소멸/,
+    terms: '계약의 소멸, 계약 소멸, 특약 소멸',
+    cues: `죽-/사망/돌아가시-/받고 나-/받은 후/받은 뒤/타고 나- + 계약은/보험은/소멸/끝나-/없어지-/유지/낸 돈/낸 보험료
+      what happens + die/dies/death, policy/contract + end/continue + after`,
+    hints: '소멸되-',
+    phrases: '그때부터 효력이 없, 소멸, 사망 당시, 계약자적립액, 책임준비금',
+  },
+  {
+    name: 'renewal',
+    heading: /갱신|재가입/,
+    terms: '갱신, 재가입',
+    cues: `보험료/보험비 + 오르-/인상/비싸지-/바뀌-/변동/그대로, 만기/끝나- + 연장/다시 가입/이어, 자동 연장
+      renew, premium + go up/increase/rise/change`,
+    phrases: '자동으로 갱신, 갱신되, 15일 전, 갱신일 현재, 보험요율, 인상, 재가입',
+  },
+  {
+    name: 'period of cover',
+    heading: /보험기간|시기및종기/,
+    terms: '보장기간',
+    cues: `언제까지/몇 살까지/몇 세까지/몇 년 동안 + 보장/보상, 보험기간 + 언제/얼마/연장/어떻게/몇
+      귀국/도착/일정 + 늦어지-/연장, how long + cover/last, until what age, policy term, extend + cover/period/trip`,
+    phrases: '보험기간은, 만기, 연장, 마지막 날',
+  },
+  {
+    name: 'maturity',
+    heading: /만기(환급금|보험금|지급금)/,
+    terms: '만기환급금, 만기보험금, 만기축하금, 순수보장',
+    cues: '만기/끝나- + 돌려/환급/받는 돈/원금, maturity, mature, money back + end/expire',
+    phrases: '만기환급금, 보험기간이 끝, 순수보장',
+  },
+  {
+    name: 'insolvency',
+    heading: /예금보험|예금자보호|파산/,
+    terms: '예금자보호, 예금보험, 파산',
+    cues: `망하-, 부도, 도산, 문 닫-, 문을 닫-, 보험사/회사 + 없어지-/폐업
+      bankrupt, insolven, goes under, go under, out of business, goes bust, deposit + protect/insurance`,
+    phrases: '예금자보호법, 지급을 보장, 파산, 1인당',
+  },
+  {
+    name: 'disputes',
+    heading: /분쟁의?조정/,
+    terms: '분쟁조정, 분쟁, 금융감독원',
+    cues: `민원, 금감원, 이의, 억울, 항의, 불만, 따지- + 어디, 보험사/회사 + 다투-/다툼/싸우-/갈등, 안 주-/거절/거부 + 어디/어떡
+      dispute, complain, appeal, ombudsman, disagree, claim + denied/rejected/refused`,
+    phrases: '금융감독원장에게 조정을 신청, 분쟁이 있는 경우',
+  },
+  {
+    name: 'court',
+    heading: /관할법원/,
+    terms: '관할법원, 관할',
+    cues: '소송/재판/고소 + 어디/어느/법원/보험사/회사, 어느 법원, which court, jurisdiction, sue/lawsuit + insurer/company/where',
+    phrases: '주소지를 관할하는 법원',
+  },
+  {
+    name: 'interpretation',
+    heading: /약관의?해석/,
+    terms: '약관의 해석, 약관 해석',
+    cues: '애매, 모호, 불분명, 불명확, 해석, ambiguous, unclear, interpret',
+    phrases: '명백하지 않은 경우, 유리하게 해석',
+  },
+  {
+    name: 'sales material',
+    heading: /안내(자료|장)/,
+    terms: '보험안내자료, 안내자료',
+    cues: '광고/팸플릿/팜플렛/안내장/전단/설명서/브로셔 + 다르-/차이/틀리-, brochure, leaflet, advertis + differ',
+    phrases: '약관의 내용과 다른 경우, 유리한 내용으로',
+  },
+  {
+    name: "the insurer's liability",
+    heading: /회사의손해배상/,
+    terms: '회사의 손해배상책임',
+    cues: '설계사/직원/대리점 + 잘못/실수/횡령/손해/책임, agent/employee + mistake/fault/negligen',
+    phrases: '책임있는 사유로, 손해배상의 책임',
+  },
+  {
+    name: 'personal data',
+    heading: /개인정보|계약내용의교환/,
+    terms: '개인정보, 신용정보',
+    cues: '내 정보, 제 정보, 정보 + 제공/넘기-/공유/유출, privacy, personal + data/information',
+    phrases: '동의없이 수집, 개인정보, 제공',
+  },
+  {
+    name: 'governing law',
+    heading: /준거법/,
+    terms: '준거법',
+    cues: '어느 나라/어떤/무슨 + 법, 약관에 없는/약관에 안 나-, governing law, which law, what law',
+    phrases: '대한민국 법',
+  },
+  {
+    name: 'change of address',
+    heading: /주소변경/,
+    terms: '주소변경',
+    cues: `주소/연락처/전화번호/번호 + 바뀌-/바꾸-/변경, 이사 + 가-/하-/했/알리-
+      change/new + address/phone number, move/moving + house/home/tell/notify`,
+    phrases: '주소 또는 연락처가 변경, 지체없이',
+  },
+];

@@ -1,0 +1,146 @@
+import type { Topic } from '../entries';
+
+/** Paying, falling behind, and the money held in a contract. */
+export const PREMIUM_TOPICS: Topic[] = [
+  {
+    name: 'paying premiums',
+    heading: /제2회이후|보험료의?납입(방법|주기|기간)?$|자동(납입|이체)/,
+    terms: '납입기일, 납입주기, 납입방법, 자동이체',
+    cues: `보험료 + 언제까지/어떻게 내-/카드/이체/계좌/영수증, 월납, 연납
+      premium + due/how to pay/credit card/annually, direct debit, payment method`,
+    phrases: '납입기일까지 납입, 영수증, 자동납입, 납입주기',
+  },
+  {
+    name: 'late payment',
+    heading: /납입최고|납입이?연체되/,
+    terms: '납입최고, 연체, 미납, 독촉, 실효',
+    cues: `보험료/돈/납입/납부/요금/보험비 + 밀리-/못 내-/안 내-/늦-/깜빡/놓치-/거르-/빼먹/못 하-, 잔고, 잔액 부족
+      이체/통장 + 안 되-/실패/안 빠지-/안 나가-/부족, 유예기간, 못 내면, 안 내면, 밀리면
+      miss/late/skip/stop/forget/forgot/behind/dont/cant/fail + payment/premium/paying/pay, grace period
+      overdue, unpaid, lapse, arrears`,
+    phrases: '14일, 납입최고, 연체 중인, 끝나는 날의 다음 날, 해지',
+  },
+  {
+    name: 'reinstatement',
+    heading: /(?<!특별)부활/,
+    terms: '부활, 효력회복',
+    cues: `살리-, 되살리-, 복구 + 보험/계약, 복원, 해지/실효/끊기-/끊어지-/정지 + 다시/되돌리-/회복
+      reinstate, revive, reactivate, restore + policy/cover/contract, lapsed + back/again`,
+    phrases: '3년 이내, 부활 효력회복 을 청약, 해지된 날부터, 연체된 보험료',
+  },
+  {
+    name: 'seized contract',
+    heading: /강제집행|특별부활/,
+    terms: '강제집행, 특별부활, 체납처분, 담보권',
+    cues: '압류, 차압, 채권자, 세금 + 체납/밀리-, 빚 + 해지/넘어가-, seize, seizure + debt, creditor, garnish',
+    phrases: '강제집행, 체납처분, 특별부활, 보험수익자에게 통지',
+  },
+  {
+    name: 'automatic premium loan',
+    heading: /자동대출/,
+    terms: '자동대출납입, 자동대출',
+    cues: `대출/환급금/적립금/쌓인 돈 + 보험료 + 자동/대신/내-/충당/메우-
+      automatic premium loan, loan + pay premium/pay the premium/automatic`,
+    phrases: '자동대출납입을 신청, 자동으로 납입, 1년을 한도',
+  },
+  {
+    name: 'premium waiver',
+    heading: /납입면제|납입을면제/,
+    terms: '납입면제, 납입을 면제, 보험료 면제',
+    cues: `보험료/납입/보험비 + 면제, 안 내도, 내지 않아도, 그만 내도
+      걸리-/진단/장해/장애/아프-/다치- + 계속 내-/계속 납입/계속 납부/보험료 내야/보험료를 내야
+      waive, waiver, keep paying/still pay/still have to pay + diagnosed/disabled/sick/cancer`,
+    phrases: '납입을 면제, 차회 이후, 납입면제',
+  },
+  {
+    name: 'payment holiday',
+    heading: /납입(일시중지|유예|중지|종료)/,
+    terms: '납입 일시중지, 납입유예, 납입중지, 납입종료',
+    cues: `보험료/납입/납부/내는 + 쉬-/멈추-/미루-/중단/잠깐/잠시/당분간
+      pause/suspend/defer/break + premium/payment/paying, payment holiday, premium holiday`,
+    phrases: '일시중지, 납입유예, 신청할 수 있',
+  },
+  {
+    name: 'paying ahead',
+    heading: /선납/,
+    terms: '선납',
+    cues: '보험료 + 미리/한꺼번에/몰아서/앞당기-, 미리 내-, prepay, pay + in advance/ahead/upfront',
+    phrases: '선납, 개월분, 할인',
+  },
+  {
+    name: 'top-up',
+    heading: /추가납입/,
+    terms: '추가납입',
+    cues: `더 넣-, 더 납입, 더 붓-, 추가로 + 넣-/납입/입금, 여윳돈, 여유 자금
+      top up, extra/additional + premium/payment/contribution/money`,
+    phrases: '추가납입보험료, 한도, 200, 기본보험료',
+  },
+  {
+    name: 'discount',
+    heading: /할인/,
+    terms: '할인',
+    cues: '깎아, 싸게 + 해/되-, 싸지-, discount',
+    phrases: '할인하여, 할인, 영업보험료',
+  },
+  {
+    name: 'policy loan',
+    heading: /(계약|약관)대출/,
+    terms: '보험계약대출, 약관대출',
+    cues: '대출, 돈/급전/담보 + 빌리-/땡기-/당기-/융통, 급전, loan, borrow + money/against',
+    hints: '급하게 + 돈, 돈이 필요',
+    phrases: '환급금 범위 내, 대출을 받을 수, 상환할 수, 제한될 수',
+  },
+  {
+    name: 'partial withdrawal',
+    heading: /인출/,
+    terms: '중도인출, 인출',
+    cues: `돈/일부/적립금/중간에/조금 + 빼-/꺼내-/찾아 쓰-/찾을 수/출금
+      withdraw/take out + money/part/some/cash/fund, withdrawal`,
+    hints: '급하게 + 돈, 돈이 필요',
+    phrases: '인출할 수 있, 회에 한하여, 환급금의 50, 인출금액',
+  },
+  {
+    name: 'interest rate',
+    heading: /이율의?(적용|공시)|공시이율/,
+    terms: '공시이율, 최저보증이율, 적용이율, 예정이율',
+    cues: '금리, 이율, 이자율, 수익률, 최저보증, interest rate, crediting rate, guaranteed + rate/interest',
+    phrases: '공시이율, 최저보증이율, 연복리, 매월 1일',
+  },
+  {
+    name: 'dividends',
+    heading: /배당금/,
+    terms: '배당금, 계약자 배당',
+    cues: '배당, 이익 + 나누-/분배, dividend, profit sharing',
+    phrases: '배당금을 지급, 무배당',
+  },
+  {
+    name: 'charges',
+    heading: /사업비|월대체|수수료/,
+    terms: '사업비, 계약체결비용, 계약관리비용, 월대체보험료',
+    cues: '떼 가-, 떼어 가-, 얼마나 떼-, management fee, expense charge',
+    hints: '수수료, fee',
+    phrases: '계약체결비용, 계약관리비용, 차감, 수수료',
+  },
+  {
+    name: 'tax',
+    heading: /세제|과세|세액공제|소득공제|소득세/,
+    terms: '세액공제, 소득공제, 비과세, 소득세, 보험차익, 세제혜택',
+    cues: '연말정산, 세금, 절세, 과세, tax',
+    phrases: '세액공제, 소득세, 비과세, 세법',
+  },
+  {
+    name: 'annuity',
+    heading: /연금(의?지급|개시)|보험금의지급사유|지급기준표/,
+    terms: '연금개시, 연금지급, 연금수령, 종신연금, 확정연금, 상속연금, 보증지급',
+    cues: `연금 + 언제/몇 살/몇 세/받-/나오-/타-/방식/형태/평생
+      annuity/pension + start/receive/paid/payout/begin/option`,
+    phrases: '연금개시, 연금지급, 살아있을 때, 보증지급기간, 연금액',
+  },
+  {
+    name: 'conversion',
+    heading: /전환/,
+    terms: '연금전환, 계약전환, 전환',
+    cues: '연금으로 + 바꾸-/돌리-/받-, 갈아타-, convert, conversion',
+    phrases: '전환할 수, 전환을 신청, 전환일',
+  },
+];
