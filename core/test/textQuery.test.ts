@@ -1,0 +1,130 @@
+import { getChoseong } from 'es-hangul';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { aProduct } from '../../test/support/products';
+import { toSearchEntry } from '../src/lib/search/entry';
+import { search } from '../src/lib/search/search';
+import { buildSearchIndex } from '../src/lib/search/searchIndex';
+
+const indexOf = (products) => buildSearchIndex(products.map(aProduct).map(toSearchEntry));
+const idsIn = (index, query) => search(index, { limit: 100, ...query }).items.map(({ id }) => id);
+
+const index = indexOf([
+  {
+    id: 'cancer',
+    insurerName: '삼성생명',
+    name: '새봄 암 보험(비갱신형)',
+    coverageTypes: ['cancer.general'],
+    benefits: ['암진단비(유사암 제외)'],
+  },
+  {
+    id: 'driver',
+    insurerName: '삼성화재',
+    name: '길동무 플랜',
+    coverageTypes: ['accident.driver'],
+    productCode: 'SF-D2601',
+  },
+  {
+    id: 'fracture',
+    insurerName: '교보생명',
+    name: '튼튼 플랜',
+    coverageTypes: ['accident.fracture', 'death.accident'],
+  },
+  {
+    id: 'medical',
+    insurerName: 'DB손해보험',
+    name: '다솜 실손의료비(갱신형)',
+    coverageTypes: ['hospital'],
+  },
+  { id: 'minor', insurerName: '가온생명', name: '100% e케어', coverageTypes: ['cancer.minor'] },
+  {
+    id: 'term',
+    insurerName: '삼성생명',
+    name: '울타리 플랜',
+    coverageTypes: ['death.term'],
+    benefits: ['화재사망보험금'],
+  },
+  { id: 'whole', insurerName: 'KDB생명', name: '한결 CI 플랜', coverageTypes: ['death.whole'] },
+]);
+
+test.each([
+  ['삼성 암보험', ['cancer']],
+  ['삼성암보험', ['cancer']],
+  ['삼성생명암보험', ['cancer']],
+  ['삼성 암보험'.normalize('NFD'), ['cancer']],
+  ['가온e케어', ['minor']],
+  ['삼성', ['cancer', 'driver', 'term']],
+  ['삼성화재', ['driver']],
+  ['samsung LIFE', ['cancer', 'term']],
+  ['ㅅㅅㅅㅁ', ['cancer', 'term']],
+  ['ㄱㅄㅁ', ['fracture']],
+  ['울ㅌ', ['term']],
+  ['동부화재', ['medical']],
+  ['DB생명', []],
+  ['실비', ['medical']],
+  ['실비보험', ['medical']],
+  ['동부실비', ['medical']],
+  ['갱신형', ['medical']],
+  ['비갱신형', ['cancer']],
+  ['실손의료비갱신형', ['medical']],
+  ['sfd2601', ['driver']],
+  ['운전', ['driver']],
+  ['갑상선암', ['minor']],
+  ['유사암', ['minor']],
+  ['cancer', ['cancer', 'minor']],
+  ['ci', ['whole']],
+  ['%', ['minor']],
+  ['.*', []],
+  ['플랜 없는말', []],
+])('%s finds %j', (query, ids) => {
+  expect(idsIn(index, { query }).sort()).toEqual(ids);
+});
+
+test('any text filters the list and never reorders it', () => {
+  const all = idsIn(index, {});
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.stringMatching(/^[삼성플랜ㅅㄳㅏ비갱신()[\]\\^* -]{0,5}$/),
+  );
+  fc.assert(
+    fc.property(text, (query) => {
+      const found = idsIn(index, { query });
+      expect(found).toEqual(all.filter((id) => found.includes(id)));
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('any piece of a name finds it, without its spaces, decomposed or as 초성', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^([가-힣]{1,4} ){1,3}[가-힣]{2}$/), fc.nat(), (name, cut) => {
+      const one = indexOf([{ id: 'it', name }]);
+      const joined = name.replaceAll(' ', '');
+      const piece = joined.slice(cut % joined.length);
+      for (const query of [name, piece, piece.normalize('NFD'), getChoseong(piece)]) {
+        expect(idsIn(one, { query })).toEqual(['it']);
+      }
+    }),
+  );
+});
+
+test('names sort by Korean collation, with Hangul before Latin and case ignored', () => {
+  const names = ['(무)하나', '가온', '하나', 'ABL', 'e보험', 'KB'];
+  const mixed = indexOf(names.map((name) => ({ id: name, name })));
+  expect(idsIn(mixed, { sort: 'nameAsc' })).toEqual(names);
+});
+
+test('a named policy hidden by age or sale status is counted, and found without them', () => {
+  const owned = indexOf([
+    { id: 'ended', name: '옛날보험', saleStatus: 'discontinued', maxAge: 50 },
+    { id: 'other', name: '요즘보험', maxAge: 50 },
+  ]);
+  const result = search(owned, { age: 68, gender: 'F', query: '옛날' });
+  expect(result).toMatchObject({ count: 0, hidden: { ownedLookup: 1 } });
+  expect(idsIn(owned, { query: '옛날', includeDiscontinued: true })).toEqual(['ended']);
+});
+
+test('an empty catalog has no matches', () => {
+  const result = search(indexOf([]), { age: 0, gender: 'M', sort: 'premiumAsc', query: '암' });
+  expect(result).toMatchObject({ count: 0, items: [], next: null });
+});
