@@ -1,0 +1,63 @@
+import type { Gender, Period } from '@naranhi/core/lib/catalog';
+import {
+  mainContractText,
+  readBasisLine,
+  readCycles,
+  readQuotedAges,
+  type Cycle,
+} from './basisLine';
+import { readEntryAges, type EntryAges } from './entryAges';
+import { splitNote, type NoteSections } from './noteSections';
+import { readOfferedPeriods, readRenewalTerms, yearsOf } from './offeredPeriods';
+import { sole } from './prose';
+
+/** What the life association's 특이사항 says of a product and of the premium beside it. */
+export interface NoteFacts extends EntryAges {
+  offeredPayments: Period[];
+  /** How often it renews, if it is renewable. */
+  renewalYears: number | null;
+  /** The premium's basis in the note's words, compacted. */
+  basisText: string;
+  quotedAges: Record<Gender, number | null>;
+  cycle: Cycle | null;
+  term: Period | null;
+  payment: Period | null;
+  sumInsuredKrw: number | null;
+}
+
+function onlyCycle(sections: NoteSections, offeredPayments: Period[]): Cycle | null {
+  if (sole(offeredPayments)?.kind === 'single') return 'single';
+  return /개월납|[분반]기납/.test(sections.cycle) ? null : sole(readCycles(sections.cycle));
+}
+
+/** A contract renews for its first term again, unless the note gives renewals another. */
+function renewalYears(sections: NoteSections, term: Period | null): number | null {
+  const [first] = yearsOf([term]);
+  const later = yearsOf(readRenewalTerms(sections.term));
+  if (first !== undefined && (later.length === 0 || later.includes(first))) return first;
+  // Shorter ones only fill the years up to the last age covered.
+  return later.at(-1) ?? null;
+}
+
+export function readNote(note: string, productName: string): NoteFacts {
+  const sections = splitNote(note);
+  const entryAges = readEntryAges(sections.entryAge, productName);
+  const offeredPayments = readOfferedPeriods(sections.payment, 'payment', productName);
+
+  // The price index often has another age or term, so it never fills gaps in the premium's basis.
+  const basisText = mainContractText(sections.premiumBasis || sections.indexBasis);
+  const basis = readBasisLine(basisText);
+  const term = basis.term ?? sole(readOfferedPeriods(sections.term, 'term', productName));
+
+  return {
+    ...entryAges,
+    offeredPayments,
+    renewalYears: renewalYears(sections, term),
+    basisText,
+    quotedAges: readQuotedAges(basisText, entryAges.maxAge),
+    cycle: basis.cycles.length > 0 ? sole(basis.cycles) : onlyCycle(sections, offeredPayments),
+    term,
+    payment: basis.payment ?? sole(offeredPayments),
+    sumInsuredKrw: basis.sumInsuredKrw,
+  };
+}
