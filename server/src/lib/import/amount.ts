@@ -48,8 +48,8 @@ export function parseWon(text: string): number | null {
   if (spaced.length > MAX_LENGTH || /[\d,.] [\d,.]/.test(spaced)) return null;
   // The life association's site appends a unit to cells that already end in one.
   const sum = spaced.replaceAll(' ', '').replace(/^₩|(?<=만)원만원$|원{1,2}$|KRW$/gi, '');
-  // People say 1억 5천 for 1억 5천만, so its value is in doubt.
-  if (sum === '' || /억[^만]+$/.test(sum)) return null;
+  // In doubt: 1억 5천 is said for 1억 5천만, and 2.000 is typed for 2,000.
+  if (sum === '' || /억[^만]+$|\.\d{3}(?!\d)/.test(sum)) return null;
 
   const value = sumParts(sum, GROUPS, (group) => sumParts(group, DIGITS, readNumber));
   const won = Math.round(value);

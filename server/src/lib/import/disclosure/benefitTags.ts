@@ -15,7 +15,7 @@ const NAMED_CANCERS: Rules = [
   [/고액(?:치료비)?(?:관련)?암|백혈병|골수암|뇌암/g, 'cancer.highCost'],
   [/중증갑상선암/g, 'cancer'],
   [/유사암|갑상선암|기타피부암|제자리암|상피내암|경계성종양|대장점막내암/g, 'cancer.minor'],
-  [/소액암|유방암|전립선암|생식기(?:관련)?암/g, 'cancer.reduced'],
+  [/소액(?:치료비)?(?:관련)?암|유방암|전립선암|생식기(?:관련)?암/g, 'cancer.reduced'],
   [/(?:위|간|폐|대장|소장|췌장|식도|후두|방광|선|성별|특정|특화|[남여]성|\d대)암/g, 'cancer'],
 ];
 
@@ -25,7 +25,7 @@ const BRAIN_AND_HEART: Rules = [
   [/뇌출혈/, 'brainHeart.haemorrhage'],
   [/(?<!특정)허혈성?심장?질환/, 'brainHeart.ischaemic'],
   [/심근경색/, 'brainHeart.heartAttack'],
-  [/부정맥|심부전|심장판막|심근병/, 'brainHeart.otherHeart'],
+  [/(?<!심)부정맥|심부전|심장판막|심근병/, 'brainHeart.otherHeart'],
 ];
 
 const DENTAL: Rules = [
@@ -100,7 +100,9 @@ function cancerTags(text: string): CoverageType[] {
 }
 
 function brainAndHeartTags(text: string): CoverageType[] {
-  const named = /뇌(?:혈관|졸|출혈|경색|질환|심)|심(?:장|근|혈관|질환|부전|뇌)|부정맥/.test(text);
+  const named = /뇌(?:혈관|졸|출혈|경색|질환|심)|심(?:장|근|혈관|질환|부전|뇌)|(?<!심)부정맥/.test(
+    text,
+  );
   if (!named || text.includes('외상성')) return [];
   // The specific coverages are sums paid on diagnosis.
   const forTreatment = /수술|입원|통원|내원|주요치료|산정특례|검사|혈전|재활/.test(text);
@@ -111,8 +113,7 @@ function brainAndHeartTags(text: string): CoverageType[] {
 function tagsIn(text: string): CoverageType[] {
   // The first kind that fits decides, so that cancer surgery does not count as any surgery.
   const kinds: CoverageType[][] = [
-    matching(CARE, text),
-    [...cancerTags(text), ...brainAndHeartTags(text)],
+    [...cancerTags(text), ...brainAndHeartTags(text), ...matching(CARE, text)],
     deathTags(text),
     matching(DENTAL, text),
     matching(OTHERS, text),
@@ -127,6 +128,17 @@ function prepare(text: string): string {
   return withoutExclusions(plain);
 }
 
+/** The event on which a benefit pays, without its provisos and waiting periods. */
+function prepareEvent(reason: string): string {
+  const event = prepare(reason.split(/다만|단,|※/, 1)[0] ?? '');
+  // A reward for staying well names the illness that must not occur.
+  if (/살아|생존/.test(event) && (/않고|없이/.test(event) || !/진단|장해|판정/.test(event)))
+    return '';
+  return event
+    .replace(/[가-힣]{1,2}보장개시일|(?:중대한|\d대|주요)수술/g, '')
+    .replace(/재해.{0,50}장해/, '재해장해');
+}
+
 /**
  * The coverages that a benefit provides, closest first; a category alone where no specific one
  * fits. `reason`, the event on which it pays, is read only where the name does not tell.
@@ -136,14 +148,14 @@ export function tagBenefit(name: string, reason = ''): CoverageType[] {
   if (NOT_COVER.test(title.replace(/납입면제[가-힣]{0,3}형/g, ''))) return [];
 
   // A rider's name may begin with its product's: 치매간병보험 골절특약.
-  const own = tagsIn(title.replace(/^.*보험(?![금료])/, ''));
-  const tags = own.length > 0 ? own : tagsIn(title);
-  if (tags.length > 0 && tags[0] !== 'death') return tags;
-
-  const event = prepare(reason.split(/다만|단,|※/, 1)[0] ?? '');
-  if (tags.length > 0) return deathTags(event)[0] === 'death.accident' ? ['death.accident'] : tags;
-  if (/살아|생존/.test(event) && !/진단|장해|판정/.test(event)) return [];
-  return tagsIn(
-    event.replace(/[가-힣]?[가-힣]보장개시일/g, '').replace(/재해.{0,50}장해/, '재해장해'),
-  );
+  const tags = tagsIn(title.replace(/^.*보험(?![금료])(?=.+특약)/, ''));
+  if (tags.length === 0) return tagsIn(prepareEvent(reason));
+  if (tags[0] === 'death' && deathTags(prepareEvent(reason))[0] === 'death.accident') {
+    return ['death.accident'];
+  }
+  // Each insurer decides which cancers its 소액암 means.
+  if (title.includes('소액') && tagsIn(prepareEvent(reason)).includes('cancer.minor')) {
+    return [...new Set<CoverageType>([...tags, 'cancer.minor'])];
+  }
+  return tags;
 }

@@ -48,6 +48,14 @@ function readPriceIndex(row: Row, columns: KliaColumns): Product['priceIndex'] {
   return index.F === null && index.M === null ? null : index;
 }
 
+/** The column has room for one type, and often says 순수보장 of a product that is 무해지 too. */
+function refundType(cell: string, name: string): Product['refundType'] {
+  const named = readRefundType(name);
+  // 기본형 and 표준형 may be the ordinary twin that is sold under the same name.
+  if (named === 'lowSurrender' && !/기본형|표준형/.test(name)) return named;
+  return readRefundType(cell) ?? named;
+}
+
 function readProduct(table: KliaTable, block: Block): ProductDraft & Pick<Download, 'leftOut'> {
   const { columns, listing } = table;
   const { insurerId, insurerName, name, rows } = block;
@@ -87,7 +95,7 @@ function readProduct(table: KliaTable, block: Block): ProductDraft & Pick<Downlo
     // Zero for both is a missing price, not a product for nobody.
     genders: offered.length > 0 ? offered : [...GENDERS],
     disclosedAt: null,
-    refundType: readRefundType(cell(columns.refund), name),
+    refundType: refundType(cell(columns.refund), name),
     underwritingType: readUnderwritingType(name, facts.basisText),
     salesChannels: readSalesChannels(cell(columns.channels)),
     source: 'klia',

@@ -30,6 +30,13 @@ function onlyCycle(sections: NoteSections, offeredPayments: Period[]): Cycle | n
   return /개월납|[분반]기납/.test(sections.cycle) ? null : sole(readCycles(sections.cycle));
 }
 
+/** The offered term that a basis names without 만기: the 90세 of `40세, 90세, 20년납`. */
+function bareTerm(offered: Period[], text: string, ages: NoteFacts['quotedAges']): Period | null {
+  const named = new Set(text.match(/(?<!\d)\d{1,3}(?=세(?:,|$))/gm)?.map(Number));
+  for (const age of Object.values(ages)) named.delete(age ?? NaN);
+  return sole(offered.filter((term) => term.kind === 'toAge' && named.has(term.value)));
+}
+
 /** A contract renews for its first term again, unless the note gives renewals another. */
 function renewalYears(sections: NoteSections, term: Period | null): number | null {
   const [first] = yearsOf([term]);
@@ -47,14 +54,16 @@ export function readNote(note: string, productName: string): NoteFacts {
   // The price index often has another age or term, so it never fills gaps in the premium's basis.
   const basisText = mainContractText(sections.premiumBasis || sections.indexBasis);
   const basis = readBasisLine(basisText);
-  const term = basis.term ?? sole(readOfferedPeriods(sections.term, 'term', productName));
+  const quotedAges = readQuotedAges(basisText, entryAges.maxAge);
+  const offeredTerms = readOfferedPeriods(sections.term, 'term', productName);
+  const term = basis.term ?? sole(offeredTerms) ?? bareTerm(offeredTerms, basisText, quotedAges);
 
   return {
     ...entryAges,
     offeredPayments,
     renewalYears: renewalYears(sections, term),
     basisText,
-    quotedAges: readQuotedAges(basisText, entryAges.maxAge),
+    quotedAges,
     cycle: basis.cycles.length > 0 ? sole(basis.cycles) : onlyCycle(sections, offeredPayments),
     term,
     payment: basis.payment ?? sole(offeredPayments),

@@ -28,6 +28,11 @@ function sumInsured(rows: PricedRow[], notedKrw: number | null): SumInsured {
   if (won === 0 || wording === '') return { sumInsuredKrw: notedKrw, sumInsuredText: null };
   if (won === null) return { sumInsuredKrw: null, sumInsuredText: wording };
   if (notedKrw === null || notedKrw === won) return { sumInsuredKrw: won, sumInsuredText: null };
+  // 10,000원 beside 10,000만원 has only lost its 만.
+  const larger = Math.max(won, notedKrw);
+  if (larger === Math.min(won, notedKrw) * 10_000) {
+    return { sumInsuredKrw: larger, sumInsuredText: null };
+  }
   // The source contradicts itself, and neither sum is known to be the right one.
   const noted = `${(notedKrw / 10_000).toLocaleString('en-US')}만원`;
   return { sumInsuredKrw: null, sumInsuredText: `${wording} (특이사항에는 ${noted})` };

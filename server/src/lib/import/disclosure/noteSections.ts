@@ -1,7 +1,11 @@
 import { compact } from './prose';
 
 const MAX_HEADING_LENGTH = 40;
-const MARKER = /^"?(\d{1,2}\.(?!\d)|\(?\d{1,2}\)|[가나다라마바사아]\.|[①-⑳]|-\.?|[○●◦□■ㅁㅇ*※·▶])?/;
+const MARKER =
+  /^"?(\d{1,2}(?:\.(?!\d)|,?(?=보험|가입|납입))|\(?\d{1,2}\)|[가나다라마바사아]\.|[①-⑳]|-\.?|[○●◦□■ㅁㅇ*※·▶])?/;
+
+/** A heading that follows another on one line. */
+const RUN_ON_HEADING = / (?=\d{1,2}\. ?(?:보험|가입|납입))|(?<=납|만기) ?\/ ?(?=보험기간 ?:)/g;
 
 /** Words that may surround a topic in a heading, as in 위 보험료 및 보험가격지수 예시는. */
 const FILLER =
@@ -43,16 +47,24 @@ function readLine(line: string): Line {
   const text = line.slice(lead.length);
   const words = [...text.slice(0, MAX_HEADING_LENGTH).matchAll(HEADING_WORD)];
   const heading = words.map(([word]) => word).join('');
+  const body = text.slice(heading.replace(/\($/, '').length);
   let topics = TOPIC_NAMES.filter((topic) => words.some(({ groups }) => groups?.[topic]));
 
+  // A sentence may begin with 보험료 without giving its basis.
+  if (!/예시|기준|산출/.test(heading) && !/^[:는은(\d]|^$/.test(body)) {
+    topics = topics.filter((topic) => topic !== 'premiumBasis');
+  }
   if (topics.includes('rider') && !/주계약|주보험/.test(heading)) topics = ['rider'];
   // In "보험료 예시기준(가입나이 40세…" the later words already belong to the basis.
   if (topics.some(isBasis)) topics = topics.filter(isBasis);
   return {
-    marker: marker.replace(/\d+|[①-⑳]/, '1').replace(/[가-힣]/, '가'),
+    marker: marker
+      .replace(/^\d+,?$/, '1.')
+      .replace(/\d+|[①-⑳]/, '1')
+      .replace(/[가-힣]/, '가'),
     text,
     topics,
-    body: text.slice(heading.replace(/\($/, '').length),
+    body,
   };
 }
 
@@ -65,16 +77,20 @@ function isBasis(topic: Topic): boolean {
  * the premium's basis describes the premium, not what the product offers.
  */
 export function splitNote(note: string): NoteSections {
-  const lines = compact(note.replace(/ (?=\d{1,2}\. ?(?:보험|가입|납입))/g, '\n'))
-    .split('\n')
-    .map(readLine);
+  const lines = compact(note.replace(RUN_ON_HEADING, '\n')).split('\n').map(readLine);
   const topMarker = lines.find(({ topics }) => topics.length > 0)?.marker;
   const sections = Object.fromEntries(TOPIC_NAMES.map((topic) => [topic, ''])) as NoteSections;
 
   let open: Topic[] = [];
   for (const { marker, text, topics, body } of lines) {
-    const atTop = marker === '1.' || (marker === topMarker && (marker !== '' || topics.length > 0));
-    const starts = atTop || topics.some(isBasis) || (topics[0] === 'rider' && marker !== '');
+    const inBasis = open.some(isBasis);
+    const inDetail = inBasis || open.includes('rider');
+    const starts =
+      topics.some(isBasis) ||
+      (marker === ''
+        ? topics.length > 0 && (topMarker === '' || (!inDetail && open.length > 0))
+        : marker === topMarker || /^(?:1\.|[□■])$/.test(marker) || topics[0] === 'rider');
+    if (!starts && !inBasis && marker === '※') continue;
     // A later heading on the same topic is a remark on it.
     if (starts) open = topics.filter((topic) => !/\d|납|종신/.test(sections[topic]));
     for (const topic of open) sections[topic] += `${starts ? body : text}\n`;

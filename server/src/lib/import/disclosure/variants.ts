@@ -1,9 +1,9 @@
 import { compact, withoutRemarks } from './prose';
 
 const MAX_LABEL_LENGTH = 120;
-/** Contracts that a newcomer cannot take out: renewals, re-entries and conversions. */
-const LATER_CONTRACT = /갱신계약|갱신시|갱신후|재가입(?!형)|적립형|전환형계약/;
-const FIRST_CONTRACT = /최초|(?<!갱)신계약|보장형계약/;
+/** Contracts that a newcomer cannot take out: renewals, re-entries, conversions, riders alone. */
+const LATER_CONTRACT = /갱신계약|갱신시|갱신후|재가입(?!형)|적립형|전환형계약|특약(?!에|별)/;
+const FIRST_CONTRACT = /최초|(?<!갱)신계약|보장형계약|주계약[-:]/;
 const VARIANT = /\d[종형]|[가-힣]{1,12}?형/g;
 
 /** One of several values under a heading, such as the ages for 간편심사형. */
@@ -19,8 +19,7 @@ export function findStatements(section: string, pattern: RegExp): Statement[] {
   const text = withoutRemarks(section);
   const matches = [...text.matchAll(pattern)];
   let position = 0;
-  let inLaterContract = false;
-  let variant = '';
+  let governing = { variant: '', later: false };
 
   return matches.map((match, index) => {
     const end = match.index + match[0].length;
@@ -31,12 +30,14 @@ export function findStatements(section: string, pattern: RegExp): Statement[] {
     const before = text.slice(position, match.index).slice(-MAX_LABEL_LENGTH);
     position = end + after.length;
 
-    // A word before a value also governs the values that follow; one after it does not.
-    if (before.match(VARIANT)) variant = before;
-    if (FIRST_CONTRACT.test(before)) inLaterContract = false;
-    else if (LATER_CONTRACT.test(before)) inLaterContract = true;
+    const variant = before.match(VARIANT) ? before : governing.variant;
+    const later = !FIRST_CONTRACT.test(before) && (governing.later || LATER_CONTRACT.test(before));
+    // Words before a value also govern the values that follow, unless they stand in an aside.
+    if (before.lastIndexOf('(') <= before.lastIndexOf(')') || before.endsWith('(')) {
+      governing = { variant, later };
+    }
     const laterContract =
-      !FIRST_CONTRACT.test(after) && (inLaterContract || (index > 0 && LATER_CONTRACT.test(after)));
+      !FIRST_CONTRACT.test(after) && (later || (index > 0 && LATER_CONTRACT.test(after)));
     return { match, label: `${variant} ${after}`, laterContract };
   });
 }
