@@ -9,9 +9,19 @@ export interface PolicyChunk {
   heading: string;
   /** The PDF's page, counted from 1. */
   page: number;
-  /** Wrapped lines are rejoined; a line break ends a paragraph, list item or table row. */
+  /**
+   * Wrapped lines are rejoined; a line break ends a paragraph, list item or table row, and a row's
+   * cells are separated by `CELL_SEPARATOR`.
+   */
   text: string;
+  /** The first paragraph goes on, after a space, from the last one of the chunk before. */
+  continued?: true;
 }
+
+export const CELL_SEPARATOR = ' | ';
+
+/** Raise it when chunking changes: the next import then reads unchanged PDFs again. */
+export const CHUNK_FORMAT = 1;
 
 /** Documents are addressed by a product's `policy.version`. */
 export interface PolicyReader {

@@ -1,0 +1,92 @@
+import { CELL_SEPARATOR } from '../ports/policyReader';
+import { holdsSentence } from './wording';
+
+export interface ArticleHeading {
+  /** 제3조 is [3]. 제15조의2 and 제15-2조 are [15, 2]. */
+  number: number[];
+  title: string;
+  /** As in 제3조(보험금의 지급사유). */
+  heading: string;
+  /** The text that follows the heading on its line. */
+  rest: string;
+}
+
+export interface AppendixHeading {
+  /** As in 별표1. */
+  label: string;
+  /** Empty where the title stands on the next line. */
+  title: string;
+}
+
+const MAX_TITLE_LENGTH = 90;
+const OPENING = '([【〔（［<〈';
+const CLOSING = ')]】〕）］>〉';
+const ARTICLE = /^제 ?(\d{1,4})(?: ?- ?(\d{1,3}))? ?조(?: ?의 ?(\d{1,2}))?/;
+/** Some insurers number their clauses as in "3. (보험금의 지급사유)". */
+const NUMBERED_CLAUSE = /^(\d{1,3})(?:-(\d{1,2}))?\.(?= ?\()/;
+const APPENDIX_WORD = '(?:별 ?표|부 ?표|별 ?첨|붙 ?임|부 ?록|별 ?지)';
+const APPENDIX = new RegExp(
+  String.raw`^(?:[[(<【〔〈] ?(${APPENDIX_WORD}(?:[ 가-힣-]{0,12}\d[\d-]{0,5}(?:의 ?\d)?)?) ?[\])>】〕〉]|(${APPENDIX_WORD} ?\d[\d-]{0,5})(?=[ .:｜]|$))`,
+);
+/** What follows a mention of a clause, and never its heading. */
+const REFERENCE_TAIL =
+  /^(?:[,.·ㆍ~)’”」]|(?:은|는|이|가|도|나|로|으로|만)(?: |$)| ?(?:에|의 |[을를와과] |및 |또는 |내지|부터|까지|참[조고]|중 |규정|각 ?호|단서|본문|제 ?\d+ ?[항호]))/;
+
+/** Reads text that starts as an article's heading does. Its place in the sequence is not checked. */
+export function parseArticleHeading(text: string): ArticleHeading | null {
+  const match = ARTICLE.exec(text) ?? NUMBERED_CLAUSE.exec(text);
+  if (!match) return null;
+  const after = text.slice(match[0].length);
+  const split = splitBracketed(after.trimStart()) ?? bareTitle(after);
+  if (!split?.title || REFERENCE_TAIL.test(split.rest)) return null;
+  return {
+    number: match.slice(1).filter(Boolean).map(Number),
+    title: split.title,
+    heading: `${match[0].replaceAll(' ', '')}(${split.title})`,
+    rest: split.rest.replace(/^[ |]+/, ''),
+  };
+}
+
+function splitBracketed(text: string): { title: string; rest: string } | null {
+  if (!text || !OPENING.includes(text[0]!)) return null;
+  let depth = 0;
+  for (let index = 0; index < Math.min(text.length, MAX_TITLE_LENGTH); index++) {
+    if (OPENING.includes(text[index]!)) depth++;
+    if (CLOSING.includes(text[index]!) && --depth === 0) {
+      return { title: text.slice(1, index).trim(), rest: text.slice(index + 1) };
+    }
+  }
+  // A title that ends in brackets of its own often lacks the last one.
+  return isTitle(text) ? { title: text.slice(1).trim(), rest: '' } : null;
+}
+
+function bareTitle(text: string): { title: string; rest: string } | null {
+  const fits = text.startsWith(' ') && isTitle(text) && !REFERENCE_TAIL.test(text);
+  return fits ? { title: text.trim(), rest: '' } : null;
+}
+
+export function parseAppendixHeading(text: string): AppendixHeading | null {
+  const match = APPENDIX.exec(text);
+  if (!match) return null;
+  const after = text.slice(match[0].length);
+  const title = after.replace(/^[ .:|｜]+/, '');
+  if (!isTitle(title) || REFERENCE_TAIL.test(after.replace(/^\./, ''))) return null;
+  return { label: (match[1] ?? match[2]!).replaceAll(' ', ''), title };
+}
+
+export function isTitle(text: string): boolean {
+  return text.length <= MAX_TITLE_LENGTH && !holdsSentence(text) && !text.includes(CELL_SEPARATOR);
+}
+
+/** 제2관 보험금의 지급, which groups articles. */
+export function isDivisionTitle(text: string): boolean {
+  return /^[^가-힣\d]{0,2}제 ?\d{1,2} ?[관장절편][ .]/.test(text) && isTitle(text);
+}
+
+export function isLabelOnly(text: string): boolean {
+  return parseAppendixHeading(text)?.title === '';
+}
+
+export function isWholeHeading(text: string): boolean {
+  return parseArticleHeading(text)?.rest === '' || isDivisionTitle(text) || isLabelOnly(text);
+}
