@@ -1,0 +1,55 @@
+import { productIdSchema, type PolicyProblem, type PolicyState } from '@naranhi/core/lib/catalog';
+import { clausesQuerySchema, type ClauseList } from '@naranhi/core/lib/contract/policy';
+import { Router, type Request } from 'express';
+import { z } from 'zod';
+import { parseInput } from '../../components/parseInput';
+import { ApiError } from '../../lib/apiError';
+import { listClauses, searchClauses } from '../../lib/policy/clauseSearch';
+import type { PolicyReader } from '../../lib/ports/policyReader';
+import { keepRecentPolicies } from '../../services/recentPolicies';
+
+interface PolicyRouteParts {
+  findProduct(id: string): { policy: PolicyState };
+  policies: PolicyReader;
+}
+
+const pathSchema = z.object({ id: productIdSchema });
+
+const REASONS: Record<PolicyProblem, string> = {
+  none: 'This product has no policy document.',
+  missing: 'The policy document could not be fetched.',
+  notPdf: 'The policy document is not a PDF.',
+  encrypted: 'The policy document is locked.',
+  scanned: 'The policy document has no readable text.',
+  damaged: 'The policy document is damaged.',
+  tooLarge: 'The policy document is too large.',
+};
+
+export function policyRoutes({ findProduct, policies }: PolicyRouteParts): Router {
+  const recent = keepRecentPolicies(policies);
+
+  function versionOf(request: Request): string {
+    const { policy } = findProduct(parseInput(pathSchema, request.params).id);
+    if (policy.status !== 'ready') throw new ApiError('not_found', REASONS[policy.status]);
+    return policy.version;
+  }
+
+  return Router()
+    .get('/products/:id/policy', async (request, response) => {
+      const version = versionOf(request);
+      const etag = `"${version}"`;
+      if (request.get('If-None-Match')?.includes(etag)) {
+        response.status(304).set('ETag', etag).end();
+        return;
+      }
+      const pdf = await recent.readPdf(version);
+      if (!pdf) throw new ApiError('not_found', REASONS.missing);
+      response.set('ETag', etag).type('pdf').send(pdf);
+    })
+    .get('/products/:id/clauses', async (request, response) => {
+      const { query } = parseInput(clausesQuerySchema, request.query);
+      const chunks = await recent.readChunks(versionOf(request));
+      const clauses = query ? searchClauses(chunks, query) : listClauses(chunks);
+      response.json({ clauses } satisfies ClauseList);
+    });
+}
