@@ -1,11 +1,14 @@
 import type { CoverageItem, Gender, Product } from '@naranhi/core/lib/catalog';
 import type { Quote } from '@naranhi/core/lib/price';
 
+export type ProductFields = Omit<Product, 'policy' | 'updatedAt'>;
+export type Benefit = Omit<CoverageItem, 'productId'>;
+
 /** A product as a file states it. */
 export interface ProductDraft {
-  product: Omit<Product, 'policy' | 'updatedAt'>;
+  product: ProductFields;
   premiums: Quote[];
-  coverages: Omit<CoverageItem, 'productId'>[];
+  coverages: Benefit[];
 }
 
 /** Why a disclosed figure did not become a premium row. */

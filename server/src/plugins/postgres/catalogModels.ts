@@ -1,5 +1,7 @@
 import type { CoverageItem, PremiumBasis, PremiumRow, Product } from '@naranhi/core/lib/catalog';
 import { DataTypes, type Model, type ModelStatic, type Sequelize } from 'sequelize';
+import type { Origin } from '../../lib/import/refresh/entry';
+import type { Slice } from '../../lib/import/refresh/slices';
 
 const { ARRAY, BIGINT, BOOLEAN, DATE, DATEONLY, INTEGER, JSONB, SMALLINT, TEXT } = DataTypes;
 
@@ -37,6 +39,8 @@ export interface CatalogModels {
   Product: Table<ProductRecord>;
   Premium: Table<PremiumRecord>;
   Coverage: Table<CoverageRecord>;
+  Origin: Table<Origin & { productId: string }>;
+  Slice: Table<Slice>;
 }
 
 export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
@@ -106,5 +110,23 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
     },
     { tableName: 'coverages' },
   );
-  return { CatalogState, Product, Premium, Coverage };
+  const Origin: CatalogModels['Origin'] = sequelize.define(
+    'Origin',
+    {
+      productId: { type: TEXT, primaryKey: true },
+      catalogId: TEXT,
+      download: JSONB,
+      corrections: JSONB,
+      policyFile: JSONB,
+      premiumsHash: TEXT,
+      coveragesHash: TEXT,
+    },
+    { tableName: 'product_origins' },
+  );
+  const Slice: CatalogModels['Slice'] = sequelize.define(
+    'Slice',
+    { key: { type: TEXT, primaryKey: true }, asOf: DATEONLY, drafts: JSONB },
+    { tableName: 'download_slices' },
+  );
+  return { CatalogState, Product, Premium, Coverage, Origin, Slice };
 }

@@ -78,5 +78,28 @@ export const createCatalog: Migration = {
       },
       options,
     );
+    // The rest is the import's own memory, which no server reads.
+    await queryInterface.createTable(
+      'product_origins',
+      {
+        product_id: { type: TEXT, primaryKey: true, references: { model: 'products' } },
+        catalog_id: TEXT,
+        download: JSONB,
+        corrections: { type: JSONB, allowNull: false },
+        policy_file: JSONB,
+        premiums_hash: { type: TEXT, allowNull: false },
+        coverages_hash: { type: TEXT, allowNull: false },
+      },
+      options,
+    );
+    await queryInterface.createTable(
+      'download_slices',
+      {
+        key: { type: TEXT, primaryKey: true },
+        as_of: DATEONLY,
+        drafts: { type: JSONB, allowNull: false },
+      },
+      options,
+    );
   },
 };
