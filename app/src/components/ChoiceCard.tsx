@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, space } from '../lib/theme';
+import { CheckMark, type CheckMarkProps } from './CheckMark';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MARKS = {
-  radio: { on: 'circle-check', off: 'circle' },
-  checkbox: { on: 'square-check', off: 'square' },
-} as const;
 
 interface ChoiceCardProps {
   title: string;
   description?: string;
   icon?: IconName;
-  role?: keyof typeof MARKS;
+  role?: CheckMarkProps['role'];
   selected: boolean;
   onPress: () => void;
 }
@@ -40,11 +36,7 @@ export function ChoiceCard({
         <Text variant="subheading">{title}</Text>
         {description ? <Text color="muted">{description}</Text> : null}
       </View>
-      <Icon
-        name={MARKS[role][selected ? 'on' : 'off']}
-        size={24}
-        color={selected ? 'accent' : 'muted'}
-      />
+      <CheckMark role={role} selected={selected} />
     </Touchable>
   );
 }

@@ -6,6 +6,8 @@ import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   label: string;
+  /** Shows the switch alone, keeping the label for screen readers. */
+  hideLabel?: boolean;
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
@@ -15,6 +17,7 @@ interface SwitchRowProps {
 /** The whole row is one switch, so it is one target for a thumb and one stop for a screen reader. */
 export function SwitchRow({
   label,
+  hideLabel,
   description,
   value,
   onChange,
@@ -24,19 +27,22 @@ export function SwitchRow({
   return (
     <Touchable
       role="switch"
+      aria-label={hideLabel ? label : undefined}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text weight="semibold">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="muted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      {!hideLabel && (
+        <View style={styles.words}>
+          <Text weight="semibold">{label}</Text>
+          {description ? (
+            <Text variant="caption" color="muted">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+      )}
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>

@@ -2,17 +2,17 @@ import type { Gender, Period, Product, ReferencePremium } from '@naranhi/core/li
 import { findKnownInsurer } from '@naranhi/core/lib/insurers';
 import type { Language } from '@naranhi/core/lib/language';
 import type { Price } from '@naranhi/core/lib/price';
+import { groupDigits } from '../utils/wholeNumber';
 import { translator } from './i18n';
 
 const MAN = 10_000;
 const EOK = 100_000_000;
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-const GROUPED = new Intl.NumberFormat('en-US');
 const WITH_CENTS = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
 
 /** 8,160원 or ₩8,160. */
 export function formatWon(amount: number, language: Language): string {
-  return language === 'ko' ? `${GROUPED.format(amount)}원` : `₩${GROUPED.format(amount)}`;
+  return language === 'ko' ? `${groupDigits(amount)}원` : `₩${groupDigits(amount)}`;
 }
 
 /** A sum as it is spoken: 1,000만원, 1억 5,000만원. Nothing is rounded. */
@@ -20,12 +20,12 @@ export function formatAmount(amount: number, language: Language): string {
   if (language === 'en' || amount < MAN || amount % MAN !== 0) return formatWon(amount, language);
   const eok = Math.floor(amount / EOK);
   const man = (amount % EOK) / MAN;
-  const parts = [eok > 0 && `${GROUPED.format(eok)}억`, man > 0 && `${GROUPED.format(man)}만`];
+  const parts = [eok > 0 && `${groupDigits(eok)}억`, man > 0 && `${groupDigits(man)}만`];
   return `${parts.filter(Boolean).join(' ')}원`;
 }
 
 function formatDollars(amount: number, language: Language): string {
-  const figure = (Number.isInteger(amount) ? GROUPED : WITH_CENTS).format(amount);
+  const figure = Number.isInteger(amount) ? groupDigits(amount) : WITH_CENTS.format(amount);
   return language === 'ko' ? `${figure}달러` : `US$${figure}`;
 }
 

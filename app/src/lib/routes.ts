@@ -1,5 +1,9 @@
 import type { PriceRequest } from '@naranhi/core/lib/price';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Search: undefined;
@@ -24,3 +28,13 @@ export type RootRoutes = {
   DataSources: undefined;
   Privacy: undefined;
 };
+
+export type RootScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Route
+>;
+
+/** Reaches any screen, from a tab too. */
+export function useRootNavigation(): NativeStackNavigationProp<RootRoutes> {
+  return useNavigation();
+}

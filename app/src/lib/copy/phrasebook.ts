@@ -1,6 +1,7 @@
 import type { Language } from '@naranhi/core/lib/language';
 import { common } from './common';
 import { compare } from './compare';
+import { coverage } from './coverage';
 import { glossary } from './glossary';
 import { onboarding } from './onboarding';
 import { policy } from './policy';
@@ -18,6 +19,7 @@ import { wizard } from './wizard';
 const FEATURES = {
   common,
   compare,
+  coverage,
   glossary,
   onboarding,
   policy,

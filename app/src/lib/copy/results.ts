@@ -1,3 +1,120 @@
 import { defineCopy } from './defineCopy';
 
-export const results = defineCopy({ ko: {}, en: {} });
+export const results = defineCopy({
+  ko: {
+    title: '검색 결과',
+    edit: '조건 바꾸기',
+    editPerson: '{{person}}, 바꾸기',
+    remove: '{{filter}} 조건 빼기',
+    count: '{{count, number}}개 상품',
+    ad: '광고',
+    sortBy: '정렬',
+    sortedBy: '정렬: {{sort}}',
+    sort: {
+      insurerAsc: '보험사 가나다순',
+      nameAsc: '상품명 가나다순',
+      premiumAsc: '보험료 낮은순',
+      premiumDesc: '보험료 높은순',
+      disclosedDesc: '최근 공시순',
+    },
+    basesDiffer: '상품마다 가입금액과 기간이 달라요. 보험료 아래의 기준을 함께 보세요.',
+    undisclosed: {
+      message: '공시에 없는 항목이 있어 조건을 확인하지 못한 상품이 {{count, number}}개 있어요.',
+      action: '포함해서 보기',
+    },
+    owned: {
+      message:
+        '이미 가입한 보험을 찾나요? 나이, 성별이나 판매 상태 때문에 빠진 상품이 {{count, number}}개 있어요.',
+      action: '이름으로 모두 보기',
+    },
+    lookup: {
+      title: '이름으로 찾기',
+      message: '“{{query}}” 검색어에 맞는 상품을 가입 나이, 판매 상태와 상관없이 모두 보여 드려요.',
+    },
+    empty: {
+      title: '조건에 맞는 상품이 없어요',
+      loosenOne: '조건 하나를 풀면 이만큼 나와요.',
+      loosenSeveral: '조건을 두 가지 이상 풀어 보세요.',
+      checkName: '이름의 일부만 넣거나 보험사 이름으로 찾아보세요.',
+      noCatalog: '아직 등록된 상품이 없어요. 나중에 다시 찾아 주세요.',
+      action: '조건 넓히기',
+      gives: '{{count, number}}개',
+      without: {
+        age: '다른 나이의 상품',
+        gender: '다른 성별의 상품',
+        saleStatus: '판매 중지 상품도 보기',
+        coverageTypes: '보장 조건 빼기',
+        renewalType: '갱신 조건 빼기',
+        maxPremiumKrw: '보험료 한도 빼기',
+        insurerIds: '보험사 조건 빼기',
+        refundTypes: '환급 조건 빼기',
+        underwritingTypes: '심사 조건 빼기',
+        salesChannels: '판매 채널 조건 빼기',
+        query: '검색어 빼기',
+      },
+    },
+    timeout: '응답이 너무 늦어요. 잠시 뒤에 다시 시도해 주세요.',
+    end: '조건에 맞는 상품을 모두 보셨어요.\n공시된 예시 보험료라서 실제와 다를 수 있어요.',
+  },
+  en: {
+    title: 'Results',
+    edit: 'Edit criteria',
+    editPerson: '{{person}}, change',
+    remove: 'Remove {{filter}}',
+    count: '{{count, number}} products match',
+    count_one: '1 product matches',
+    ad: 'Ad',
+    sortBy: 'Sort',
+    sortedBy: 'Sort: {{sort}}',
+    sort: {
+      insurerAsc: 'Insurer name A–Z',
+      nameAsc: 'Product name A–Z',
+      premiumAsc: 'Premium ascending',
+      premiumDesc: 'Premium descending',
+      disclosedDesc: 'Latest disclosure date',
+    },
+    basesDiffer: 'Sums insured and terms differ. Read each premium with the basis under it.',
+    undisclosed: {
+      message:
+        "{{count, number}} products are hidden only because their disclosures don't answer your criteria.",
+      message_one: "1 product is hidden only because its disclosure doesn't answer your criteria.",
+      action: 'Include in the list',
+    },
+    owned: {
+      message:
+        'Looking for a policy you already own? {{count, number}} products of this name are hidden by age, gender or sale status.',
+      message_one:
+        'Looking for a policy you already own? 1 product of this name is hidden by age, gender or sale status.',
+      action: 'Show all by name',
+    },
+    lookup: {
+      title: 'Find by name',
+      message: 'Every product matching “{{query}}”, whatever its entry ages or sale status.',
+    },
+    empty: {
+      title: 'No products match',
+      loosenOne: 'Here is what loosening one criterion gives.',
+      loosenSeveral: 'Try loosening two or more criteria.',
+      checkName: "Try part of the name, or the insurer's name.",
+      noCatalog: 'No products have been added yet. Please come back later.',
+      action: 'Loosen criteria',
+      gives: '{{count, number}} products',
+      gives_one: '1 product',
+      without: {
+        age: 'For other ages',
+        gender: 'For the other gender',
+        saleStatus: 'With discontinued products',
+        coverageTypes: 'Any coverage',
+        renewalType: 'Any renewal type',
+        maxPremiumKrw: 'No premium limit',
+        insurerIds: 'Any insurer',
+        refundTypes: 'Any refund type',
+        underwritingTypes: 'Any underwriting',
+        salesChannels: 'Any sales channel',
+        query: 'No search text',
+      },
+    },
+    timeout: 'The server took too long. Please try again in a moment.',
+    end: "That's every product that matches.\nPremiums are disclosed examples; yours may differ.",
+  },
+});

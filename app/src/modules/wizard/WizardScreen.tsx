@@ -1,0 +1,119 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { AgeField } from '../../components/AgeField';
+import { BudgetField } from '../../components/BudgetField';
+import { InsurerPicker } from '../../components/InsurerPicker';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { toSearchQuery, type Criteria } from '../../lib/criteria';
+import { toForm } from '../../lib/criteriaForm';
+import type { RootScreenProps } from '../../lib/routes';
+import { space } from '../../lib/theme';
+import { useOnline } from '../../services/connectivity';
+import { useServices } from '../../services/context';
+import { useCriteriaForm } from '../../services/criteriaForm';
+import { useMeta } from '../../services/meta';
+import { useMatchCount } from '../../services/search';
+import { SpecificChoices, WorryChoices } from './CoverageChoices';
+import { EarlierAnswers } from './EarlierAnswers';
+import { Progress } from './Progress';
+import { GenderChoices, PaymentChoices, RenewalChoices } from './SingleChoices';
+import { isOptional, onlyAnswers, skipStep, STEPS, type Step } from './steps';
+import { WizardFooter } from './WizardFooter';
+
+export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactElement {
+  const { t } = useTranslation();
+  const { criteria } = useServices();
+  const online = useOnline();
+  const meta = useMeta();
+  const scroll = useRef<ScrollView>(null);
+  const [step, setStep] = useState<Step>('age');
+  const { form, draft, invalid, isInsuranceAge } = useCriteriaForm();
+  const count = useMatchCount(toSearchQuery(onlyAnswers(draft)));
+
+  const { control } = form;
+  const index = STEPS.indexOf(step);
+  const following = STEPS[index + 1];
+  const title = t(`wizard.steps.${step}.title`);
+  const answered = isOptional(step) ? !invalid.includes('maxPremiumKrw') : draft[step] !== null;
+
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  /** Each move keeps the answers, so closing early leaves them in the search form. */
+  function go(to: Step | undefined, answers: Criteria = draft): void {
+    if (to) {
+      form.reset(toForm(answers));
+      criteria.change(answers);
+      setStep(to);
+    } else {
+      criteria.change(onlyAnswers(answers));
+      navigation.popTo('Results');
+    }
+  }
+
+  const questions: Record<Step, ReactElement> = {
+    age: (
+      <AgeField
+        control={control}
+        isInsuranceAge={isInsuranceAge}
+        autoFocus={!answered}
+        onSubmitEditing={() => answered && go(following)}
+      />
+    ),
+    gender: <GenderChoices control={control} />,
+    worry: <WorryChoices control={control} />,
+    specifics: <SpecificChoices control={control} />,
+    renewal: <RenewalChoices control={control} />,
+    payment: <PaymentChoices control={control} age={draft.age ?? 0} />,
+    budget: <BudgetField control={control} />,
+    insurers: <InsurerPicker control={control} meta={meta} />,
+  };
+
+  return (
+    <Screen
+      scrollRef={scroll}
+      header={<Progress step={index + 1} total={STEPS.length} count={count} />}
+      footer={
+        <WizardFooter
+          next={{
+            label: t(following ? 'wizard.next' : 'search.show'),
+            disabled: !answered,
+            onPress: () => go(following),
+          }}
+          optional={
+            isOptional(step)
+              ? {
+                  onBack: () => go(STEPS[index - 1]),
+                  onSkip: () => go(following, skipStep(draft, step)),
+                }
+              : undefined
+          }
+        />
+      }
+    >
+      {!online && <OfflineBanner style={styles.offline} />}
+      <Text role="heading" variant="display" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="muted" style={styles.hint}>
+        {t(`wizard.steps.${step}.hint`)}
+      </Text>
+      <EarlierAnswers before={step} answers={draft} onReopen={go} />
+      <View role="group" aria-label={title} style={styles.choices}>
+        {questions[step]}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  offline: { marginTop: space.sm },
+  title: { marginTop: space.gutter },
+  hint: { marginVertical: 6 },
+  choices: { gap: 10, marginTop: space.md },
+});
