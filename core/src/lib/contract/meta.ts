@@ -26,3 +26,6 @@ export const metaSchema = z.object({
   ),
 });
 export type Meta = z.infer<typeof metaSchema>;
+
+export const healthSchema = z.object({ status: z.literal('ok'), productCount: z.int() });
+export type Health = z.infer<typeof healthSchema>;

@@ -1,3 +1,4 @@
+import type { Health } from '@naranhi/core/lib/contract/meta';
 import { Router } from 'express';
 import type { Catalog } from '../../services/catalog';
 
@@ -8,6 +9,7 @@ export function metaRoutes(catalog: Catalog): Router {
     })
     .get('/health', (_request, response) => {
       // Searches outlive the database, so its absence must not take a process out of rotation.
-      response.json({ status: 'ok', productCount: catalog.current().meta.productCount });
+      const { productCount } = catalog.current().meta;
+      response.json({ status: 'ok', productCount } satisfies Health);
     });
 }
