@@ -1,10 +1,10 @@
 import { applySlices } from '../lib/import/refresh/downloads';
 import { applyEditions } from '../lib/import/refresh/editions';
-import { Revision, type Change } from '../lib/import/refresh/entry';
+import { Revision, type Change, type Entry } from '../lib/import/refresh/entry';
 import { applyListed } from '../lib/import/refresh/listed';
 import { acceptDownloads } from '../lib/import/refresh/slices';
 import type { Findings } from '../lib/import/report';
-import type { PolicyFailure } from '../lib/policy/source';
+import type { PolicyFailure, PolicySource } from '../lib/policy/source';
 import type { CatalogTransaction, CatalogWriter } from '../lib/ports/catalogWriter';
 import { readFiles, type FileOptions, type FilePlugins } from './importFiles';
 import { importPolicies, type PolicyPlugins } from './policyImport';
@@ -27,24 +27,35 @@ export interface ImportOutcome extends Findings {
   policyFailures: PolicyFailure[];
 }
 
+function policySource({ product, origin }: Entry, stored: Entry | undefined): PolicySource {
+  const file = origin.policyFile;
+  // A file of the same name is the same policy, though its catalog may have moved.
+  const fileBefore =
+    stored?.origin.policyFile?.name === file?.name ? file : stored?.origin.policyFile;
+  return {
+    id: product.id,
+    name: product.name,
+    policyDocUrl: product.policyDocUrl,
+    policyFile: file?.path ?? null,
+    previous: stored
+      ? {
+          policyDocUrl: stored.product.policyDocUrl,
+          policyFile: fileBefore?.path ?? null,
+          policy: stored.policy,
+        }
+      : null,
+  };
+}
+
 /** Every policy is read again, since a document can change behind the same name. */
 async function attachPolicies(
   revision: Revision,
   { policies, progress }: ImportPlugins,
   dryRun: boolean,
 ): Promise<PolicyFailure[]> {
-  const sources = revision.touched().map(({ product: { id, name, policyDocUrl }, origin }) => {
-    const stored = revision.stored.get(id);
-    return {
-      id,
-      name,
-      policyDocUrl,
-      policyFile: origin.policyFile?.path ?? null,
-      previous: stored
-        ? { policyDocUrl: stored.product.policyDocUrl, policy: stored.policy }
-        : null,
-    };
-  });
+  const sources = revision
+    .touched()
+    .map((entry) => policySource(entry, revision.stored.get(entry.product.id)));
   const store = dryRun ? { ...policies.store, save: async () => {} } : policies.store;
   const { states, failures } = await importPolicies(
     sources,
@@ -87,7 +98,5 @@ export async function importCatalog(
     return { ...findings, fileCount, productCount, changes, policyFailures };
   }
 
-  return plugins.catalog.exclusively(revise, () =>
-    progress.say('Another import is running. Waiting for it to finish…'),
-  );
+  return plugins.catalog.exclusively(revise, progress);
 }

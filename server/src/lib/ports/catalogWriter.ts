@@ -1,5 +1,6 @@
 import type { Change, Entry } from '../import/refresh/entry';
 import type { Slice } from '../import/refresh/slices';
+import type { Progress } from './progress';
 
 /** The catalog, held by one import. Searches see nothing of it until it ends without an error. */
 export interface CatalogTransaction {
@@ -11,6 +12,6 @@ export interface CatalogTransaction {
 }
 
 export interface CatalogWriter {
-  /** Imports take turns. `onWait` is called if another is running. */
-  exclusively<T>(work: (catalog: CatalogTransaction) => Promise<T>, onWait: () => void): Promise<T>;
+  /** Imports take turns. One that has to wait says so. */
+  exclusively<T>(work: (catalog: CatalogTransaction) => Promise<T>, progress: Progress): Promise<T>;
 }

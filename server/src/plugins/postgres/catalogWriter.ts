@@ -85,7 +85,7 @@ function openCatalog(models: CatalogModels, transaction: Transaction): CatalogTr
 export function createCatalogWriter(sequelize: Sequelize): CatalogWriter {
   const models = defineCatalogModels(sequelize);
   return {
-    exclusively: (work, onWait) =>
+    exclusively: (work, progress) =>
       sequelize.transaction(async (transaction) => {
         // The transaction sits idle while policies are fetched, which some hosts put a limit on.
         await sequelize.query('SET LOCAL idle_in_transaction_session_timeout = 0', { transaction });
@@ -94,7 +94,7 @@ export function createCatalogWriter(sequelize: Sequelize): CatalogWriter {
           { type: QueryTypes.SELECT, transaction },
         );
         if (!lock?.taken) {
-          onWait();
+          progress.say('Another import is running. Waiting for it to finish…');
           await sequelize.query(`SELECT pg_advisory_xact_lock(${IMPORT_LOCK})`, { transaction });
         }
         return work(openCatalog(models, transaction));

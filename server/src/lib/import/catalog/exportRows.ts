@@ -1,14 +1,19 @@
 import type { CoverageItem, Period, PremiumRow } from '@naranhi/core/lib/catalog';
 import { resolveInsurer } from '@naranhi/core/lib/insurers';
+import type { ExportCell } from '../../ports/workbookWriter';
 import type { ProductFields } from '../batch';
-import { MAX_CELL_LENGTH } from './cells';
 import type { CoverageCells, PremiumCells, ProductCells } from './columns';
 import * as words from './words';
 
-export type ExportCell = string | number | null;
+/** In column order. Each cell is written so that reading it gives back what it came from. */
+type CellWriters<Item, Cells> = {
+  [Field in keyof Cells]?: (item: Item) => ExportCell;
+};
 
-/** Cells by field, in column order, written so that reading them gives back what they came from. */
-type ExportRow<Cells> = { [Field in keyof Cells]?: ExportCell };
+export interface ExportedProduct extends ProductFields {
+  policyFile?: string;
+  exportStamp?: string;
+}
 
 const PERIOD_WORDS = {
   years: '년',
@@ -26,63 +31,60 @@ function periodText(period: Period | null): string | null {
   return period && `${'value' in period ? period.value : ''}${PERIOD_WORDS[period.kind]}`;
 }
 
-export function productRow(product: ProductFields): ExportRow<ProductCells> {
-  const { basis, insurerId, insurerName, referencePremiums } = product;
-  return {
-    id: product.id,
-    insurerName,
-    name: product.name,
-    productCode: product.productCode,
-    saleStatus: inWords(words.STATUS_WORDS, product.saleStatus),
-    disclosureUrl: product.disclosureUrl,
-    policyDocUrl: product.policyDocUrl,
-    policyFile: null,
-    coverageTypes: inWords(words.COVERAGE_WORDS, ...product.coverageTypes),
-    optionalCoverageTypes: inWords(words.COVERAGE_WORDS, ...product.optionalCoverageTypes),
-    renewalType: inWords(words.RENEWAL_WORDS, product.renewalType),
-    renewalCycleYears: product.renewalCycleYears,
-    paymentPeriods: product.paymentPeriods.join(', ') || null,
-    minAge: product.minAge,
-    maxAge: product.maxAge,
-    genders: inWords(words.GENDER_WORDS, ...product.genders),
-    disclosedAt: product.disclosedAt,
-    refundType: inWords(words.REFUND_WORDS, product.refundType),
-    underwritingType: inWords(words.UNDERWRITING_WORDS, product.underwritingType),
-    salesChannels: inWords(words.CHANNEL_WORDS, ...product.salesChannels),
-    sumInsuredKrw: basis.sumInsuredKrw,
-    sumInsuredText: basis.sumInsuredText,
-    term: periodText(basis.term),
-    payment: periodText(basis.payment),
-    scope: inWords(words.SCOPE_WORDS, basis.scope),
-    priceIndexM: product.priceIndex?.M ?? null,
-    priceIndexF: product.priceIndex?.F ?? null,
-    sourceNote: product.sourceNote?.slice(0, MAX_CELL_LENGTH) ?? null,
-    referencePremiums: referencePremiums.length > 0 ? JSON.stringify(referencePremiums) : null,
-    source: inWords(words.SOURCE_WORDS, product.source),
-    // Left blank where it follows from the name, so that it goes on following an edited one.
-    insurerId: insurerId === resolveInsurer(insurerName).insurerId ? null : insurerId,
-  };
-}
+export const PRODUCT_CELLS: CellWriters<ExportedProduct, ProductCells> = {
+  id: ({ id }) => id,
+  insurerName: ({ insurerName }) => insurerName,
+  name: ({ name }) => name,
+  productCode: ({ productCode }) => productCode,
+  saleStatus: ({ saleStatus }) => inWords(words.STATUS_WORDS, saleStatus),
+  disclosureUrl: ({ disclosureUrl }) => disclosureUrl,
+  policyDocUrl: ({ policyDocUrl }) => policyDocUrl,
+  policyFile: ({ policyFile }) => policyFile ?? null,
+  coverageTypes: ({ coverageTypes }) => inWords(words.COVERAGE_WORDS, ...coverageTypes),
+  optionalCoverageTypes: ({ optionalCoverageTypes }) =>
+    inWords(words.COVERAGE_WORDS, ...optionalCoverageTypes),
+  renewalType: ({ renewalType }) => inWords(words.RENEWAL_WORDS, renewalType),
+  renewalCycleYears: ({ renewalCycleYears }) => renewalCycleYears,
+  paymentPeriods: ({ paymentPeriods }) => paymentPeriods.join(', ') || null,
+  minAge: ({ minAge }) => minAge,
+  maxAge: ({ maxAge }) => maxAge,
+  genders: ({ genders }) => inWords(words.GENDER_WORDS, ...genders),
+  disclosedAt: ({ disclosedAt }) => disclosedAt,
+  refundType: ({ refundType }) => inWords(words.REFUND_WORDS, refundType),
+  underwritingType: ({ underwritingType }) => inWords(words.UNDERWRITING_WORDS, underwritingType),
+  salesChannels: ({ salesChannels }) => inWords(words.CHANNEL_WORDS, ...salesChannels),
+  sumInsuredKrw: ({ basis }) => basis.sumInsuredKrw,
+  sumInsuredText: ({ basis }) => basis.sumInsuredText,
+  term: ({ basis }) => periodText(basis.term),
+  payment: ({ basis }) => periodText(basis.payment),
+  scope: ({ basis }) => inWords(words.SCOPE_WORDS, basis.scope),
+  priceIndexM: ({ priceIndex }) => priceIndex?.M ?? null,
+  priceIndexF: ({ priceIndex }) => priceIndex?.F ?? null,
+  sourceNote: ({ sourceNote }) => sourceNote,
+  referencePremiums: ({ referencePremiums: figures }) =>
+    figures.length > 0 ? JSON.stringify(figures) : null,
+  source: ({ source }) => inWords(words.SOURCE_WORDS, source),
+  // Left blank where it follows from the name, so that it goes on following an edited one.
+  insurerId: ({ insurerId, insurerName }) =>
+    insurerId === resolveInsurer(insurerName).insurerId ? null : insurerId,
+  exportStamp: ({ exportStamp }) => exportStamp ?? null,
+};
 
-export function premiumRow(premium: PremiumRow): ExportRow<PremiumCells> {
-  return {
-    productId: premium.productId,
-    gender: inWords(words.GENDER_WORDS, premium.gender),
-    age: premium.age,
-    paymentPeriodYears: premium.paymentPeriodYears,
-    monthlyPremiumKrw: premium.monthlyPremiumKrw,
-    basis: premium.basis ? JSON.stringify(premium.basis) : null,
-  };
-}
+export const PREMIUM_CELLS: CellWriters<PremiumRow, PremiumCells> = {
+  productId: ({ productId }) => productId,
+  gender: ({ gender }) => inWords(words.GENDER_WORDS, gender),
+  age: ({ age }) => age,
+  paymentPeriodYears: ({ paymentPeriodYears }) => paymentPeriodYears,
+  monthlyPremiumKrw: ({ monthlyPremiumKrw }) => monthlyPremiumKrw,
+  basis: ({ basis }) => (basis ? JSON.stringify(basis) : null),
+};
 
-export function coverageRow(coverage: CoverageItem): ExportRow<CoverageCells> {
-  return {
-    productId: coverage.productId,
-    name: coverage.name,
-    category: inWords(words.COVERAGE_WORDS, coverage.category),
-    amountKrw: coverage.amountKrw,
-    amountText: coverage.amountText,
-    note: coverage.note,
-    optional: inWords(words.RIDER_WORDS, coverage.optional ? 'true' : 'false'),
-  };
-}
+export const COVERAGE_CELLS: CellWriters<CoverageItem, CoverageCells> = {
+  productId: ({ productId }) => productId,
+  name: ({ name }) => name,
+  category: ({ category }) => inWords(words.COVERAGE_WORDS, category),
+  amountKrw: ({ amountKrw }) => amountKrw,
+  amountText: ({ amountText }) => amountText,
+  note: ({ note }) => note,
+  optional: ({ optional }) => inWords(words.RIDER_WORDS, optional ? 'true' : 'false'),
+};

@@ -40,7 +40,9 @@ export function checkEntryAges({ minAge, maxAge }: ProductFields): void {
 }
 
 export function toProduct(cells: ProductCells): ProductFields {
-  const coverageTypes = cells.coverageTypes ?? missing(PRODUCTS, 'coverageTypes');
+  // An export can hold a downloaded product whose coverages are undisclosed.
+  const coverageTypes =
+    cells.coverageTypes ?? (cells.source === 'klia' ? [] : missing(PRODUCTS, 'coverageTypes'));
   const optionalCoverageTypes = cells.optionalCoverageTypes ?? [];
   const F = cells.priceIndexF ?? cells.priceIndex?.F ?? null;
   const M = cells.priceIndexM ?? cells.priceIndex?.M ?? null;
@@ -103,7 +105,8 @@ export function toBenefit(cells: CoverageCells): Benefit {
   const { category, amountKrw: amount } = cells;
   return {
     name,
-    category: category ? (findCoverageType(category) ?? tagBenefit(name)[0] ?? null) : null,
+    category:
+      category === null ? null : (findCoverageType(category ?? '') ?? tagBenefit(name)[0] ?? null),
     amountKrw: typeof amount === 'number' ? amount : null,
     amountText: cells.amountText ?? (typeof amount === 'string' ? amount : null),
     note: cells.note ?? null,

@@ -2,7 +2,7 @@ import { digest } from '../../../utils/digest';
 import type { ProductFields } from '../batch';
 import { CellError } from '../catalog/cells';
 import { PRODUCTS, type ProductCells } from '../catalog/columns';
-import { productRow } from '../catalog/exportRows';
+import { PRODUCT_CELLS } from '../catalog/exportRows';
 
 /** A download's insurer, figures and their basis are the source's alone. */
 const CORRECTABLE = new Set<string>([
@@ -34,7 +34,8 @@ function markOf(field: string, value: unknown): string {
 
 /** A short hash of each cell that a download fills, as that cell would be read back. */
 function marksOf(downloaded: ProductFields): string[] {
-  return Object.entries(productRow(downloaded)).flatMap(([field, cell]) => {
+  return Object.entries(PRODUCT_CELLS).flatMap(([field, write]) => {
+    const cell = write(downloaded);
     try {
       return cell === null ? [] : markOf(field, Object.values(PRODUCTS.read({ [field]: cell }))[0]);
     } catch (error) {
@@ -55,7 +56,7 @@ export function exportStamp(downloaded: ProductFields | undefined): string {
 
 export function withCorrections(
   downloaded: ProductFields,
-  corrections: Partial<ProductFields> = {},
+  corrections: Partial<ProductFields>,
 ): ProductFields {
   const product = { ...downloaded, ...corrections };
   const { coverageTypes, optionalCoverageTypes } = product;

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../utils/maps';
-import type { ProductDraft } from '../batch';
+import type { ProductDraft, ProductFields } from '../batch';
 import { withCorrections } from './corrections';
-import type { Revision } from './entry';
+import type { Entry, Revision } from './entry';
 import { mergeSightings } from './merge';
 import { otherGendersKey, type Slice } from './slices';
 
@@ -18,6 +18,13 @@ function discontinue({ product, premiums, coverages }: ProductDraft): ProductDra
     premiums: product.source === 'damoa' ? [] : premiums,
     coverages,
   };
+}
+
+/** A row that was imported ahead of its download keeps what no download states. */
+function correctionsOf({ origin, product }: Entry): Partial<ProductFields> {
+  if (origin.download) return origin.corrections;
+  const { productCode, policyDocUrl } = product;
+  return { ...(productCode && { productCode }), ...(policyDocUrl && { policyDocUrl }) };
 }
 
 /** Restates every product that the accepted slices list, or tell of by leaving it out. */
@@ -43,15 +50,16 @@ export function applySlices(
     .map(({ product }) => product.id);
 
   for (const id of new Set(affected)) {
-    const origin = revision.get(id)?.origin;
-    const before = origin?.download;
+    const entry = revision.get(id);
+    const before = entry?.origin.download;
     const seen = sightings.get(id);
     const now = seen && mergeSightings(seen, current);
     const download = before && (!now || hasLostItsQuotes(now, before)) ? discontinue(before) : now;
     if (!download) continue;
+    const corrections = entry ? correctionsOf(entry) : {};
     revision.put(
-      withCorrections(download.product, origin?.corrections),
-      { download, catalogId: null },
+      withCorrections(download.product, corrections),
+      { download, corrections, catalogId: null },
       { premiums: () => download.premiums, coverages: download.coverages },
     );
   }
