@@ -36,7 +36,7 @@ export function usePreferences(): Preferences {
   return useStore(useServices().preferences.store);
 }
 
-export function useLanguage(): Language {
+export function usePreferredLanguage(): Language {
   const { preferences } = useServices();
   return useStore(preferences.store, preferences.language);
 }

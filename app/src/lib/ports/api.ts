@@ -4,6 +4,9 @@ import type { ClauseList } from '@naranhi/core/lib/contract/policy';
 import type { SearchPage, SearchQuery } from '@naranhi/core/lib/contract/products';
 import type { QaReply, QaRequest, Quota } from '@naranhi/core/lib/contract/qa';
 
+/** How long the app waits for the server before it offers Retry. */
+export const TIMEOUT_MS = 15_000;
+
 /** Every way in which a call can fail. */
 export type FailureKind =
   | 'unreachable'
