@@ -1,6 +1,7 @@
 import { genderSchema, MAX_AGE } from '@naranhi/core/lib/catalog';
 import { z } from 'zod';
 import { daysInMonth } from '../utils/calendar';
+import { parseWholeNumber } from '../utils/wholeNumber';
 import { ageOf, todayInKorea } from './age';
 
 export const profileSchema = z.object({
@@ -20,7 +21,9 @@ export const EMPTY_PROFILE: Profile = {
 
 /** The form reports one of these as an error's message, and the screen words it. */
 export type ProfileProblem = 'year' | 'yearMissing' | 'month' | 'day' | 'future' | 'tooOld';
-type BirthField = 'birthYear' | 'birthMonth' | 'birthDay';
+
+export const BIRTH_FIELDS = ['birthYear', 'birthMonth', 'birthDay'] as const;
+export type BirthField = (typeof BIRTH_FIELDS)[number];
 
 function findProblem(profile: Profile, now: Date): [BirthField, ProfileProblem] | null {
   const { birthYear: year, birthMonth: month, birthDay: day } = profile;
@@ -34,11 +37,9 @@ function findProblem(profile: Profile, now: Date): [BirthField, ProfileProblem] 
   return ageOf(profile, now) ? null : ['birthYear', 'tooOld'];
 }
 
-/** Null for an empty field, and NaN for anything but digits. */
-function readDigits(typed: string): number | null {
-  const text = typed.normalize('NFKC').trim();
-  if (text === '') return null;
-  return /^\d+$/.test(text) ? Number(text) : NaN;
+/** Null for an empty field. Anything but a number becomes NaN, which no check lets through. */
+function readField(text: string): number | null {
+  return text.trim() === '' ? null : (parseWholeNumber(text, 1, 9999) ?? NaN);
 }
 
 export const profileFormSchema = z
@@ -50,9 +51,9 @@ export const profileFormSchema = z
   })
   .transform((form, context): Profile => {
     const profile = {
-      birthYear: readDigits(form.birthYear),
-      birthMonth: readDigits(form.birthMonth),
-      birthDay: readDigits(form.birthDay),
+      birthYear: readField(form.birthYear),
+      birthMonth: readField(form.birthMonth),
+      birthDay: readField(form.birthDay),
       gender: form.gender,
     };
     const problem = findProblem(profile, new Date());

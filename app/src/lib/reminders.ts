@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { addMonths, completedMonths } from '../utils/calendar';
 
 export const REPEATS = ['none', 'monthly', 'yearly'] as const;
-export type Repeat = (typeof REPEATS)[number];
 
 export const storedReminderSchema = z.object({
   id: z.string(),
@@ -20,14 +19,6 @@ export interface Reminder extends StoredReminder {
   /** The next time it is due, or the last if it never will be again. */
   fireAt: Date;
   state: 'scheduled' | 'fired' | 'cancelled';
-}
-
-/** What the form decides. */
-export interface ReminderDraft {
-  product: { id: string; name: string } | null;
-  fireAt: Date;
-  repeat: Repeat;
-  note: string;
 }
 
 /** The first time that a reminder is due after an instant, if it ever is. */
@@ -52,7 +43,7 @@ export function reminderAt(stored: StoredReminder, now: Date): Reminder {
 
 /** An edit that leaves the time and repeat alone keeps the day from which repeats count. */
 export function startOf(
-  { fireAt, repeat }: Pick<ReminderDraft, 'fireAt' | 'repeat'>,
+  { fireAt, repeat }: Pick<Reminder, 'fireAt' | 'repeat'>,
   edited: Reminder | undefined,
 ): string {
   const unchanged = edited?.fireAt.getTime() === fireAt.getTime() && edited.repeat === repeat;

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import * as notificationCopy from '../lib/copy/notification';
+import { reminders as reminderCopy } from '../lib/copy/reminders';
 import type { NotificationPermission } from '../lib/ports/notifications';
 import type { Plugins } from '../lib/ports/plugins';
 import { isOnItsWay, planOccurrences, type Occurrence } from '../lib/reminderPlan';
@@ -47,7 +47,9 @@ export function createReminderScheduler(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = false;
 
-  const copy = (): typeof notificationCopy.ko => notificationCopy[preferences.language()];
+  function copy(): Record<'channel' | 'title' | 'body', string> {
+    return reminderCopy[preferences.language()].notification;
+  }
 
   async function apply(plan: Occurrence[], reminders: StoredReminder[], now: Date): Promise<void> {
     const pending = await notifications.pendingIds();

@@ -4,10 +4,8 @@ import type { Notifications } from '../lib/ports/notifications';
 import type { Plugins } from '../lib/ports/plugins';
 import {
   reminderAt,
-  startOf,
   storedReminderSchema,
   type Reminder,
-  type ReminderDraft,
   type StoredReminder,
 } from '../lib/reminders';
 import { useServices } from './context';
@@ -20,17 +18,17 @@ import {
 import type { Storage, StoredCollection, Undo } from './storage';
 
 /** Unless it is `scheduled`, the reminder was stored as cancelled. */
-export type ScheduleOutcome = 'scheduled' | 'denied' | 'failed';
+export type ScheduleOutcome = 'scheduled' | 'switchedOff' | 'denied' | 'failed';
 
 export interface RemindersService {
   store: StoredCollection<StoredReminder>['store'];
   scheduler: ReminderScheduler;
   onTap: Notifications['onTap'];
   ofProduct(productId: string): StoredReminder[];
-  /** Creates a reminder or replaces `edited`, asking for permission if that is still open. */
-  save(draft: ReminderDraft, edited?: Reminder): Promise<ScheduleOutcome>;
+  /** Creates or replaces a reminder, asking for permission if that is still open. */
+  save(reminder: Omit<StoredReminder, 'cancelled'>): Promise<ScheduleOutcome>;
   switchOn(id: string): Promise<ScheduleOutcome>;
-  switchOff(id: string): Promise<void>;
+  switchOff(id: string): Promise<ScheduleOutcome>;
   remove(ids: readonly string[]): Promise<Undo>;
 }
 
@@ -47,19 +45,20 @@ export function createReminders(
   const list = (): StoredReminder[] => [...entries.store.getState().values()];
   const scheduler = createReminderScheduler(plugins, preferences, list);
 
-  async function setCancelled(id: string, cancelled: boolean): Promise<void> {
-    await entries.update(id, (reminder) => ({ ...reminder, cancelled }));
+  async function switchOff(id: string): Promise<ScheduleOutcome> {
+    await entries.update(id, (reminder) => ({ ...reminder, cancelled: true }));
     await scheduler.sync();
+    return 'switchedOff';
   }
 
-  async function schedule(reminder: Omit<StoredReminder, 'cancelled'>): Promise<ScheduleOutcome> {
+  async function save(reminder: Omit<StoredReminder, 'cancelled'>): Promise<ScheduleOutcome> {
     const wiped = storage.watchForWipe();
     const allowed = await scheduler.askPermission();
     if (!wiped()) await entries.put(reminder.id, { ...reminder, cancelled: !allowed });
     await scheduler.sync();
     if (!allowed) return 'denied';
     if (!scheduler.status.getState().failed) return 'scheduled';
-    await setCancelled(reminder.id, true);
+    await switchOff(reminder.id);
     return 'failed';
   }
 
@@ -68,20 +67,12 @@ export function createReminders(
     scheduler,
     onTap: (listener) => plugins.notifications.onTap(listener),
     ofProduct: (productId) => list().filter((reminder) => reminder.productId === productId),
-    save: (draft, edited) =>
-      schedule({
-        id: edited?.id ?? plugins.device.newId(),
-        productId: draft.product?.id ?? null,
-        productName: draft.product?.name ?? null,
-        startsAt: startOf(draft, edited),
-        repeat: draft.repeat,
-        note: draft.note,
-      }),
+    save,
     async switchOn(id) {
       const reminder = entries.store.getState().get(id);
-      return reminder ? schedule(reminder) : 'failed';
+      return reminder ? save(reminder) : 'failed';
     },
-    switchOff: (id) => setCancelled(id, true),
+    switchOff,
     async remove(ids) {
       const wiped = storage.watchForWipe();
       const removed = list().filter(({ id }) => ids.includes(id));

@@ -1,3 +1,102 @@
 import { defineCopy } from './defineCopy';
+import { privacy } from './privacy';
+import { profile } from './profile';
 
-export const settings = defineCopy({ ko: {}, en: {} });
+export const settings = defineCopy({
+  ko: {
+    title: '설정',
+    profile: profile.ko,
+    privacy: privacy.ko,
+    language: '언어',
+    permission: {
+      title: '알림 권한',
+      granted: '허용됨',
+      denied: '꺼짐',
+      undetermined: '허용 전',
+    },
+    sources: {
+      title: '데이터 출처',
+      intro: '공시된 자료를 그대로 옮겨요. 공시에 없는 값은 짐작해서 채우지 않아요.',
+      updatedOn: '마지막 업데이트 {{date}}',
+      lastUpdate: '마지막 업데이트',
+      never: '아직 없음',
+      totals: '상품 {{total, number}}개 · 판매 중 {{onSale, number}}개',
+      list: '출처',
+      asOf: '최근 공시일 {{date}}',
+      undated: '공시일을 알 수 없어요',
+      products: '{{count, number}}개',
+      insurers: '보험사 {{count}}곳',
+      insurersNote: '여기에 없는 보험사의 상품은 검색에 나오지 않아요.',
+      samples: '샘플 데이터의 보험사와 보험료는 모두 지어낸 것이에요.',
+      empty: '아직 등록된 상품이 없어요',
+      emptyMessage: '공시 자료가 들어오면 출처와 날짜가 여기에 나와요.',
+    },
+    deleteAll: {
+      title: '모든 로컬 데이터 삭제',
+      question: '나란히에 저장한 데이터를 모두 삭제할까요?',
+      message:
+        '프로필, 저장한 상품, 알림, 질문 기록, 내려받은 약관이 지워지고 처음 화면으로 돌아가요. 되돌릴 수 없어요.',
+      confirm: '모두 삭제',
+      done: '모두 삭제했어요',
+      failed: '모두 삭제하지 못했어요. 다시 시도해 주세요.',
+    },
+    discard: {
+      title: '저장하지 않고 나갈까요?',
+      message: '입력한 내용이 사라져요.',
+      leave: '나가기',
+      stay: '계속 쓰기',
+    },
+    about: '나란히는 보험을 팔거나 중개하지 않아요.',
+    font: '글꼴 Pretendard © 길형진 · SIL Open Font License 1.1',
+    icons: '아이콘 Lucide · ISC License',
+  },
+  en: {
+    title: 'Settings',
+    profile: profile.en,
+    privacy: privacy.en,
+    language: 'Language',
+    permission: {
+      title: 'Notification permission',
+      granted: 'Allowed',
+      denied: 'Off',
+      undetermined: 'Not set',
+    },
+    sources: {
+      title: 'Data sources',
+      intro: 'Figures are shown as disclosed. Nothing missing from a disclosure is guessed.',
+      updatedOn: 'Last catalog update {{date}}',
+      lastUpdate: 'Last catalog update',
+      never: 'None yet',
+      totals: '{{total, number}} listed · {{onSale, number}} on sale',
+      list: 'Sources',
+      asOf: 'Latest disclosure {{date}}',
+      undated: 'Disclosure date unknown',
+      products: '{{count, number}} products',
+      products_one: '1 product',
+      insurers: '{{count}} insurers',
+      insurers_one: '1 insurer',
+      insurersNote: "Products of other insurers don't appear in a search.",
+      samples: 'The insurers and premiums in the sample data are made up.',
+      empty: 'The catalog is empty',
+      emptyMessage: 'Sources and their dates appear here once disclosures are loaded.',
+    },
+    deleteAll: {
+      title: 'Delete all local data',
+      question: 'Delete all Naranhi data on this phone?',
+      message:
+        "Your profile, saved products, reminders, questions and downloaded policies are erased, and the app starts over. This can't be undone.",
+      confirm: 'Delete all',
+      done: 'All local data deleted',
+      failed: "Couldn't delete everything. Please try again.",
+    },
+    discard: {
+      title: 'Leave without saving?',
+      message: 'What you entered will be lost.',
+      leave: 'Leave',
+      stay: 'Keep editing',
+    },
+    about: "Naranhi doesn't sell or broker insurance.",
+    font: 'Pretendard font © Kil Hyung-jin · SIL Open Font License 1.1',
+    icons: 'Lucide icons · ISC License',
+  },
+});
