@@ -1,10 +1,12 @@
 import { parseArticleHeading, type ArticleHeading } from './headings';
 import type { Paragraph } from './paragraphs';
-import { toneOf } from './wording';
+import { toneOf, type Tone } from './wording';
 
 export interface Article extends ArticleHeading {
   /** The heading's place among the paragraphs. */
   index: number;
+  /** Of its first sentence, and null if it has none. */
+  tone: Tone | null;
 }
 
 /** How many headings ahead to look for the one that is due, before taking one out of turn. */
@@ -26,25 +28,35 @@ export function findArticleRuns(paragraphs: Paragraph[]): Article[][] {
     if (verdict === 'starts') runs.push([candidate]);
     if (verdict === 'continues') run.push(candidate);
   });
-  return runs;
+  // A guide that points to articles lists them in order too, but without their text.
+  return runs.filter((run) => run.filter(({ tone }) => tone).length * 2 >= run.length);
 }
 
 function findCandidates(paragraphs: Paragraph[]): Article[] {
-  const all = paragraphs.flatMap(({ text, continued }, index) => {
+  const headings = paragraphs.flatMap(({ text, continued }, index) => {
     const heading = continued ? null : parseArticleHeading(text);
     return heading ? [{ ...heading, index }] : [];
   });
-  const tones = all.map(({ index }, at) => {
-    const end = Math.min(all[at + 1]?.index ?? Infinity, index + TONE_PARAGRAPHS);
-    return paragraphs
-      .slice(index, end)
-      .map(({ text }) => toneOf(text))
-      .find(Boolean);
+  const all = headings.map((heading, at) => {
+    const end = Math.min(headings[at + 1]?.index ?? Infinity, heading.index + TONE_PARAGRAPHS);
+    return { ...heading, tone: toneOf(paragraphs.slice(heading.index, end)) };
   });
-  const own = tones.includes('polite') ? all.filter((_, at) => tones[at] !== 'plain') : all;
+  const isPolite = all.some(({ tone }) => tone === 'polite');
+  const own = isPolite ? all.filter((each, at) => each.tone !== 'plain' || fillsGap(all, at)) : all;
   // Where articles are 제N조, "1. (…)" is an item of a list.
   const formal = own.filter(({ heading }) => heading.startsWith('제'));
   return formal.length * 2 > own.length ? formal : own;
+}
+
+/** An article of the policy's own can open with a quotation, or slip into a statute's tone. */
+function fillsGap(all: Article[], at: number): boolean {
+  const [before, article, after] = [all[at - 1], all[at]!, all[at + 1]];
+  return (
+    before?.tone === 'polite' &&
+    after?.tone === 'polite' &&
+    follows(before, article) &&
+    follows(article, after)
+  );
 }
 
 function judge(

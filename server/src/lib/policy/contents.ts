@@ -1,4 +1,5 @@
-import { isDivisionTitle, parseAppendixHeading, parseArticleHeading } from './headings';
+import { groupBy } from '../../utils/maps';
+import { isDivisionTitle, namesRider, parseAppendixHeading, parseArticleHeading } from './headings';
 import type { Paragraph } from './paragraphs';
 import { endsWithLeader, holdsSentence } from './wording';
 
@@ -16,13 +17,32 @@ const MAX_INTERRUPTION = 4;
 export function withoutContents(paragraphs: Paragraph[]): Paragraph[] {
   const leftOut = new Set<Paragraph>();
   for (const entries of findStretches(paragraphs)) {
-    const stretch = paragraphs.slice(entries[0], endOfContents(paragraphs, entries) + 1);
-    const count = entries.filter((index) => index < entries[0]! + stretch.length).length;
-    const titled = CONTENTS_TITLE.test(stretch[0]?.text ?? '');
-    if (count < (titled ? MIN_ENTRIES_UNDER_TITLE : MIN_ENTRIES)) continue;
-    if (count * 2 > stretch.length) for (const paragraph of stretch) leftOut.add(paragraph);
+    const start = startOfContents(paragraphs, entries);
+    const end = endOfContents(paragraphs, entries);
+    const inside = entries.filter((index) => index >= start && index <= end);
+    if (
+      !isContents(
+        inside.map((index) => paragraphs[index]!.text),
+        end - start + 1,
+      )
+    )
+      continue;
+    for (const paragraph of paragraphs.slice(start, end + 1)) leftOut.add(paragraph);
   }
-  return paragraphs.filter((paragraph) => !leftOut.has(paragraph));
+  return [...groupBy(paragraphs, ({ page }) => page).values()].flatMap((page) => {
+    const kept = page.filter((paragraph) => !leftOut.has(paragraph));
+    const onlyScraps =
+      kept.length * 2 < page.length && !kept.some(({ text }) => holdsSentence(text));
+    return onlyScraps ? [] : kept;
+  });
+}
+
+function isContents(entries: string[], lineCount: number): boolean {
+  if (entries.length * 2 <= lineCount) return false;
+  if (entries.some((text) => CONTENTS_TITLE.test(text)))
+    return entries.length >= MIN_ENTRIES_UNDER_TITLE;
+  // A clause can list riders too, but not with their pages.
+  return entries.filter((text) => !namesRider(text)).length >= MIN_ENTRIES;
 }
 
 function findStretches(paragraphs: Paragraph[]): number[][] {
@@ -49,20 +69,36 @@ function isEntry(text: string): boolean {
     isDivisionTitle(name) ||
     parseArticleHeading(name) !== null ||
     parseAppendixHeading(name) !== null ||
-    (name !== text && /특약|약관/.test(name))
+    namesRider(name) ||
+    (name !== text && name.endsWith('약관'))
   );
 }
 
-/** The policy's own first titles follow the contents with no sentence between, and look like entries. */
+function hasPageNumber(text: string): boolean {
+  return endsWithLeader(text) || PAGE_NUMBER.test(text);
+}
+
+/** Headings of tables on the pages before can look like entries. */
+function startOfContents(paragraphs: Paragraph[], entries: number[]): number {
+  const sure = entries
+    .map((index) => paragraphs[index]!)
+    .find(({ text }) => CONTENTS_TITLE.test(text) || hasPageNumber(text));
+  const start = entries.findIndex((index) => paragraphs[index]!.page === sure?.page);
+  return entries[start > 0 && start <= MIN_ENTRIES ? start : 0]!;
+}
+
+/** The policy's own first titles follow with no sentence between, and look like entries. */
 function endOfContents(paragraphs: Paragraph[], entries: number[]): number {
-  const numbered = entries.filter((index) => {
-    const { text } = paragraphs[index]!;
-    return endsWithLeader(text) || PAGE_NUMBER.test(text);
-  });
+  const numbered = entries.filter((index) => hasPageNumber(paragraphs[index]!.text));
   if (numbered.length * 3 > entries.length) return numbered.at(-1)!;
-  // Without page numbers, they end before the page where the articles start again.
-  const last = paragraphs[entries.at(-1)!]!;
-  const startsAgain = parseArticleHeading(last.text)?.number.every((part) => part === 1);
-  if (!startsAgain) return entries.at(-1)!;
-  return entries.findLast((index) => paragraphs[index]!.page < last.page) ?? entries.at(-2) ?? -1;
+  const lastPage = paragraphs[entries.at(-1)!]!.page;
+  const before = entries.filter((index) => paragraphs[index]!.page < lastPage);
+  const opensPolicy = entries.slice(before.length).some((index) => {
+    const { text } = paragraphs[index]!;
+    return namesRider(text) || parseArticleHeading(text)?.number.at(-1) === 1;
+  });
+  if (opensPolicy && entries.length - before.length < MIN_ENTRIES && before.length)
+    return before.at(-1)!;
+  const hasText = holdsSentence(paragraphs[entries.at(-1)! + 1]?.text ?? '');
+  return entries.at(hasText ? -2 : -1) ?? -1;
 }

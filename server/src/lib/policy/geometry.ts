@@ -7,6 +7,8 @@ export interface BodyStyle {
   maxLeading: number;
 }
 
+/** From this multiple of the body's size, type is a title's. */
+export const TITLE_SCALE = 1.15;
 const USUAL_MAX_LEADING = 2;
 
 export function measureBody(pages: PageText[]): BodyStyle {
@@ -50,4 +52,8 @@ export function isNextLine(upper: TextLine, lower: TextLine, body: BodyStyle): b
 
 export function isSameSize(a: { size: number }, b: { size: number }): boolean {
   return Math.abs(a.size - b.size) <= 0.06 * a.size;
+}
+
+export function rightEdge(lines: TextLine[]): number {
+  return lines.reduce((edge, line) => Math.max(edge, line.right), 0);
 }

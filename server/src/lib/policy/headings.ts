@@ -24,7 +24,7 @@ const CLOSING = ')]】〕）］>〉';
 const ARTICLE = /^제 ?(\d{1,4})(?: ?- ?(\d{1,3}))? ?조(?: ?의 ?(\d{1,2}))?/;
 /** Some insurers number their clauses as in "3. (보험금의 지급사유)". */
 const NUMBERED_CLAUSE = /^(\d{1,3})(?:-(\d{1,2}))?\.(?= ?\()/;
-const APPENDIX_WORD = '(?:별 ?표|부 ?표|별 ?첨|붙 ?임|부 ?록|별 ?지)';
+const APPENDIX_WORD = '(?:별 ?표|부 ?표|별 ?첨|붙 ?임|부 ?록|별 ?지|표(?= ?\\d))';
 const APPENDIX = new RegExp(
   String.raw`^(?:[[(<【〔〈] ?(${APPENDIX_WORD}(?:[ 가-힣-]{0,12}\d[\d-]{0,5}(?:의 ?\d)?)?) ?[\])>】〕〉]|(${APPENDIX_WORD} ?\d[\d-]{0,5})(?=[ .:｜]|$))`,
 );
@@ -56,8 +56,9 @@ function splitBracketed(text: string): { title: string; rest: string } | null {
       return { title: text.slice(1, index).trim(), rest: text.slice(index + 1) };
     }
   }
-  // A title that ends in brackets of its own often lacks the last one.
-  return isTitle(text) ? { title: text.slice(1).trim(), rest: '' } : null;
+  // Its brackets do not pair up, which is a common slip.
+  const [, title, rest = ''] = /^.\(?(.{1,60}?)[)\]】]( ①.*)?$/.exec(text) ?? [];
+  return title && isTitle(title) ? { title, rest } : null;
 }
 
 function bareTitle(text: string): { title: string; rest: string } | null {
@@ -83,10 +84,17 @@ export function isDivisionTitle(text: string): boolean {
   return /^[^가-힣\d]{0,2}제 ?\d{1,2} ?[관장절편][ .]/.test(text) && isTitle(text);
 }
 
-export function isLabelOnly(text: string): boolean {
-  return parseAppendixHeading(text)?.title === '';
+export function isWholeHeading(text: string): boolean {
+  return (
+    parseArticleHeading(text)?.rest === '' ||
+    isDivisionTitle(text) ||
+    parseAppendixHeading(text) !== null
+  );
 }
 
-export function isWholeHeading(text: string): boolean {
-  return parseArticleHeading(text)?.rest === '' || isDivisionTitle(text) || isLabelOnly(text);
+export function namesRider(text: string): boolean {
+  return (
+    isTitle(text) &&
+    /.{2}(?:특약|특별 ?약관|추가 ?약관)[Ⅰ-Ⅻ]?(?: ?\([^)]*\))*(?: ?약관)?$/.test(text)
+  );
 }

@@ -1,10 +1,14 @@
-import { isNextLine, isSameSize, type BodyStyle } from './geometry';
+import { isNextLine, isSameSize, rightEdge, TITLE_SCALE, type BodyStyle } from './geometry';
 import { isWholeHeading } from './headings';
 import type { TextLine } from './pageText';
+import type { Column } from './readingOrder';
 import { endsSentence, endsWithLeader, hasOpenBracket, isMarkerOnly, startsItem } from './wording';
 
-/** How a line follows the one before it. A wrap may fall inside a word. */
-export type Joint = 'break' | 'wrap' | 'space' | 'cell';
+/**
+ * How a line follows the one before it. A wrap may fall inside a word. So may a `cellWrap`, but in
+ * a narrow cell the author often breaks lines by hand, whatever the writer does elsewhere.
+ */
+export type Joint = 'break' | 'wrap' | 'cellWrap' | 'space' | 'cell';
 
 /** Lines that stand close under one another: some paragraphs, or one table cell. */
 interface Stack {
@@ -14,12 +18,10 @@ interface Stack {
 
 /** These open a paragraph, or a reference in the middle of a sentence. */
 const MAY_START_PARAGRAPH = /^(?:[[<【〔(·ㆍ]|제 ?\d[\d-]* ?[조관장절편])/;
-const TITLE_SIZE = 1.15;
 
 /** The joint before each of a column's lines. */
-export function findJoints(lines: TextLine[], body: BodyStyle): Joint[] {
+export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] {
   const stacks = splitStacks(lines, body);
-  const margin = rightEdge(lines);
   const beside: boolean[] = [];
   stacks.forEach((stack, index) => {
     beside.push(index > 0 && isBeside(stacks[index - 1]!, stack, beside[index - 1]!));
@@ -27,29 +29,27 @@ export function findJoints(lines: TextLine[], body: BodyStyle): Joint[] {
 
   return stacks.flatMap((stack, index) => {
     const rowGoesOn = beside[index + 1] ?? false;
-    const hasOwnEdge = beside[index] || rowGoesOn || isBoxedProse(stack);
+    const isCell = beside[index] || rowGoesOn;
+    const edge = isCell || isBoxedProse(stack) ? stack.right : margin;
     return stack.lines.map((line, at): Joint => {
       const upper = stack.lines[at - 1];
       if (!upper) return beside[index] ? jointInRow(stacks[index - 1]!, line) : 'break';
       if (continuesTitle(upper, line, body)) return 'space';
-      if (wraps(upper, line, hasOwnEdge ? stack.right : margin)) return 'wrap';
+      if (wraps(upper, line, edge)) return isCell && upper.text.length < 25 ? 'cellWrap' : 'wrap';
       return rowGoesOn ? 'space' : 'break';
     });
   });
-}
-
-export function rightEdge(lines: TextLine[]): number {
-  return lines.reduce((edge, line) => Math.max(edge, line.right), 0);
 }
 
 /** Whether `lower` goes on from `upper` for want of room before `edge`. */
 export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
   if (lower.bulleted || !isSameSize(upper, lower) || endsWithLeader(upper.text)) return false;
   const room = (edge - upper.right) / upper.size;
-  if (/[니한된있없같는본]$/.test(upper.text) && lower.text.startsWith('다.')) return true;
+  if (/[니한된있없같는본]$/.test(upper.text) && /^다[.)\]]/.test(lower.text)) return true;
   if (startsItem(lower.text))
     return room < 1.5 && hasOpenBracket(upper.text) && /^\d+\)/.test(lower.text);
   if (endsSentence(upper.text)) return room < 1.5 && !MAY_START_PARAGRAPH.test(lower.text);
+  if (room > 1.5 && /^[·ㆍ]/.test(lower.text)) return false;
   if (room > 1.5 && isWholeHeading(upper.text) && !hasOpenBracket(upper.text)) return false;
   const firstWord = lower.text.split(' ', 1)[0]!;
   const firstWordWidth = ((lower.right - lower.left) * firstWord.length) / lower.text.length;
@@ -57,24 +57,38 @@ export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
 }
 
 function splitStacks(lines: TextLine[], body: BodyStyle): Stack[] {
-  const starts = lines.map(
-    (line, index) => index === 0 || !isNextLine(lines[index - 1]!, line, body),
-  );
-  // A cell does not reach over its neighbour, so a line that does is prose next to the table.
-  lines.forEach((line, index) => {
-    const before = lines[index - 1];
-    if (!before || line.left < before.right || line.baseline > before.baseline + line.size) return;
-    for (let at = index - 1; !starts[at]; at--) {
-      if (lines[at - 1]!.right > line.left) starts[at++] = true;
-    }
-    for (let at = index + 1; starts[at] === false; at++) {
-      if (lines[at]!.left < before.right - line.size && !isMarkerOnly(before.text))
-        starts[at--] = true;
-    }
-  });
   const groups: TextLine[][] = [];
-  lines.forEach((line, index) => (starts[index] ? groups.push([line]) : groups.at(-1)!.push(line)));
-  return groups.map((group) => ({ lines: group, right: rightEdge(group) }));
+  lines.forEach((line, index) => {
+    if (index > 0 && isNextLine(lines[index - 1]!, line, body)) groups.at(-1)!.push(line);
+    else groups.push([line]);
+  });
+  return groups
+    .flatMap((group, index) => cutOutCell(group, groups[index - 1]?.at(-1), groups[index + 1]?.[0]))
+    .filter((group) => group.length)
+    .map((group) => ({ lines: group, right: rightEdge(group) }));
+}
+
+/** A cell does not reach over its neighbours, so lines that do are prose above or below the table. */
+function cutOutCell(group: TextLine[], before?: TextLine, after?: TextLine): TextLine[][] {
+  let start = 0;
+  let end = group.length;
+  if (before && standsRight(before, group[0]!) && !isMarkerOnly(before.text)) {
+    const below = group.findIndex((line) => line.left < before.right - line.size);
+    if (below > 0) end = below;
+  }
+  if (after && standsRight(group.at(-1)!, after)) {
+    start =
+      group
+        .slice(0, -1)
+        .findLastIndex((line) => line.right > after.left || isWholeHeading(line.text)) + 1;
+    if (start > 0 && start < group.length - 1 && endsSentence(group[start]!.text)) start++;
+  }
+  const [first, second] = start < end ? [start, end] : [end, start];
+  return [group.slice(0, first), group.slice(first, second), group.slice(second)];
+}
+
+function standsRight(line: TextLine, next: TextLine): boolean {
+  return next.left >= line.right && next.baseline <= line.baseline + next.size;
 }
 
 /** A cell that spans several rows is centred in them, so within a row the next cell may be lower. */
@@ -84,11 +98,13 @@ function isBeside(previous: Stack, stack: Stack, inRow: boolean): boolean {
   return inRow || first.baseline <= previous.lines.at(-1)!.baseline + first.size;
 }
 
-/** A wide gap also follows a list's number, and spreads a short word: 목   차. */
+/** A wide gap also follows a list's number, leaves a blank to fill in, and spreads a short word: 목   차. */
 function jointInRow(previous: Stack, line: TextLine): Joint {
   const before = previous.lines.at(-1)!.text;
   if (/^[가-힣]$/.test(before) && /^[가-힣]$/.test(line.text)) return 'wrap';
-  return isMarkerOnly(before) ? 'space' : 'cell';
+  return isMarkerOnly(before) || /[(:｜]$/.test(before) || line.text.startsWith(':')
+    ? 'space'
+    : 'cell';
 }
 
 function isBoxedProse({ lines }: Stack): boolean {
@@ -99,7 +115,7 @@ function isBoxedProse({ lines }: Stack): boolean {
 
 function continuesTitle(upper: TextLine, lower: TextLine, body: BodyStyle): boolean {
   return (
-    upper.size >= body.size * TITLE_SIZE &&
+    upper.size >= body.size * TITLE_SCALE &&
     isSameSize(upper, lower) &&
     upper.text.length < 30 &&
     !endsSentence(upper.text) &&

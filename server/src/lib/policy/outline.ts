@@ -1,5 +1,8 @@
 import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
+import { fold } from '@naranhi/core/utils/text';
+import { groupBy } from '../../utils/maps';
 import { findArticleRuns } from './articleRuns';
+import { isDivisionTitle, isTitle } from './headings';
 import { findOtherSections, GUIDE, type Section } from './otherSections';
 import type { Paragraph } from './paragraphs';
 import { nameParts, partName, type Part } from './parts';
@@ -13,37 +16,74 @@ export function outline(paragraphs: Paragraph[]): Section[] {
     part ? (part.titleIndex ?? part.articles[0]!.index) : paragraphs.length;
 
   const opening: Section = { kind: 'summary', part: GUIDE, heading: GUIDE, start: 0, bodyStart: 0 };
-  const sections = [opening, ...findOtherSections(paragraphs, opening, startOf(parts[0]))];
-  parts.forEach((part, at) => {
-    const own = sectionsOf(part, paragraphs);
-    const others = findOtherSections(paragraphs, own.at(-1)!, startOf(parts[at + 1]));
-    for (const section of [...own, ...others]) sections.push(section);
-  });
-  return shareLastAppendices(sections, parts.at(-1));
-}
-
-function sectionsOf({ name, titleIndex, articles }: Part, paragraphs: Paragraph[]): Section[] {
-  const sections = articles.map(({ heading, index, rest }): Section => {
-    return { kind: 'article', part: name, heading, start: index, bodyStart: index + 1, lead: rest };
-  });
-  if (titleIndex === undefined) return sections;
-  const heading = partName(paragraphs[titleIndex]!.text);
-  return [
-    { kind: 'summary', part: name, heading, start: titleIndex, bodyStart: titleIndex + 1 },
-    ...sections,
+  const sections = [
+    opening,
+    ...findOtherSections(paragraphs, opening, startOf(parts[0])),
+    ...parts.flatMap((part, at) => {
+      const own = [...preambleOf(part, paragraphs), ...articlesOf(part, paragraphs)];
+      return [...own, ...findOtherSections(paragraphs, own.at(-1)!, startOf(parts[at + 1]))];
+    }),
   ];
+  return shareAppendices(sections, paragraphs);
 }
 
-/** Where the main contract has no numbered tables of its own, those after the last rider serve all. */
-function shareLastAppendices(sections: Section[], last: Part | undefined): Section[] {
-  const isNumbered = ({ kind, heading }: Section): boolean =>
-    kind === 'appendix' && /^[별부]표[^(]*\d/.test(heading);
-  if (!last || sections.some((each) => isNumbered(each) && each.part === MAIN_CONTRACT))
-    return sections;
-  const first = sections.find((each) => isNumbered(each) && each.start > last.articles[0]!.index);
-  return sections.map((section) =>
-    first && section.kind === 'appendix' && section.start >= first.start
-      ? { ...section, part: SHARED_APPENDICES }
-      : section,
+function preambleOf({ name, titleIndex: start }: Part, paragraphs: Paragraph[]): Section[] {
+  if (start === undefined) return [];
+  const heading = partName(paragraphs[start]!.text);
+  return [{ kind: 'summary', part: name, heading, start, bodyStart: start + 1 }];
+}
+
+/** Articles that are repeated for each cover take the cover's title into their headings. */
+function articlesOf({ name, articles }: Part, paragraphs: Paragraph[]): Section[] {
+  const byHeading = groupBy(articles, ({ heading }) => heading);
+  let cover = '';
+  return articles.map(({ heading, index, rest }, at) => {
+    const above = paragraphs[index - 1]!;
+    const repeats = byHeading.get(heading)!.length > 1;
+    const opensCover =
+      repeats &&
+      at > 0 &&
+      above.scale > 1.05 &&
+      isTitle(above.text) &&
+      !isDivisionTitle(above.text);
+    if (opensCover) cover = ` [${partName(above.text)}]`;
+    return {
+      kind: 'article',
+      part: name,
+      heading: repeats ? heading + cover : heading,
+      start: opensCover ? index - 1 : index,
+      bodyStart: index + 1,
+      lead: rest,
+    };
+  });
+}
+
+/** Tables that follow a rider serve all parts, from the first that the main contract cites and lacks. */
+function shareAppendices(sections: Section[], paragraphs: Paragraph[]): Section[] {
+  const labelOf = ({ heading }: Section): string => heading.split('(', 1)[0]!;
+  const ownLabels = new Set(sections.filter(({ part }) => part === MAIN_CONTRACT).map(labelOf));
+  const mainText = fold(
+    sections
+      .flatMap(({ part, start }, at) =>
+        part === MAIN_CONTRACT ? paragraphs.slice(start, sections[at + 1]?.start) : [],
+      )
+      .map(({ text }) => text)
+      .join(''),
   );
+  const first = sections.findIndex((section) => {
+    const label = labelOf(section);
+    return (
+      section.kind === 'appendix' &&
+      /\d/.test(label) &&
+      !ownLabels.has(label) &&
+      mainText.includes(label)
+    );
+  });
+  let shared = false;
+  return sections.map((section, at) => {
+    shared = at === first || (shared && section.kind !== 'article');
+    return shared && section.kind === 'appendix'
+      ? { ...section, part: SHARED_APPENDICES }
+      : section;
+  });
 }

@@ -72,13 +72,22 @@ function splitRows(glyphs: Glyph[]): Glyph[][] {
   let row: Glyph[] = [];
   let baseline = -Infinity;
   for (const glyph of glyphs) {
-    if (Math.abs(glyph.baseline - baseline) >= NEW_ROW_SHIFT) {
+    if (Math.abs(glyph.baseline - baseline) >= NEW_ROW_SHIFT && !isSuperscript(glyph, row)) {
       rows.push((row = []));
       baseline = glyph.baseline;
     }
     row.push(glyph);
   }
   return rows;
+}
+
+/** A footnote mark such as 주1). */
+function isSuperscript({ left, baseline, size }: Glyph, row: Glyph[]): boolean {
+  const first = row[0];
+  if (!first || size > first.size * 0.8 || baseline > first.baseline) return false;
+  return (
+    first.baseline - baseline < first.size * 0.7 && Math.abs(left - row.at(-1)!.right) < first.size
+  );
 }
 
 function readRow(row: Glyph[]): TextLine[] {

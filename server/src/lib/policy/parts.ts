@@ -1,6 +1,6 @@
 import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
 import type { Article } from './articleRuns';
-import { isDivisionTitle, isTitle, parseAppendixHeading } from './headings';
+import { isDivisionTitle, isTitle, namesRider, parseAppendixHeading } from './headings';
 import type { Paragraph } from './paragraphs';
 import { withoutMarker } from './wording';
 
@@ -30,16 +30,10 @@ export function nameParts(runs: Article[][], paragraphs: Paragraph[]): Part[] {
   });
 }
 
-export function namesRider(text: string): boolean {
-  return (
-    isTitle(text) && /(?:특약|특별 ?약관|추가 ?약관)[ⅠⅡⅢⅣⅤ]?(?: ?\([^)]*\))*(?: ?약관)?$/.test(text)
-  );
-}
-
 /** A title without its number in the booklet, or the 약관 that follows 특약. */
 export function partName(title: string): string {
   return withoutMarker(title.replace(/^제 ?\d+ ?[관장절편][ .]+/, ''))
-    .replace(/^[[【<] ?([^[\]【】<>]*?) ?[\]】>]$/, '$1')
+    .replace(/^[[【<《] ?([^[\]【】<>]*?) ?[\]】>》]$/, '$1')
     .replace(/(특약.*?) ?약관$/, '$1');
 }
 
@@ -51,6 +45,8 @@ function findTitle(paragraphs: Paragraph[], from: number, start: number): number
     const paragraph = paragraphs[index]!;
     const score = titleScore(paragraph, distance);
     if (score > bestScore) [best, bestScore] = [index, score];
+    // The same title can stand above a preamble and again below it.
+    else if (score && paragraph.text === paragraphs[best!]!.text) best = index;
     if (!isDivisionTitle(paragraph.text)) distance++;
   }
   return best;

@@ -1,13 +1,17 @@
-import { isNextLine, type BodyStyle } from './geometry';
+import { isNextLine, rightEdge, type BodyStyle } from './geometry';
 import type { PageText, TextLine } from './pageText';
+import { endsSentence } from './wording';
 
 /** A page, or one half of a page set in two columns. */
 export interface Column {
   page: number;
   lines: TextLine[];
+  /** Where its lines end when they are full. */
+  margin: number;
 }
 
 const GUTTER_POSITIONS = [0.5, 0.49, 0.51, 0.48, 0.52, 0.47, 0.53, 0.46, 0.54];
+const SAME_ROW = 3;
 const MIN_COLUMN_LINES = 4;
 /** The share of two-column pages from which a document's sparse pages are split as well. */
 const TWO_COLUMN_DOCUMENT = 0.3;
@@ -16,12 +20,21 @@ export function inReadingOrder(pages: PageText[], body: BodyStyle): Column[] {
   const gutters = pages.map(findGutter);
   const evident = pages.map((page, index) => hasTwoColumns(page, gutters[index]));
   const usual = evident.filter(Boolean).length >= pages.length * TWO_COLUMN_DOCUMENT;
-  return pages.flatMap(({ lines }, index) => {
+  const halves = pages.map(({ lines }, index) => {
     const gutter = (usual || evident[index] ? gutters[index] : undefined) ?? Infinity;
-    return [lines.filter(({ left }) => left < gutter), lines.filter(({ left }) => left >= gutter)]
-      .filter((half) => half.length)
-      .map((half) => ({ page: index + 1, lines: topToBottom(half, body) }));
+    return [lines.filter(({ left }) => left < gutter), lines.filter(({ left }) => left >= gutter)];
   });
+  return halves
+    .flatMap((sides, index) =>
+      sides.map((lines, side) => {
+        // A page of short lines does not show its margin. The nearest pages on its side do.
+        const edgeAt = (step: number): number => rightEdge(halves[index + step]?.[side] ?? []);
+        const isShort = !lines.some((line) => endsSentence(line.text));
+        const margin = isShort ? Math.max(...[-4, -2, 0, 2, 4].map(edgeAt)) : edgeAt(0);
+        return { page: index + 1, lines: topToBottom(lines, body), margin };
+      }),
+    )
+    .filter(({ lines }) => lines.length);
 }
 
 /** A place near the middle that at most the odd title crosses. */
@@ -65,12 +78,9 @@ function topToBottom(lines: TextLine[], body: BodyStyle): TextLine[] {
       blocks.push({ top: line.baseline, bottom: line.baseline, lines: [line] });
     }
   }
-  const sameRow = body.size / 3;
   return blocks
     .sort((a, b) =>
-      Math.abs(a.top - b.top) < Math.min(sameRow, 4)
-        ? a.lines[0]!.left - b.lines[0]!.left
-        : a.top - b.top,
+      Math.abs(a.top - b.top) < SAME_ROW ? a.lines[0]!.left - b.lines[0]!.left : a.top - b.top,
     )
     .flatMap((block) => block.lines);
 }

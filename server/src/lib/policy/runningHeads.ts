@@ -1,8 +1,10 @@
 import { getOrAdd } from '../../utils/maps';
-import { isLabelOnly } from './headings';
+import { parseAppendixHeading, parseArticleHeading } from './headings';
 import type { PageText, TextLine } from './pageText';
+import { endsSentence } from './wording';
 
 const HEAD_MARGIN = 0.14;
+const OUTER_MARGIN = 0.05;
 const SIDE_MARGIN = 0.12;
 /** Left and right pages often carry different heads. */
 const NEARBY_PAGES = [-2, -1, 1, 2];
@@ -26,8 +28,7 @@ export function withoutRunningHeads(pages: PageText[]): PageText[] {
   pages.forEach((pageText, page) => {
     for (const line of pageText.lines) {
       const place = placeInMargin(line, pageText);
-      // 별표 3 and 별표 4, at the top of one page after another, differ only as page numbers do.
-      if (!place || isLabelOnly(line.text)) continue;
+      if (!place || isBodyText(line, pageText)) continue;
       const entry = { line, page, wording: line.text.replace(/[\d\s]+/g, '') };
       getOrAdd(places, place, () => []).push(entry);
     }
@@ -42,6 +43,13 @@ function placeInMargin(line: TextLine, { width, height }: PageText): string | nu
   }
   const fromEdge = Math.min(line.baseline, height - line.baseline);
   return fromEdge < height * HEAD_MARGIN ? `y${Math.round(line.baseline)}` : null;
+}
+
+/** 별표 3 and 별표 4, at the top of one page after another, differ only as page numbers do. */
+function isBodyText({ text, baseline }: TextLine, { height }: PageText): boolean {
+  if (Math.min(baseline, height - baseline) < height * OUTER_MARGIN) return false;
+  if (endsSentence(text)) return true;
+  return parseArticleHeading(text) !== null || parseAppendixHeading(text)?.title === '';
 }
 
 function findRunning(entries: MarginLine[]): MarginLine[] {

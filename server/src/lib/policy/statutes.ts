@@ -1,16 +1,23 @@
+import { CELL_SEPARATOR } from '../ports/policyReader';
 import { isTitle, parseArticleHeading, type ArticleHeading } from './headings';
 import type { Paragraph } from './paragraphs';
 import { toneOf, withoutMarker } from './wording';
 
+/** Places among the paragraphs. */
+export interface Statutes {
+  starts: Set<number>;
+  lastHeading: number;
+}
+
 const LAW_NAME =
   /^[「『<[【]?([가-힣][가-힣·ㆍ ,]{0,50}?(?:법|법률|시행령|규칙|규정|세칙))[」』>\]】]?(?= ?제 ?\d+ ?조| ?[([].*[)\]]$|$)/;
 const COLLECTION_TITLE = /(?:인용|관련|관계).{0,6}(?:법|조문)|법규|법령/;
-/** Fewer than these are a box that explains the clause it stands in. */
+/** Fewer than these, on as many pages and with no title, are a box that explains the clause it stands in. */
 const MIN_STATUTES = 4;
 
 /** The law that a line names by itself, as in 【법규3】 상법. */
 export function parseLawName(text: string): string | null {
-  const line = withoutLabel(text);
+  const line = withoutLabel(text.split(CELL_SEPARATOR, 1)[0]!);
   const name = isTitle(line) && !/제 ?\d+ ?조/.test(line) ? LAW_NAME.exec(line)?.[1] : undefined;
   return name && !/(?:방법|요법|세부규정|준용규정)$/.test(name) && !COLLECTION_TITLE.test(name)
     ? name
@@ -29,40 +36,32 @@ function withoutLabel(text: string): string {
   return withoutMarker(text.replace(/^[[【<(]? ?법[규령] ?\d+ ?[\]】>).]?/, '').trim());
 }
 
-/**
- * Where a collection of quoted statutes starts and ends, among paragraphs that hold no article of
- * the policy itself.
- */
-export function findStatutes(paragraphs: Paragraph[]): { first: number; last: number } | null {
-  const headings = paragraphs.flatMap(({ text }, index) => {
-    if (!parseStatuteHeading(text)) return [];
-    const tone = paragraphs
-      .slice(index, index + 4)
-      .map((each) => toneOf(each.text))
-      .find(Boolean);
-    return tone === 'plain' ? [index] : [];
+/** Among paragraphs with no article of the policy itself: where collections of statutes start. */
+export function findStatutes(paragraphs: Paragraph[], from: number, end: number): Statutes {
+  const headings: number[] = [];
+  for (let index = from; index < end; index++) {
+    if (!parseStatuteHeading(paragraphs[index]!.text)) continue;
+    if (toneOf(paragraphs.slice(index, index + 4)) === 'plain') headings.push(index);
+  }
+  const starts = headings.flatMap((index, at) => {
+    const title = findTitle(paragraphs, Math.max(from, headings[at - 1] ?? 0), index);
+    if (title !== undefined) return [title];
+    const last = paragraphs[headings[at + MIN_STATUTES - 1] ?? -1];
+    if (!last || last.page - paragraphs[index]!.page > MIN_STATUTES) return [];
+    return [index > from && parseLawName(paragraphs[index - 1]!.text) ? index - 1 : index];
   });
-  const start = headings.find((index, at) => {
-    const end = headings[at + MIN_STATUTES - 1];
-    if (findTitle(paragraphs, index, 1.05) !== undefined) return true;
-    return end !== undefined && countPolite(paragraphs.slice(index, end)) <= MIN_STATUTES;
-  });
-  if (start === undefined) return null;
-  const lawAbove = start > 0 && parseLawName(paragraphs[start - 1]!.text) ? start - 1 : start;
-  return { first: findTitle(paragraphs, start, 0) ?? lawAbove, last: headings.at(-1)! };
+  return { starts: new Set(starts), lastHeading: headings.at(-1) ?? -1 };
 }
 
-function findTitle(paragraphs: Paragraph[], before: number, minScale: number): number | undefined {
-  const from = Math.max(0, before - 12);
+function findTitle(paragraphs: Paragraph[], from: number, heading: number): number | undefined {
   const at = paragraphs
-    .slice(from, before)
+    .slice(from, heading)
     .findIndex(
-      ({ text, scale, atTop }) =>
-        atTop && scale > minScale && isTitle(text) && COLLECTION_TITLE.test(text),
+      ({ text, scale, page }) =>
+        page >= paragraphs[heading]!.page - 2 &&
+        scale > 1.05 &&
+        isTitle(text) &&
+        COLLECTION_TITLE.test(text),
     );
   return at < 0 ? undefined : from + at;
-}
-
-function countPolite(paragraphs: Paragraph[]): number {
-  return paragraphs.filter(({ text }) => toneOf(text) === 'polite').length;
 }

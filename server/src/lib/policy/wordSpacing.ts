@@ -3,7 +3,11 @@ import { SPACE, type TextLine } from './pageText';
 // Korean lines break inside words as readily as between them, and most PDFs do not record which.
 // The document itself shows it: the same syllables stand in the middle of other lines.
 
-export type Wrap = [upper: TextLine, lower: TextLine];
+export interface Wrap {
+  upper: TextLine;
+  lower: TextLine;
+  inCell: boolean;
+}
 
 const TABLE_BITS = 21;
 const ANY = 0;
@@ -11,6 +15,7 @@ const DIGIT = 0x30;
 /** How many sightings of a longer context weigh as much as the estimate from shorter ones. */
 const SMOOTHING = 0.7;
 const USUAL_SHARE = 0.27;
+const SHARE_IN_CELLS = 0.5;
 const NO_SPACE_AFTER = /[([{<【「『‘“·ㆍ/~]$/;
 const NO_SPACE_BEFORE = /^[)\]}>】」』’”,.·ㆍ%]/;
 const SPACE_AFTER = /(?:\D,|다\.)$/;
@@ -26,10 +31,13 @@ export class WordSpacing {
 
   /** Says for each of one page's wraps whether it falls between two words. */
   decide(wraps: Wrap[]): boolean[] {
-    const chances = wraps.map(([upper, lower]) => this.chanceOfSpace(upper.text, lower.text));
-    const share = estimateShare(chances.filter((_, index) => !wraps[index]![0].endsWithSpace));
+    const chances = wraps.map(({ upper, lower }) => this.chanceOfSpace(upper.text, lower.text));
+    const share = estimateShare(
+      chances.filter((_, at) => !wraps[at]!.upper.endsWithSpace && !wraps[at]!.inCell),
+    );
     return wraps.map(
-      ([upper], index) => upper.endsWithSpace || given(share, chances[index]!) > 0.5,
+      ({ upper, inCell }, at) =>
+        upper.endsWithSpace || given(inCell ? SHARE_IN_CELLS : share, chances[at]!) > 0.5,
     );
   }
 

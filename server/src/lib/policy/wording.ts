@@ -2,7 +2,7 @@
 
 const NUMBERING = String.raw`(?:\d{1,3}(?:-\d{1,3})?|[가나다라마바사아자차카타파하]|[Ⅰ-Ⅻⅰ-ⅹ])`;
 const BULLET = '[①-⓿㉑-㉟㉠-㉻㈀-㈜❶-➓※■-◿☞★☆•∙√✓✔⦁]';
-const MARKER = String.raw`(?:${BULLET}|${NUMBERING}(?:\.(?!\d)|\))|\(${NUMBERING}\)|주 ?\d*\)|[-*](?= |$))`;
+const MARKER = String.raw`(?:${BULLET}|${NUMBERING}(?:\.(?!\d)|\))|\(${NUMBERING}\)|\(?주 ?\d*\)|[-*](?= |$))`;
 const STARTS_ITEM = new RegExp(`^${MARKER}`);
 const MARKER_ONLY = new RegExp(String.raw`^(?!-|○$)(?:${MARKER}|제 ?[\d-]+ ?[조관](?:의 ?\d+)?)$`);
 
@@ -27,9 +27,15 @@ export function holdsSentence(text: string): boolean {
 }
 
 /** Policies address the reader politely (합니다), and statutes do not (한다). */
-export function toneOf(text: string): 'polite' | 'plain' | null {
-  const ending = /(니)다|[가-힣]다(?: ?\.|$)/.exec(text);
-  return ending && (ending[1] ? 'polite' : 'plain');
+export type Tone = 'polite' | 'plain';
+
+/** The tone of the first sentence. */
+export function toneOf(paragraphs: { text: string }[]): Tone | null {
+  for (const { text } of paragraphs) {
+    const ending = /([^아]니)다|[가-힣]다(?: ?\.|$)/.exec(text);
+    if (ending) return ending[1] ? 'polite' : 'plain';
+  }
+  return null;
 }
 
 export function hasOpenBracket(text: string): boolean {
@@ -39,4 +45,19 @@ export function hasOpenBracket(text: string): boolean {
 /** As an entry of the contents does: 제1조(목적) ······ 12. */
 export function endsWithLeader(text: string): boolean {
   return /(?:[.·ㆍ‧․∙・-] ?){4}[ |]*\d{1,4}$|…[ |]*\d{1,4}$/.test(text.slice(-16));
+}
+
+/** Some writers set every figure apart from its unit: 제 3 조, 180 일, 2 억원. */
+export function closeUpFigures(text: string): string {
+  return text
+    .replace(/제 ?(\d+) ?([조항호])/g, '제$1$2')
+    .replace(
+      /(\d) (?=(?:[천백]?[만억]?원|억|개월|영업일|[년월일회세급종])(?:[^가-힣]|$|[이을를은는의에간당]|부터|까지|미만))/g,
+      '$1',
+    );
+}
+
+/** For a title with its letters spread out: 재 해 분 류 표. */
+export function closeUpLetters(title: string): string {
+  return /^(?:[가-힣] )+[가-힣]$/.test(title) ? title.replaceAll(' ', '') : title;
 }
