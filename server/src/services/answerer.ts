@@ -1,44 +1,64 @@
-import { NOT_FOUND_ANSWER } from '@naranhi/core/lib/contract/qa';
-import { fold } from '@naranhi/core/utils/text';
-import MiniSearch from 'minisearch';
-import type { Answerer } from '../lib/ports/answerer';
+import type { Answer } from '@naranhi/core/lib/contract/qa';
+import { LRUCache } from 'lru-cache';
+import { answerWithQuotations, declineAdvice, lookUp, type Finding } from '../lib/answer/answers';
+import { acceptDraft } from '../lib/answer/draft';
+import { indexPolicy, type PolicyIndex } from '../lib/answer/policyIndex';
+import { draftingPrompt, restatingPrompt } from '../lib/answer/prompts';
+import { readQuestion } from '../lib/answer/question';
+import type { Answerer, Question } from '../lib/ports/answerer';
 import type { LanguageModel } from '../lib/ports/languageModel';
 import type { PolicyReader } from '../lib/ports/policyReader';
 
-export interface AnswererParts {
+const INDEX_CACHE_BYTES = 80 * 1024 * 1024;
+
+interface Parts {
   policies: PolicyReader;
+  /** Without one, answers are quotations. */
   model: LanguageModel | null;
 }
 
-function bigrams(text: string): string[] {
-  const letters = [...fold(text)];
-  return letters.slice(1).map((letter, at) => `${letters[at]}${letter}`);
-}
+export function createAnswerer({ policies, model }: Parts): Answerer {
+  // Questions that arrive while an index is being built wait for that one.
+  const indexes = new LRUCache<string, PolicyIndex>({
+    maxSize: INDEX_CACHE_BYTES,
+    sizeCalculation: ({ bytes }) => Math.min(bytes, INDEX_CACHE_BYTES),
+    fetchMethod: async (version) => indexPolicy(await policies.readChunks(version)),
+    // An index that is evicted before it is ready still serves those who wait for it.
+    ignoreFetchAbort: true,
+  });
 
-export function createAnswerer({ policies }: AnswererParts): Answerer {
   return {
-    async answer({ policyVersion, text }) {
-      const chunks = await policies.readChunks(policyVersion);
-      const index = new MiniSearch({ fields: ['heading', 'text'], tokenize: bigrams });
-      index.addAll(chunks.map((chunk, id) => ({ ...chunk, id })));
-      const citations = index
-        .search(text)
-        .slice(0, 1)
-        .flatMap(({ id }) => chunks[id] ?? [])
-        .map(({ page, heading, part, text }) => ({
-          page,
-          heading,
-          part,
-          quote: text.slice(0, 300),
-        }));
-      return {
-        answer: citations[0]?.quote ?? NOT_FOUND_ANSWER,
-        citations,
-        found: citations.length > 0,
-        generated: false,
-        declined: false,
-        highlights: [],
-      };
+    async answer(question, signal) {
+      const reading = readQuestion(question.text);
+      if (reading.wantsAdvice) return declineAdvice(question.language);
+
+      const index = await indexes.forceFetch(question.policyVersion);
+      const findings = lookUp(index, reading);
+      const written = model && (await write({ model, index, question, findings }, signal));
+      return written ?? answerWithQuotations(findings, reading);
     },
   };
+}
+
+interface Writing {
+  model: LanguageModel;
+  index: PolicyIndex;
+  question: Question;
+  findings: Finding[];
+}
+
+/** Null where the clauses don't bear the model out. Its "nothing answers" never hides a finding. */
+async function write(
+  { model, index, question: { text, language }, findings }: Writing,
+  signal: AbortSignal,
+): Promise<Answer | null> {
+  const { restated } = await model.complete(restatingPrompt(text), signal);
+  const further = lookUp(index, readQuestion(restated)).filter(({ statement }) =>
+    findings.every((finding) => finding.statement !== statement),
+  );
+  const given = [...findings, ...further];
+  if (given.length === 0) return null;
+
+  const draft = await model.complete(draftingPrompt(text, language, given), signal);
+  return acceptDraft(draft, given, language);
 }

@@ -1,5 +1,7 @@
+import { list } from './entries';
+
 /** Cues of a request for an opinion on a product, which the app never gives. */
-export const ADVICE_CUES = `
+export const ADVICE_CUES = list(`
   추천, 가성비, 호구, 들 만한, 들 만해, 가입할 만, 살 만한, 너라면, 당신이라면, 어떻게 생각
   가입할까, 들까, 들까요, 살까요, 해지할까, 해약할까, 깰까, 갈아탈까, 유지할까, 말까, 말지
   가입하는 게/드는 게/들어 두는 게/해지하는 게/깨는 게/유지하는 게/갈아타는 게/바꾸는 게/넣는 게/빼는 게 + 좋-/낫-/나을/나은/나아/맞-/유리/이득
@@ -13,4 +15,4 @@ export const ADVICE_CUES = `
   should i + buy/get this/sign up/join/purchase/choose/pick/switch/keep this/keep it/cancel this/cancel it/cancel my/take this/go with/enrol
   recommend, worth it, worth buying, worth the, good deal, good value, value for money, rip off, overpriced
   better than, which is better, which one is better, is it better, the best, right for me, good for me, suit me, suitable for me
-  good policy, good insurance, good product, good plan, good choice, good idea, policy good, insurance good, any good, your opinion, do you think, your advice`;
+  good policy, good insurance, good product, good plan, good choice, good idea, policy good, insurance good, any good, your opinion, do you think, your advice`);

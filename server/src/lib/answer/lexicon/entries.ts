@@ -1,11 +1,12 @@
-/**
+import { squeeze } from '../words';
+
+/*
  * The lexicon's notation. A list is separated by commas or line breaks. In a cue, `a/b + c/d`
  * needs one word of each group, and `바꾸-` stands for every form of that verb. Spaces and case
  * never matter.
  */
 
-/** A matter that the regulator's standard terms give a clause of its own. */
-export interface Topic {
+interface TopicText {
   name: string;
   /** Matches the clause's heading, written without spaces or punctuation. */
   heading: RegExp;
@@ -19,6 +20,26 @@ export interface Topic {
   phrases: string;
 }
 
+/** A matter that the regulator's standard terms give a clause of its own. */
+export interface Topic {
+  name: string;
+  heading: RegExp;
+  terms: string[];
+  cues: string[];
+  hints: string[];
+  phrases: string[];
+}
+
+/**
+ * - `loss`: a policy that neither names it nor has a cover that takes it in has no answer.
+ * - `benefit`: the same, but too common (수술, 입원) to show by itself that a policy has one.
+ * - `outcome`: death or disability, which a policy covers without naming each cause.
+ * - `insured`: an animal. A policy that never mentions it has no answer, whatever else is asked.
+ * - `setting`: where, when or to whom it happened. A policy need not mention it.
+ * - `outside`: asked of insurers, and rarely in a policy.
+ */
+type Role = 'loss' | 'benefit' | 'outcome' | 'insured' | 'setting' | 'outside';
+
 /** A disease, treatment, accident or thing. */
 export interface Subject {
   /** What a policy calls it. */
@@ -28,8 +49,7 @@ export interface Subject {
   related: string[];
   /** Kinds of cover that take it in without naming it. */
   covers: string[];
-  /** A `setting` only says where or to whom it happened, so a policy need not mention it. */
-  role: 'loss' | 'setting' | 'outside';
+  role: Role;
 }
 
 export function list(text: string): string[] {
@@ -39,13 +59,30 @@ export function list(text: string): string[] {
     .filter(Boolean);
 }
 
+export function topic({ name, heading, terms, cues, hints = '', phrases }: TopicText): Topic {
+  return {
+    name,
+    heading,
+    terms: list(terms).map(squeeze),
+    cues: list(`${terms}, ${cues}`),
+    hints: list(hints),
+    phrases: list(phrases).map(squeeze),
+  };
+}
+
 /** Reads one subject a line: `policy terms | everyday words | related terms`. */
-export function subjects(role: Subject['role'], covers: string, table: string): Subject[] {
+export function subjects(role: Role, covers: string, table: string): Subject[] {
   return table
     .trim()
     .split('\n')
     .map((line) => {
       const [terms = [], everyday = [], related = []] = line.split('|').map(list);
-      return { terms, cues: [...terms, ...everyday], related, covers: list(covers), role };
+      return {
+        terms: terms.map(squeeze),
+        cues: [...terms, ...everyday],
+        related: related.map(squeeze),
+        covers: list(covers).map(squeeze),
+        role,
+      };
     });
 }

@@ -16,16 +16,17 @@ const LASTING_HARM = `
   절단, 잃었을 때 | 손가락/발가락/팔/다리/손/발 + 잘리-/잃-, amputat, lose + finger/limb/arm/leg
   마비, 식물인간 | 뇌사, 혼수, paraly, coma, vegetative | 신경계`;
 
+const INJURY = '상해, 재해 | 다치-, 부상, 사고로, injur, hurt, accident';
+
 const CAUSES = `
-  상해, 재해 | 다치-, 부상, injur, hurt, accident | 우발적인 외래의 사고, 우연한 외래의 사고
+  의료사고, 의료과실, 환자의 재난 | 의사/병원/의료진 + 실수/과실/잘못, 오진, malpractice | 진료기관의 고의 또는 과실
   추락, 낙상 | 넘어지-, 미끄러지-, 계단, 빙판, fall, fell, slip
   익수, 익사 | 물에 빠지-, drown
   개물림 | 개/강아지/뱀/동물 + 물리-/물려, 벌에 쏘이-, bitten, dog bite, sting
-  폭행, 강력범죄, 폭력 | 강도, 맞아서, 범죄 피해, 학폭, 왕따, assault, mugg, bully, violent crime | 가해
-  유괴, 납치, 인질 | kidnap, hostage, hijack, abduct
+  폭행, 강력범죄, 폭력 | 강도, 얻어맞-, 싸우다, 묻지마, 범죄 피해, assault, mugged, violent crime
   중독, 유독 | 연탄가스, 일산화탄소, poison
   감전, 낙뢰 | 벼락, electric shock, lightning
-  스키, 스노보드, 축구, 운동경기 | 운동하-, 운동 중, 헬스, 농구, 야구, 수영, 마라톤, 스포츠, ski, skiing, snowboard, soccer, football, sport, gym | 동호회
+  스키, 스노보드, 축구, 운동경기, 스포츠 | 보드 타-, 운동하-, 운동 중, 헬스, 농구, 야구, 수영, 골프, 마라톤, ski, skiing, snowboard, soccer, football, sport, gym | 동호회
   전문등반, 암벽, 빙벽 | 등산, 등반, 클라이밍, 트레킹, climb, mountaineer, hiking, trekking | 동호회
   스카이다이빙, 행글라이딩, 패러글라이딩 | 번지, 글라이더, 낙하산, skydiv, paraglid, bungee, hang glid | 동호회
   스쿠버다이빙, 수상보트 | 스쿠버, 스킨스쿠버, 스노클링, 다이빙, 서핑, 래프팅, 제트스키, scuba, diving, snorkel, surf, rafting, jet ski | 동호회
@@ -44,36 +45,54 @@ const EXCLUDED_CAUSES = `
   핵연료, 방사능 | 원전, 피폭, nuclear, radioactiv`;
 
 const DRIVING = `
-  교통사고, 교통상해, 교통재해, 자동차사고 | 차 사고, 차에 치이-, 접촉사고, 추돌, car accident, traffic accident, car crash, hit by a car | 운수사고
-  음주운전, 음주 | 술 + 마시-/먹-/취하-, 만취, 취해서, 숙취, 한잔, drunk, dui, alcohol, drinking, intoxicat
+  교통사고, 교통상해, 교통재해, 자동차사고 | 차 사고, 차에 치이-, 사람 + 쳤/치면/쳐서, 운전 + 사고, 접촉사고, 추돌, car accident, traffic accident, car crash, hit by a car | 운수사고
+  음주운전, 음주 | 술, 술 마시-, 술 먹-, 술 취하-, 술김, 만취, 취해서, 숙취, 한잔, drunk, dui, alcohol, drinking, intoxicat
   무면허 | 면허 + 없-/안 따-, unlicensed, without a license, without a licence, no license
   도주, 뺑소니 | 도망, 달아나-, hit and run, flee, fled
   이륜자동차, 이륜차, 오토바이 | 바이크, 스쿠터, motorcycle, motorbike, scooter | 원동기장치
   전동킥보드, 개인형 이동장치 | 킥보드, 전동휠, 전기자전거, e scooter, electric scooter | 원동기장치, 이륜자동차
   대중교통 | 버스, 지하철, 택시, 기차, 전철, ktx, public transport, bus, subway, taxi, train
-  영업용, 영업목적 | 배달, 대리운전, 화물차, 택배, 유상운송, commercial, delivery
+  영업용, 영업목적 | 배달, 대리운전, 화물차, 택배, 유상운송, 돈 받고 + 운전/태우-, commercial, delivery
   보행, 횡단보도 | 걷다가, 걸어가-, 길 건너-, 길을 건너-, pedestrian, crosswalk | 탑승하지
   건설기계, 농업기계 | 경운기, 트랙터, 굴삭기, 포크레인, 지게차, 덤프, tractor, forklift, excavator`;
 
+const CRIMES = `
+  학교폭력 | 학폭, 왕따, 따돌림, 괴롭힘, bully, bullied
+  유괴, 납치, 인질 | 하이재킹, 미아, kidnap, hostage, hijack, abduct
+  성폭력, 스토킹 | 성범죄, 성추행, stalking, sexual assault | 강간, 강력범죄`;
+
 const DRIVERS_COSTS = `
-  벌금 | 벌금형, fine, penalty
-  교통사고처리지원금, 형사합의 | 합의금, 합의 + 피해자/사고, 공탁, 교사처, settlement
+  벌금 | 벌금형, fine, fined, penalty
+  교통사고처리지원금, 형사합의 | 합의금, 합의 + 피해자/사고/형사, 교사처, settlement
   변호사선임, 변호사 | 재판 비용, 소송 비용, 법률 비용, 기소, 구속, lawyer, attorney, legal fee, legal cost | 방어비용
   면허정지, 면허취소 | 면허 + 정지/취소, license/licence + suspen/revo/cancel
   어린이보호구역, 스쿨존 | 민식이, 학교 앞, school zone | 제5조의13
   중대법규위반, 중과실 | 신호위반, 중앙선, 과속, 12대, speeding, red light
   자동차사고부상, 부상등급, 부상치료 | 자부상, 자부치, 상해등급, 상해급수, injury grade
   과태료, 범칙금 | 딱지, 주차위반, 주정차, 단속 카메라, parking ticket, speeding ticket, traffic ticket
-  자기차량손해, 차량손해, 차량수리 | 자차, 차/자동차/차량/범퍼 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen
+  자기차량손해, 차량손해, 차량수리 | 자차, 차/자동차/차량/범퍼 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen | 수리비용
   긴급출동, 견인 | 렉카, 레커, 방전, 펑크, 타이어, towing, tow, roadside, flat tire
   렌터카, 렌트카, 대차료 | 렌트비, 렌트, rental car, rent a car, car rental | 대여
-  보복운전 | 난폭운전, road rage
+  보복운전 | 난폭운전, 위협운전, 차/뒤차/앞차/운전 + 위협/협박/보복/급정거, road rage
+  로드킬, 야생동물 | 고라니, 멧돼지, 노루, 동물 + 치-/박-/부딪, roadkill, deer, hit an animal
+  포트홀 | 도로 + 파이-/구멍/패이-, pothole
+  차량유리 | 앞유리, 차 유리, 뒷유리, 돌빵, windshield, windscreen
+  침수차량 | 차/자동차/차량 + 침수/물에 잠기-, car + flood
+  시세하락 | 격락, 중고차 값, 차 값 + 떨어지-, resale value, diminished value
+  전손, 폐차 | total loss, written off, totaled
+  비탑승, 하차 | 차에서 내리-, 내리다가, 주차해 놓-/주차해 둔/세워 둔/세워 놓- + 차, 문콕, 개문, parked
+  민사소송 | 민사, civil suit, civil lawsuit
+  경찰조사, 불송치, 불기소 | 경찰서, 경찰 + 조사/부르-, 무혐의, police investigation
+  공탁 | court deposit
+  중상해 | 크게 다치게, 중태, serious injury, seriously injure
   보험료 할증 | 할증, surcharge`;
 
 export const ACCIDENTS: Subject[] = [
   ...subjects('loss', `${MEDICAL_BILLS}, 상해수술, 재해수술, 상해입원, 재해입원`, INJURIES),
-  ...subjects('loss', '장해', LASTING_HARM),
+  ...subjects('outcome', '장해', LASTING_HARM),
+  ...subjects('benefit', '사망보험금', INJURY),
   ...subjects('loss', ANY_INJURY, CAUSES),
+  ...subjects('loss', '', CRIMES),
   ...subjects('loss', `${ANY_INJURY}, 사망보험금`, EXCLUDED_CAUSES),
   ...subjects('loss', `${TRAFFIC}, ${ANY_INJURY}, 사망보험금`, DRIVING),
   ...subjects('loss', '', DRIVERS_COSTS),

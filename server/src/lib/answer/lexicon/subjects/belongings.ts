@@ -7,6 +7,7 @@ const TRAVEL = `
   도난 | 도둑, 소매치기, 훔치-, 털리-, 날치기, 절도, theft, stolen, steal, pickpocket, robbed, burglar
   분실 | 잃어버리-, 두고 오-, 놓고 오-, 두고 내리-, 놓고 내리-, lost, misplace | 방치
   유가증권, 현금 | 지갑, 상품권, cash, wallet | 통화
+  자택 도난 | 빈집, 집 + 도둑/털리-, home + burglar/broken into | 가재
   여권 | passport | 여행증명서
   항공편, 항공기 지연, 결항 | 비행기/항공기/항공 + 늦-/지연/연착/취소/놓치-/안 뜨-, 연착, 오버부킹, flight
   수하물, 수화물 | 짐/캐리어/가방 + 늦게/안 오-/안 나오-/지연/도착, baggage, luggage
@@ -24,7 +25,7 @@ const HOME = `
   전세보증금, 임대차보증금 | 전세, 월세, rental deposit`;
 
 const HARM_TO_OTHERS = `
-  배상책임 | 배상, 일배책, 물어주-, 물어내-, 변상, liabilit, liable, third party
+  배상책임 | 배상, 일배책, 물어주-, 물어 달라, 물어내-, 변상, liabilit, liable, third party
   타인의 재물, 재물손해, 대물 | 남의/친구/다른 사람/호텔/숙소/가게/이웃 + 망가뜨리-/깨뜨리-/부수-/파손/고장 내-/깨-, someone/other people/hotel + property/damage/break/broke
   타인의 신체, 대인 | 남을/사람을/친구를/행인 + 다치게/물-/때리-, 다른 개/다른 강아지/남의 개 + 물-, bites, injure/hurt + someone`;
 
@@ -34,7 +35,7 @@ const PETS = `
 
 const PET_CARE = `
   슬개골, 고관절 | 쓸개골, patella, hip dysplasia | 슬관절
-  중성화 | 거세, neuter, spay | 불임
+  중성화, 거세, 불임수술 | neuter, spay | 불임
   심장사상충, 기생충 | 구충, 진드기, 벼룩, heartworm, flea, tick, parasite, deworm | 필라리아
   이물제거, 이물 | 삼키-, 주워 먹-, swallow, foreign body, foreign object
   광견병, 파보, 디스템퍼 | 켄넬코프, rabies, parvo, distemper
@@ -45,12 +46,14 @@ const PET_CARE = `
   훈련, 행동교정 | 분리불안, 짖-, training, behavio | 문제행동
   위탁비용, 위탁 | 애견호텔, 펫시터, 맡기-, boarding, kennel, pet sitter
   양도, 입양 | 분양, 파양, 주인 + 바뀌-, rehome, adopt, new owner
+  잔존유치, 잠복고환 | retained teeth, cryptorchid
+  교배, 번식 | 새끼, breeding
   맹견 | 도사견, 핏불, 로트와일러, pit bull, dangerous breed`;
 
 export const BELONGINGS: Subject[] = [
   ...subjects('loss', '', TRAVEL),
   ...subjects('loss', '', HOME),
   ...subjects('loss', LIABILITY, HARM_TO_OTHERS),
-  ...subjects('loss', '', PETS),
+  ...subjects('insured', '', PETS),
   ...subjects('loss', PET, PET_CARE),
 ];

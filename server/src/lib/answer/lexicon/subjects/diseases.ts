@@ -72,6 +72,10 @@ const ILLNESSES = `
   추간판탈출증, 추간판, 디스크 | 허리 + 아프-, 협착증, herniated, slipped disc, back pain | 척추
   관절염 | 류마티스, 오십견, 퇴행성, arthritis | 관절
   통풍 | gout
+  하지정맥류, 정맥류 | varicose
+  이명, 어지럼증, 편두통 | 이석증, 두통, tinnitus, vertigo, migraine, headache
+  고산병 | altitude sickness
+  결막염, 각막염 | 눈병, 다래끼, eye infection | 안과
   골다공증 | osteoporosis
   대상포진 | shingles
   백내장 | 다초점, cataract | 안과
@@ -80,8 +84,8 @@ const ILLNESSES = `
   파킨슨, 루게릭 | parkinson | 노인성질병
   희귀질환, 난치성, 희귀난치 | 희귀병, 난치병, rare disease | 산정특례
   가와사키, 류마티스열 | kawasaki
-  우울증, 정신질환, 정신 및 행동장애, 정신과 | 공황, 불안장애, 조현병, 조울증, 불면증, 심리상담, 정신건강, depress, mental, psychiatr, anxiety, panic, counseling | 심신상실
-  adhd, 자폐, 발달장애 | 발달지연, 언어치료, 놀이치료, 주의력결핍, autis, developmental, speech therapy | 정신 및 행동장애
+  우울증, 정신질환, 정신 및 행동장애, 정신과 | 공황, 불안장애, 조현병, 조울증, 불면증, 심리상담, 정신건강, depress, mental, psychiatr, anxiety, panic, counseling | 정신장애
+  adhd, 자폐, 발달장애 | 발달지연, 언어치료, 놀이치료, 주의력결핍, autis, developmental, speech therapy | 행동장애, 정신장애, 정신질환
   비만 | 다이어트, 살 빼-, 위고비, 삭센다, 지방흡입, obes, weight loss | 외모개선
   탈모 | 머리 + 빠지-, 모발이식, hair loss, bald, hair transplant
   여드름, 주근깨, 사마귀, 피부질환 | 점 빼-, 기미, 무좀, 피부과, 피부염, 피부병, acne, wart, mole, freckle, dermat, skin
@@ -100,13 +104,14 @@ const OLD_AGE = `
 const BIRTH = `
   임신, 출산 | 분만, 산모, 임산부, 애 낳-, 아기 낳-, 아이 낳-, 입덧, pregnan, childbirth, maternity, give birth, giving birth | 산후기
   제왕절개 | 제왕, cesarean, caesarean, c section | 출산
-  유산, 사산 | miscarriage, stillbirth | 임신
+  유산, 사산 | 아기/아이/애기/태아 + 잃-/잘못되-/떠나보내-, miscarr, stillbirth | 임신
   임신중독증, 전자간, 임신성 당뇨 | preeclampsia, gestational | 임신
   불임, 난임, 인공수정, 보조생식술 | 시험관, 체외수정, 난자 냉동, infertil, fertility, ivf
   산후조리 | 조리원, 산후도우미, postpartum care, postnatal care | 산후기
   선천이상, 선천성, 선천기형, 선천적 | 기형, 태어날 때부터, 타고나-, 구순구개열, 언청이, 다운증후군, 다지증, congenital, birth defect
   저체중, 미숙아, 조산 | 이른둥이, 인큐베이터, 일찍 태어나-, 작게 태어나-, premature, preterm, incubator, low birth weight
-  신생아, 주산기, 출생전후기 | 황달, 갓난, 갓 태어나-, newborn, neonatal, jaundice
+  신생아, 주산기, 출생전후기 | 황달, 갓난, 갓 태어나-, 태어나자마자, newborn, neonatal, jaundice
+  양수검사, 기형아검사, 산전검사 | 니프티, prenatal
   유전성, 유전적 | 유전병, 유전 질환, hereditary, genetic disease | 선천`;
 
 export const DISEASES: Subject[] = [

@@ -14,8 +14,23 @@ const SETTINGS = `
   파손, 손상 | 깨지-, 망가지-, 고장, 떨어뜨리-, 부서지-, damage, broken
   군인, 군복무 | 군대, 입대, military, army
   학교, 유치원, 어린이집 | school, kindergarten, daycare
-  흡연, 비흡연 | 담배, 금연, smok
-  특약, 특별약관 | rider, add on`;
+  장애인 | 장애 등록, 복지카드, 장애가 있는, registered disab
+  단체 | 회사 동료, 직원들, 여럿이, group
+  간편심사, 간편가입, 일반심사 | 간편, 유병자, simplified
+  성별, 여아, 남아 | 딸/아들 + 낳-/이면, gender, girl, boy
+  피해자 | 상대방, 다친 사람, victim
+  숙박 | 호텔, 숙소, 호텔비, hotel, accommodation
+  식사, 식비 | 밥값, 밥, 간식비, meal, food
+  교통비, 운임 | 차비, 택시비, 비행기표, 항공권, fare, airfare
+  의복, 필수품 | 옷, 속옷, 세면도구, 생필품, clothes, toiletries
+  재발급 | 다시 만들-, 새로 만들-, 새로 발급, reissue, replace
+  보험기간이 끝, 보험기간 종료, 보험기간이 만료 | 보험/기간 + 끝나-/지나고/만료, after + expire/ends
+  1개 또는 1조, 1개당 | 하나당, 한 개당, 개당, 물건당, per item, each item, single item
+  1일당, 1일 | 하루, 일당, per day, a day, daily
+  연간 | 1년에, 일 년에, 한 해, per year, a year, annual
+  보너스 | 오래 유지, bonus
+  체증 | 늘어나-, 불어나-, increase over time
+  보증 | guarantee`;
 
 /** What people ask of an insurer, and a policy rarely says. */
 const OUTSIDE = `
@@ -27,8 +42,10 @@ const OUTSIDE = `
   사은품, 경품 | 이벤트, 캐시백, 쿠폰, 포인트, 마일리지, 기프티콘, 프로모션, 제휴, 라운지, gift, promotion, cashback, coupon, mileage, lounge, loyalty
   영업시간, 운영시간 | 상담 시간, 지점/본사/센터/창구 + 어디/위치/주소/몇 시/주차/가까운/주말, opening hours, office hours, branch, headquarters
   로그인, 비밀번호 | 앱/어플 + 설치/다운/오류/안 되-, 아이디, password, log in, login
-  날씨 | 맛집, 로또, 운세, 레시피, 점심 메뉴, 관광지, 환전, weather, restaurant, recipe, lottery
+  날씨 | 오늘/내일/today + 환율/exchange rate, 맛집, 로또, 운세, 레시피, 점심 메뉴, 관광지, 환전, weather, restaurant, recipe, lottery
   비자 | visa
+  비흡연, 건강체, 우량체 | 담배/금연/운동/걸음 + 할인/깎아/싸-, non smoker, nonsmoker
+  블랙박스 할인, 무사고 할인 | 블랙박스/안전운전/티맵/주행거리 + 할인, dashcam, safe driving
   제휴병원, 협력병원 | 병원/의사 + 잘하는/유명한/가까운/근처/예약/소개, 명의 + 병원, nearest + hospital/vet/clinic
   보험료 예시 | 세/살/남자/여자/남성/여성/한 달/월/매달 + 보험료가 얼마/보험료는 얼마/보험료 얼마, 견적, how much is the premium, how much is the monthly premium, premium for a, quote
   상속세, 증여세 | inheritance tax, gift tax, estate tax

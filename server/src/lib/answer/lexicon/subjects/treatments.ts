@@ -1,17 +1,27 @@
 import { subjects, type Subject } from '../entries';
 import { ANY_SURGERY, DENTAL, MEDICAL_BILLS } from './covers';
 
-const BENEFITS = `
+const OUTCOMES = `
   사망 | 죽-, 돌아가시-, 숨지-, 세상을 떠나-, 목숨, 유족, 사망보험금, die, dying, death, pass away, killed
-  후유장해, 장해 | 후유장애, 후유증, 장애, 불구, disabilit, disabled, impairment | 장해지급률
+  후유장해, 장해 | 후유장애, 후유증, 장애, 불구, 못 쓰게, 못 움직이-, 못 걷-, disabilit, disabled, impairment`;
+
+const BENEFITS = `
   입원 | 입원비, 입원일당, 병원에 누워, hospitaliz, hospitalis, inpatient, hospital stay, admitted, in hospital, in the hospital
   통원, 외래 | 병원 다니-, 동네 병원, 동네 의원, outpatient, clinic, doctor visit
   수술 | 수술비, surgery, surgeries, surgical, operation
   의료비, 치료비 | 병원비, 진료비, 실비, 실손, medical bill, medical expense, medical cost, hospital bill, treatment cost, vet bill
-  진단비, 진단금, 진단급여금, 진단보험금, 진단자금 | diagnosis benefit | 진단확정
-  생활자금, 생활비 | 생계비, living expenses, living benefit
+  진단비, 진단금, 진단급여금, 진단보험금, 진단자금 | diagnosis benefit | 진단확정`;
+
+const OTHER_BENEFITS = `
+  헬스케어, 건강관리서비스 | 진료예약, 건강상담, 간호사 동행, health care service
+  홀인원, 알바트로스 | hole in one
+  골프용품 | 골프채, golf club
+  결혼자금, 결혼축하금 | 결혼 + 축하/비용, wedding
+  출산축하금, 출산지원금 | 출산/아기/아이 + 축하금, baby bonus
+  가사도우미, 가사지원 | housekeep
+  생활자금, 생활비 | 생계비, living expenses, living benefit | 연금전환
   선지급 | 시한부, 여명, 사망보험금 + 미리/먼저/당기-, terminal, accelerated
-  장례, 장제비 | 상조, 화장 비용, funeral, cremation, burial
+  장례, 장제비 | 상조, 화장 비용, funeral, cremation, burial | 신속지급
   실종 | 행방불명, 생사, goes missing, go missing, missing person, disappear | 실종선고
   교육자금, 학자금 | 등록금, 입학, 학비, 학원비, tuition, school fee
   실업, 실직, 구직급여 | 해고, 권고사직, 잘리- + 회사/직장, unemploy, lose my job, laid off
@@ -26,9 +36,9 @@ const CARE = `
   요양병원 | convalescent, nursing hospital
   상급종합병원, 종합전문요양기관, 종합병원 | 대학병원, 큰 병원, university hospital, general hospital
   비급여 | 건강보험 안 되-, 건강보험이 안 되-, non covered, uninsured treatment
-  국민건강보험법을 적용받지 못 | 건강보험 + 적용 못/적용을 못/적용 안/없-/자격, without national health insurance
+  국민건강보험법을 적용받지 못 | 건강보험 + 적용 못/적용을 못/적용 안/없-/자격, without/not/no/dont + national health insurance | 국민건강보험 비가입
   본인부담금 상한, 본인부담상한 | 상한제
-  도수치료, 체외충격파, 증식치료 | 도수, 충격파, manual therapy, chiropract, shockwave
+  도수치료, 체외충격파, 증식치료 | 도수, 충격파, 카이로프랙틱, manual therapy, chiropract, shockwave | 척추지압술
   물리치료, 재활 | physiotherapy, physical therapy, rehab
   자기공명영상, mri, mra | 엠알아이, 엠아르아이
   ct, 초음파, 내시경, 엑스레이 | 씨티, 피검사, 혈액검사, 검사비, x ray, ultrasound, endoscop, colonoscop, blood test | 검사료
@@ -36,11 +46,11 @@ const CARE = `
   예방접종, 백신 | 예방주사, 독감 주사, 접종, vaccin, immuniz, flu shot | 예방
   영양제, 비타민 | 수액, 링거, 링겔, 영양주사, 마늘주사, 건강기능식품, 유산균, supplement, vitamin, iv drip | 보신용, 건강보조
   주사료, 주사 | injection
-  한방, 한의원, 한약 | 침, 침 맞-, 침술, 뜸, 부항, 추나, 보약, 첩약, 한의사, acupunctur, herbal, oriental medicine, korean medicine, traditional medicine
-  보조기, 보청기, 의족, 의수, 목발 | 휠체어, 보장구, hearing aid, wheelchair, crutch, prosthe | 진료재료
+  한방, 한의원, 한약, 침술, 첩약, 추나 | 침, 침 맞-, 뜸, 부항, 보약, 한의사, acupunctur, herbal, oriental medicine, korean medicine, traditional medicine
+  보조기, 보청기, 의족, 의수, 목발 | 휠체어, 보장구, hearing aid, wheelchair, crutch, prosthe | 진료재료, 신체보조장구
   안경, 콘택트렌즈 | 렌즈, 선글라스, glasses, contact lens, spectacles
   제증명, 증명료 | 진단서 + 발급비/비용/떼는 돈, certificate fee | 진료와 무관한
-  산재보험, 산업재해 | 산재, 일하다, 업무 중, 근무 중, at work, workers comp, work injury`;
+  산재보험, 산업재해, 업무 중 | 산재, 일하다, 출퇴근 + 다치-, 근무 중, at work, workers comp, work injury`;
 
 const OPERATIONS = `
   장기이식 | 간이식, 신장이식, 이식, 기증, transplant, donor
@@ -52,6 +62,9 @@ const OPERATIONS = `
 
 const ELECTIVE = `
   성형, 미용, 외모개선 | 쌍꺼풀, 쌍수, 코 수술, 보톡스, 필러, 가슴 확대, cosmetic, plastic surgery, botox, nose job
+  유방재건, 재건수술, 재건술 | 가슴 + 복원/재건, reconstruct
+  가발 | wig
+  유전자검사 | genetic test, dna test
   시력교정, 라식, 라섹 | 렌즈삽입, lasik, lasek, vision correction, laser eye | 외모개선
   포경, 정관, 피임 | circumcision, vasectomy, contracepti | 불임수술`;
 
@@ -68,10 +81,12 @@ const TEETH = `
   치열교정, 치아교정, 부정교합 | 교정, 덧니, braces, orthodont | 치과치료
   치아미백, 라미네이트 | 미백, whitening, veneer | 미용
   영구치, 유치 | 젖니, baby tooth, baby teeth, permanent tooth
-  치아파절, 치아의 파절 | 이/이빨/치아/앞니/어금니 + 깨지-/부러지-/금 가-, broken/chipped/break/broke + tooth/teeth | 파절`;
+  치아파절, 치아의 파절 | 이가/이빨/치아/앞니/어금니 + 깨지-/부러지-/금 가-, broken/chipped/break/broke + tooth/teeth | 파절`;
 
 export const TREATMENTS: Subject[] = [
-  ...subjects('loss', '', BENEFITS),
+  ...subjects('outcome', '', OUTCOMES),
+  ...subjects('benefit', '', BENEFITS),
+  ...subjects('loss', '', OTHER_BENEFITS),
   ...subjects('loss', MEDICAL_BILLS, CARE),
   ...subjects('loss', ANY_SURGERY, OPERATIONS),
   ...subjects('loss', '', ELECTIVE),

@@ -1,4 +1,4 @@
-import type { Topic } from '../entries';
+import { topic, type Topic } from '../entries';
 
 /** Making a claim and being paid. */
 export const CLAIM_TOPICS: Topic[] = [
@@ -6,20 +6,27 @@ export const CLAIM_TOPICS: Topic[] = [
     name: 'claim documents',
     heading: /보험금(등)?의?청구(시|절차|$)|구비서류|청구서류/,
     terms: '구비서류, 청구서류, 사고증명서, 청구서',
-    cues: `서류, 준비물, 증빙, 청구/신청/받으려면/타려면 + 어떻게/방법/절차/뭐/뭘/무엇/필요/준비/제출/챙기-
+    cues: `서류, 준비물, 증빙, 청구/신청/받으려면/타려면 + 어떻게/방법/절차/뭐/뭘/무엇/필요/준비/제출/챙기-/내야
       document, paperwork, how + claim, file/submit/make + claim`,
     hints: '청구, 영수증, claim',
     phrases: '서류를 제출하고, 청구서, 사고증명서, 신분증',
   },
   {
     name: 'time to pay',
-    heading: /보험금(등)?의?지급(절차|기일|시기)|^보험금의지급$/,
+    heading: /보험금(등)?의?지급(등의)?(절차|기일|시기)|^보험금의지급$/,
     terms: '지급절차, 지급기일, 가지급',
-    cues: `청구/접수/신청/서류 + 며칠/얼마 만에/얼마나 걸리-/언제 나오-/언제 들어오-/언제 받/언제 주-/입금/언제쯤
+    cues: `청구/접수/신청/서류/입금 + 며칠/몇 일/얼마 만에/얼마나 걸리-/언제 나오-/언제 들어오-/언제 받/언제 주-/입금/언제쯤
       보험금/돈 + 며칠 만에/며칠 안에/며칠 걸리-/며칠이나 걸리-/얼마나 걸리-/언제 들어오-/언제쯤/입금/지급 기한
       조사/심사 + 먼저/일부/길어지-
       how long/how soon/how fast/how quickly/how many days/when + paid/payout/pay out/pay a claim/pay the claim/get the money/process`,
     phrases: '3영업일 이내, 서류를 접수한 날부터, 10영업일, 지급예정일, 가지급',
+  },
+  {
+    name: 'urgent payment',
+    heading: /신속지급/,
+    terms: '신속지급',
+    cues: '급하-/빨리/당장 + 받-/보험금/나오-, urgent + pay/money',
+    phrases: '영업일 이내, 가지급',
   },
   {
     name: 'interest on late payment',
@@ -110,4 +117,4 @@ export const CLAIM_TOPICS: Topic[] = [
     cues: '달러/외화/현지 돈/엔화/유로 + 계산/환산/원화/받-, exchange rate, currency',
     phrases: '환율, 원화, 전신환',
   },
-];
+].map(topic);

@@ -1,4 +1,5 @@
-import type { Topic } from '../entries';
+import { topic, type Topic } from '../entries';
+import { CHANGE, INSURER, MUST_TELL, TELL } from '../wordings';
 
 /** Taking out a contract, backing out of it, and what the insurer must be told. */
 export const JOINING_TOPICS: Topic[] = [
@@ -16,7 +17,7 @@ export const JOINING_TOPICS: Topic[] = [
     terms: '청약 철회, 청약의 철회, 청약을 철회, 철회',
     cues: `무르-, 물리고 싶, 물릴 수, 변심, 마음/맘/생각 + 바뀌-/변하-/달라지-, 없던 일로, 없던 걸로
       가입/계약/청약/신청 + 취소/후회/환불/되돌리-, 잘못 가입, 괜히 + 가입/들었, 충동적, 쿨링오프
-      어제/방금/엊그제/지난주/며칠 전/일주일 + 취소/환불/그만두-
+      어제/방금/엊그제/그저께/지난주/저번 주/며칠 전/일주일/열흘/보름 + 취소/환불/그만두-
       cooling off, cool off, free look, change/changed + mind, withdraw + application/offer
       cancel + just/full refund/after signing/after buying/after purchase/yesterday/days, back out`,
     hints: '취소, 환불, cancel, refund',
@@ -36,7 +37,7 @@ export const JOINING_TOPICS: Topic[] = [
     name: 'void contract',
     heading: /(계약|특약|약관)의?무효/,
     terms: '계약의 무효, 무효',
-    cues: `동의/허락 + 없이/안 받/받지 않/필요/받아야, 몰래 + 가입/들-/보험, 모르게 + 가입/들-, 15세 미만
+    cues: `동의/허락 + 없이/안 받/받지 않/필요/받아야, 몰래 + 가입/들-/보험, 앞으로 + 들어 놓-/들어 놔/들어도, 모르게 + 가입/들-, 15세 미만
       미성년/초등학생/어린 + 사망보험/사망 보장, 심신상실자, 심신박약
       void, invalid, without + consent/knowing/permission`,
     phrases: '무효로 하, 이미 납입한 보험료를 돌려, 서면에 의한 동의, 15세 미만',
@@ -45,8 +46,8 @@ export const JOINING_TOPICS: Topic[] = [
     name: 'duty to disclose',
     heading: /계약전알릴의무$|고지의무$/,
     terms: '계약 전 알릴 의무, 고지의무, 알릴 의무',
-    cues: `병력/지병/아팠/앓-/수술한 적/먹는 약/복용/과거/예전/검진 + 알리-/말하-/얘기/밝히-/고지/적어야
-      가입할 때/가입 전/가입 시 + 알리-/말하-/고지
+    cues: `병력/지병/아팠/앓-/수술한 적/먹는 약/복용/과거/예전/검진/병/약 + ${TELL}/적어야
+      가입할 때/가입 전/가입 시/들 때 + ${TELL}, 설계사 + 말로/구두/말했/얘기했
       disclose, disclosure, declare, tell/mention + history/condition/illness`,
     phrases: '사실대로 알려야, 청약서에서 질문한, 알고 있는 사실',
   },
@@ -65,10 +66,10 @@ export const JOINING_TOPICS: Topic[] = [
     name: 'change of risk',
     heading: /계약후알릴의무|통지의무/,
     terms: '계약 후 알릴 의무, 통지의무, 위험 변경',
-    cues: `직업/직장/직무/하는 일/업종/부서/용도 + 바뀌-/바꾸-/변경/옮기-/달라지-, 이직, 전직, 취직, 취업
-      오토바이/바이크/킥보드/배달/운전 + 시작/타게/하게 되-/알리-/말하-/통보
+    cues: `직업/직장/직무/하는 일/업종/부서/용도/사무직/현장직/생산직/영업용 + ${CHANGE}/옮기-, 이직, 전직, 취직, 취업
+      오토바이/바이크/킥보드/배달/운전 + 시작/타게/하게 되-/${MUST_TELL}, ${INSURER} + ${MUST_TELL}
       change/new/switch + job/occupation/career, start + riding/driving`,
-    hints: '알려야, 통보해야, notify, inform',
+    hints: `${MUST_TELL}, notify, inform, have to tell, need to tell`,
     phrases: '직업 또는 직무, 지체없이 회사에 알려야, 변경이 발생, 위험이 증가, 계속적으로 사용',
   },
   {
@@ -106,7 +107,7 @@ export const JOINING_TOPICS: Topic[] = [
     name: 'who is insured',
     heading: /피보험자의?(범위|자격)|보험의?목적의?범위/,
     terms: '피보험자의 범위, 피보험자 범위',
-    cues: `가족도/배우자도/아내도/남편도/와이프도/자녀도/아이도/부모님도/동반자도 + 보장/보상/적용/되-/포함, 누구까지
+    cues: `가족도/배우자도/아내도/남편도/와이프도/자녀도/아이도/부모님도/동반자도/일행도/같이 가는 + 보장/보상/적용/되-/포함, 누구까지
       who + covered/insured, spouse/wife/husband/family + also covered/included/covered too`,
     phrases: '피보험자는, 배우자, 동거 친족, 미혼 자녀',
   },
@@ -114,7 +115,7 @@ export const JOINING_TOPICS: Topic[] = [
     name: 'unborn child',
     heading: /태아|출생(전|통지)|복수출생|유산또는사산/,
     terms: '태아 가입, 출생 통지, 복수 출생, 태아 등재',
-    cues: `태어나-/출생/낳- + 알리-/통지/등록/신고/전에/언제부터, 뱃속, 임신 중 + 가입, 쌍둥이, 다태아
+    cues: `태어나-/출생/낳- + 알리-/통지/등록/등재/이름/올리-/신고/전에/언제부터, 뱃속, 임신 중 + 가입, 쌍둥이, 다태아
       unborn, before birth, twin, fetus`,
     phrases: '태아, 출생시, 출생한 경우, 복수로 출생, 피보험자로',
   },
@@ -132,4 +133,4 @@ export const JOINING_TOPICS: Topic[] = [
     cues: '대신 가입, 대신 들어, 다른 사람 + 위해/명의, on behalf + buy, buy + for someone',
     phrases: '타인의 위임, 타인을 위한 계약',
   },
-];
+].map(topic);

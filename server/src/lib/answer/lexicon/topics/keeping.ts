@@ -1,15 +1,29 @@
-import type { Topic } from '../entries';
+import { topic, type Topic } from '../entries';
+import { CANCEL, GET_BACK, PAID_IN, PREMIUM } from '../wordings';
 
 /** Changing, renewing and ending a contract, and disputes over it. */
 export const KEEPING_TOPICS: Topic[] = [
   {
     name: 'changing the contract',
     heading: /(계약|특약)내용의?변경/,
-    terms: '계약내용의 변경, 계약 변경, 수익자 변경, 계약자 변경, 감액완납',
-    cues: `수익자/받는 사람/받을 사람/계약자/명의/가입금액/납입기간/납입주기/보장금액/개시나이/지급형태 + 바꾸-/변경/넘기-/돌리-
-      보험료/가입금액/보장/금액 + 줄이-/낮추-/감액하-, 명의 이전, 연금 + 앞당기-/늦추-/당기-/미루-/바꾸-/변경
-      change/switch/transfer + beneficiary/owner/policyholder, reduce/lower/decrease + sum/cover/premium/amount`,
-    phrases: '변경할 수 있, 보험수익자를 변경, 승낙을 얻어, 감액, 피보험자가 서면',
+    terms: '계약내용의 변경, 계약 변경, 계약자 변경',
+    cues: `계약자/명의/가입금액/납입기간/납입주기/보장금액/개시나이/지급형태 + 바꾸-/변경/넘기-/돌리-, 명의 이전
+      연금 + 앞당기-/늦추-/당기-/땡기-/미루-/바꾸-/변경, change/switch/transfer + owner/policyholder/start age`,
+    phrases: '변경할 수 있, 승낙을 얻어',
+  },
+  {
+    name: 'changing the beneficiary',
+    heading: /(계약|특약)내용의?변경|수익자의?변경/,
+    terms: '수익자 변경, 수익자를 변경',
+    cues: '수익자/받는 사람/받을 사람/타는 사람/수령인 + 바꾸-/변경/넘기-/돌리-, change/switch + beneficiary',
+    phrases: '보험수익자를 변경할 수, 승낙이 필요하지, 승낙을 요하지',
+  },
+  {
+    name: 'reducing the cover',
+    heading: /(계약|특약)내용의?변경|가입금액의?감액/,
+    terms: '감액완납, 가입금액을 감액, 가입금액 감액, 보험료를 감액',
+    cues: `${PREMIUM}/가입금액/보장/금액 + 줄이-/낮추-/감액하-, reduce/lower/decrease + sum/cover/premium/amount`,
+    phrases: '감액하고자, 감액된 부분은 해지',
   },
   {
     name: 'beneficiary',
@@ -31,7 +45,7 @@ export const KEEPING_TOPICS: Topic[] = [
     name: 'cancelling',
     heading: /임의해지|^(보험)?계약의해지$/,
     terms: '임의해지',
-    cues: `해지/해약 + 하고 싶/할 수/가능/언제든/아무 때/방법/하려/해도, 보험/계약 + 깨-/그만두-/끊-/그만하-/없애-
+    cues: `해지/해약 + 하고 싶/할 수/가능/언제든/아무 때/방법/하려/해도, 보험/계약 + 깨고/깨려/깰/그만두-/끊고/끊으려/그만하-/없애-
       cancel/terminate/quit/end + any time/anytime/policy/contract/insurance`,
     hints: '해지, 해약, cancel, terminate',
     phrases: '언제든지 계약을 해지, 환급금을 지급',
@@ -47,7 +61,7 @@ export const KEEPING_TOPICS: Topic[] = [
     name: 'surrender value',
     heading: /^(해약|해지)환급금|보험료의?환급/,
     terms: '해약환급금, 해지환급금',
-    cues: `해지/해약/깨-/그만두-/중도/중간에 + 돌려/환급/환불/원금/손해/낸 돈/얼마, 무해지, 저해지, 남은 + 보험료/기간 + 돌려/환불/환급
+    cues: `${CANCEL} + ${GET_BACK}/${PAID_IN}/손해/얼마/한 푼, 무해지, 저해지, 남은 + 보험료/기간 + 돌려/환불/환급
       surrender, cash value, cancel/terminate + money back/refund/get back/early`,
     hints: '환급금, 원금',
     phrases: '산출방법서에 따라 계산, 환급금, 경과하지 않은 기간, 적거나 없, 단기요율',
@@ -79,8 +93,8 @@ export const KEEPING_TOPICS: Topic[] = [
   {
     name: 'renewal',
     heading: /갱신|재가입/,
-    terms: '갱신, 재가입',
-    cues: `보험료/보험비 + 오르-/인상/비싸지-/바뀌-/변동/그대로, 만기/끝나- + 연장/다시 가입/이어, 자동 연장
+    terms: '갱신, 재가입, 비갱신',
+    cues: `${PREMIUM} + 오르-/인상/비싸지-/바뀌-/변동/그대로, 만기/끝나- + 연장/다시 가입/이어, 자동 연장
       renew, premium + go up/increase/rise/change`,
     phrases: '자동으로 갱신, 갱신되, 15일 전, 갱신일 현재, 보험요율, 인상, 재가입',
   },
@@ -96,7 +110,7 @@ export const KEEPING_TOPICS: Topic[] = [
     name: 'maturity',
     heading: /만기(환급금|보험금|지급금)/,
     terms: '만기환급금, 만기보험금, 만기축하금, 순수보장',
-    cues: '만기/끝나- + 돌려/환급/받는 돈/원금, maturity, mature, money back + end/expire',
+    cues: `만기/끝나- + ${GET_BACK}/${PAID_IN}/받는 돈, maturity, mature, back + the end/expire`,
     phrases: '만기환급금, 보험기간이 끝, 순수보장',
   },
   {
@@ -165,4 +179,4 @@ export const KEEPING_TOPICS: Topic[] = [
       change/new + address/phone number, move/moving + house/home/tell/notify`,
     phrases: '주소 또는 연락처가 변경, 지체없이',
   },
-];
+].map(topic);

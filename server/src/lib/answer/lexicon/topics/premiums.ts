@@ -1,4 +1,5 @@
-import type { Topic } from '../entries';
+import { topic, type Topic } from '../entries';
+import { PREMIUM } from '../wordings';
 
 /** Paying, falling behind, and the money held in a contract. */
 export const PREMIUM_TOPICS: Topic[] = [
@@ -6,7 +7,7 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'paying premiums',
     heading: /제2회이후|보험료의?납입(방법|주기|기간)?$|자동(납입|이체)/,
     terms: '납입기일, 납입주기, 납입방법, 자동이체',
-    cues: `보험료 + 언제까지/어떻게 내-/카드/이체/계좌/영수증, 월납, 연납
+    cues: `보험료 + 언제까지 내-/어떻게 내-/카드/이체/계좌/영수증, 연납
       premium + due/how to pay/credit card/annually, direct debit, payment method`,
     phrases: '납입기일까지 납입, 영수증, 자동납입, 납입주기',
   },
@@ -14,7 +15,8 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'late payment',
     heading: /납입최고|납입이?연체되/,
     terms: '납입최고, 연체, 미납, 독촉, 실효',
-    cues: `보험료/돈/납입/납부/요금/보험비 + 밀리-/못 내-/안 내-/늦-/깜빡/놓치-/거르-/빼먹/못 하-, 잔고, 잔액 부족
+    cues: `${PREMIUM}/돈/이번 달/한 달/두 달/몇 달/개월 + 밀리-/못 내-/안 냈/안 낸/안 내고
+      ${PREMIUM} + 늦-/깜빡/놓치-/거르-/빼먹/못 하-, 잔고, 잔액 부족
       이체/통장 + 안 되-/실패/안 빠지-/안 나가-/부족, 유예기간, 못 내면, 안 내면, 밀리면
       miss/late/skip/stop/forget/forgot/behind/dont/cant/fail + payment/premium/paying/pay, grace period
       overdue, unpaid, lapse, arrears`,
@@ -24,7 +26,7 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'reinstatement',
     heading: /(?<!특별)부활/,
     terms: '부활, 효력회복',
-    cues: `살리-, 되살리-, 복구 + 보험/계약, 복원, 해지/실효/끊기-/끊어지-/정지 + 다시/되돌리-/회복
+    cues: `살리-, 되살리-, 복구 + 보험/계약, 복원, 해지/실효/끊기-/끊어지-/짤리-/잘리- + 다시/되돌리-/회복
       reinstate, revive, reactivate, restore + policy/cover/contract, lapsed + back/again`,
     phrases: '3년 이내, 부활 효력회복 을 청약, 해지된 날부터, 연체된 보험료',
   },
@@ -48,15 +50,15 @@ export const PREMIUM_TOPICS: Topic[] = [
     heading: /납입면제|납입을면제/,
     terms: '납입면제, 납입을 면제, 보험료 면제',
     cues: `보험료/납입/보험비 + 면제, 안 내도, 내지 않아도, 그만 내도
-      걸리-/진단/장해/장애/아프-/다치- + 계속 내-/계속 납입/계속 납부/보험료 내야/보험료를 내야
+      걸리-/진단/장해/장애/아프-/다치- + 계속 내-/계속 부어/계속 납입/계속 납부/보험료 내야/보험료를 내야
       waive, waiver, keep paying/still pay/still have to pay + diagnosed/disabled/sick/cancer`,
-    phrases: '납입을 면제, 차회 이후, 납입면제',
+    phrases: '납입을 면제, 차회 이후, 면제하여 드립니다, 면제합니다',
   },
   {
     name: 'payment holiday',
     heading: /납입(일시중지|유예|중지|종료)/,
     terms: '납입 일시중지, 납입유예, 납입중지, 납입종료',
-    cues: `보험료/납입/납부/내는 + 쉬-/멈추-/미루-/중단/잠깐/잠시/당분간
+    cues: `${PREMIUM}/내는 + 쉬-/멈추-/미루-/중단/잠깐/잠시/당분간
       pause/suspend/defer/break + premium/payment/paying, payment holiday, premium holiday`,
     phrases: '일시중지, 납입유예, 신청할 수 있',
   },
@@ -76,10 +78,17 @@ export const PREMIUM_TOPICS: Topic[] = [
     phrases: '추가납입보험료, 한도, 200, 기본보험료',
   },
   {
+    name: 'adjusting the premium',
+    heading: /보험료의?(변경|정산)/,
+    terms: '보험료 정산, 보험료 변경',
+    cues: `${PREMIUM} + 차액/정산/달라지-, premium + adjust/difference`,
+    phrases: '정산, 차액, 보험료가 변경',
+  },
+  {
     name: 'discount',
     heading: /할인/,
     terms: '할인',
-    cues: '깎아, 싸게 + 해/되-, 싸지-, discount',
+    cues: '깎아, 깍아, 싸게 + 해/되-, 싸지-, 우대, discount',
     phrases: '할인하여, 할인, 영업보험료',
   },
   {
@@ -94,7 +103,7 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'partial withdrawal',
     heading: /인출/,
     terms: '중도인출, 인출',
-    cues: `돈/일부/적립금/중간에/조금 + 빼-/꺼내-/찾아 쓰-/찾을 수/출금
+    cues: `돈/일부/적립금/중간에/조금 + 빼 쓰-/빼서/뺄 수/빼도/꺼내-/찾아 쓰-/찾을 수/출금
       withdraw/take out + money/part/some/cash/fund, withdrawal`,
     hints: '급하게 + 돈, 돈이 필요',
     phrases: '인출할 수 있, 회에 한하여, 환급금의 50, 인출금액',
@@ -140,7 +149,7 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'conversion',
     heading: /전환/,
     terms: '연금전환, 계약전환, 전환',
-    cues: '연금으로 + 바꾸-/돌리-/받-, 갈아타-, convert, conversion',
+    cues: '연금으로/연금처럼/노후/생활비로 + 바꾸-/돌리-/받-/타-, 갈아타-, convert, conversion',
     phrases: '전환할 수, 전환을 신청, 전환일',
   },
-];
+].map(topic);

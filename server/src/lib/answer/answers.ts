@@ -1,0 +1,78 @@
+import { NOT_FOUND_ANSWER, type Answer } from '@naranhi/core/lib/contract/qa';
+import type { Language } from '@naranhi/core/lib/language';
+import { findHighlights } from './highlights';
+import type { PolicyIndex } from './policyIndex';
+import type { Reading } from './question';
+import { OMISSION, quote, type Quotation } from './quotation';
+import { rank } from './ranking';
+import { choose } from './selection';
+import { dealsWith } from './support';
+
+export const MAX_CITATIONS = 3;
+const MAX_SENTENCES = 3;
+
+export const NOT_FOUND: Answer = {
+  answer: NOT_FOUND_ANSWER,
+  citations: [],
+  found: false,
+  generated: false,
+  declined: false,
+  highlights: [],
+};
+
+const NO_ADVICE: Record<Language, string> = {
+  ko: '가입하거나 유지할지, 어느 상품이 나은지는 말씀드리지 않아요. 보장 내용이나 보험금을 주지 않는 경우처럼 약관에 적힌 내용을 물어보세요.',
+  en: "We don't say whether to buy or keep a product, or which one to choose. Ask what the policy says, such as what it covers or excludes.",
+};
+
+export interface Finding extends Quotation {
+  isQuoted: boolean;
+  /** The rider that it depends on. */
+  rider: string | null;
+}
+
+export function declineAdvice(language: Language): Answer {
+  return { ...NOT_FOUND, answer: NO_ADVICE[language], declined: true };
+}
+
+/** What the policy says to a question, best first. Empty if it says nothing. */
+export function lookUp(index: PolicyIndex, reading: Reading, limit = MAX_CITATIONS): Finding[] {
+  if (!dealsWith(index, reading)) return [];
+  const sought = [
+    ...reading.subjects.flatMap(({ terms, related }) => [...terms, ...related]),
+    ...[...reading.topics, ...reading.hints].flatMap(({ terms, phrases }) => [
+      ...terms,
+      ...phrases,
+    ]),
+    ...reading.words,
+  ];
+  return choose(index, reading, rank(index, reading), limit).map(({ entry, isQuoted }) => {
+    const { name, isRider } = entry.clause.part;
+    return { ...quote(entry, sought), isQuoted, rider: isRider ? name : null };
+  });
+}
+
+export function answerWithQuotations(findings: Finding[], { subjects }: Reading): Answer {
+  if (findings.length === 0) return NOT_FOUND;
+  const quoted = findings.filter(({ isQuoted }) => isQuoted);
+
+  let spareSentences = MAX_SENTENCES - quoted.length;
+  const paragraphs = quoted.map(({ statement, proviso }) => {
+    if (!proviso) return statement;
+    // Where there is no room for a proviso, the reader still learns that there is one.
+    return `${statement}${statement.includes('\n') ? '\n' : ' '}${spareSentences-- > 0 ? proviso : `다만, ${OMISSION}`}`;
+  });
+  const labelled = quoted.map(({ rider }, at) =>
+    rider && rider !== quoted[at - 1]?.rider ? `[${rider}]\n${paragraphs[at]}` : paragraphs[at],
+  );
+  const losses = subjects.filter(({ role }) => role === 'loss').flatMap(({ terms }) => terms);
+
+  return {
+    answer: labelled.join('\n\n'),
+    citations: findings.map(({ citation }) => citation),
+    found: true,
+    generated: false,
+    declined: false,
+    highlights: findHighlights(paragraphs, losses),
+  };
+}

@@ -1,0 +1,56 @@
+import MiniSearch from 'minisearch';
+import { bigrams } from './words';
+
+/** Measured on real policies: the postings dominate what a policy's index holds. */
+const BYTES_PER_LETTER = 60;
+
+export interface BigramIndex {
+  bytes: number;
+  /** The BM25 score of each text, in the order in which they were given. */
+  score(words: string[]): Float32Array;
+}
+
+/** Character-bigram BM25 over squeezed texts. Riders repeat whole clauses, which are held once. */
+export function indexBigrams(texts: string[]): BigramIndex {
+  const positionsOf = new Map<string, number[]>();
+  texts.forEach((text, position) => {
+    if (!positionsOf.get(text)?.push(position)) positionsOf.set(text, [position]);
+  });
+  const distinct = [...positionsOf.keys()];
+  const positions = [...positionsOf.values()];
+
+  // MiniSearch walks a radix tree one branch at a time. Hangul gives its root a thousand
+  // branches, so bigrams go in under short codes of a few letters, which is several times faster.
+  const codes = new Map<string, string>();
+  function encode(bigram: string): string {
+    const known = codes.get(bigram);
+    if (known) return known;
+    const code = `${codes.size.toString(8)}.`;
+    codes.set(bigram, code);
+    return code;
+  }
+
+  const search = new MiniSearch<{ id: number; text: string }>({
+    fields: ['text'],
+    tokenize: bigrams,
+    processTerm: encode,
+    searchOptions: {
+      tokenize: (query) => [...new Set(query.split(' ').flatMap(bigrams))],
+      processTerm: (bigram) => codes.get(bigram),
+      bm25: { k: 1.2, b: 0.5, d: 0 },
+    },
+  });
+  search.addAll(distinct.map((text, id) => ({ id, text })));
+
+  return {
+    bytes: distinct.reduce((sum, text) => sum + text.length * BYTES_PER_LETTER, 0),
+    score(words) {
+      const scores = new Float32Array(texts.length);
+      for (const { id, score, queryTerms } of search.search(words.join(' '))) {
+        // MiniSearch multiplies BM25 by the number of terms that matched.
+        for (const position of positions[id] ?? []) scores[position] = score / queryTerms.length;
+      }
+      return scores;
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import { conjugate, isParticleOrNothing } from '../../utils/korean';
+import { squeeze } from './words';
+
+/** A stretch of the question, counted in its letters without spaces. */
+export interface Span {
+  start: number;
+  end: number;
+  startsWord: boolean;
+}
+
+export interface CueMatch<Entry> {
+  entry: Entry;
+  /** One for each group of the cue, in the cue's order. */
+  spans: Span[];
+}
+
+interface Cue<Entry> {
+  entry: Entry;
+  groups: number;
+}
+
+interface Form<Entry> {
+  letters: string;
+  isVerb: boolean;
+  cue: Cue<Entry>;
+  group: number;
+}
+
+const ENGLISH_ENDING = /^(s|es|d|.?ed|.?ing|[^a-z].*)?$/;
+/** From this length an English cue is a stem: `diagnos` finds `diagnosed` and `diagnosis`. */
+const ENGLISH_STEM_LENGTH = 6;
+
+/** Compiles cues in the lexicon's notation into a function that finds them among words. */
+export function compileCues<Entry>(
+  entries: Entry[],
+  cuesOf: (entry: Entry) => string[],
+): (words: string[]) => CueMatch<Entry>[] {
+  const formsByInitial = new Map<string, Form<Entry>[]>();
+  for (const entry of entries) {
+    for (const form of cuesOf(entry).flatMap((notation) => readCue(entry, notation))) {
+      const initial = form.letters.charAt(0);
+      if (!formsByInitial.get(initial)?.push(form)) formsByInitial.set(initial, [form]);
+    }
+  }
+
+  return (words) => {
+    const letters = words.join('');
+    const found = new Map<Cue<Entry>, Map<number, Span>>();
+    const matches: CueMatch<Entry>[] = [];
+    let start = 0;
+    words.forEach((word, position) => {
+      for (let offset = 0; offset < word.length; offset++, start++) {
+        for (const form of formsByInitial.get(letters.charAt(start)) ?? []) {
+          if (!letters.startsWith(form.letters, start)) continue;
+          if (!standsAsWord(form, words.slice(position), offset)) continue;
+          const spans = found.get(form.cue) ?? new Map<number, Span>();
+          found.set(
+            form.cue,
+            spans.set(form.group, {
+              start,
+              end: start + form.letters.length,
+              startsWord: offset === 0,
+            }),
+          );
+          if (spans.size === form.cue.groups) {
+            matches.push({
+              entry: form.cue.entry,
+              spans: [...spans].sort(([a], [b]) => a - b).map(([, span]) => span),
+            });
+          }
+        }
+      }
+    });
+    return matches;
+  };
+}
+
+function readCue<Entry>(entry: Entry, notation: string): Form<Entry>[] {
+  const groups = notation.split('+');
+  const cue = { entry, groups: groups.length };
+  return groups.flatMap((choices, group) =>
+    choices.split('/').flatMap((choice) => {
+      const isVerb = choice.trim().endsWith('-');
+      const spellings = isVerb ? conjugate(squeeze(choice)) : [squeeze(choice)];
+      return spellings.map((letters) => ({ letters, isVerb, cue, group }));
+    }),
+  );
+}
+
+/** Whether letters that match from `offset` in the first of `words` are the word, or chance. */
+function standsAsWord(
+  { letters, isVerb }: Form<unknown>,
+  words: string[],
+  offset: number,
+): boolean {
+  let end = offset + letters.length;
+  let crossed = 0;
+  for (const word of words) {
+    if (end <= word.length) break;
+    end -= word.length;
+    crossed++;
+  }
+  const ending = words[crossed]?.slice(end) ?? '';
+
+  if (/^[a-z]/.test(letters)) {
+    return offset === 0 && (letters.length >= ENGLISH_STEM_LENGTH || ENGLISH_ENDING.test(ending));
+  }
+  if (letters.length === 1) return offset === 0 && (isVerb || isParticleOrNothing(ending));
+  // Korean compounds freely, so a cue may start inside a word, but must then end in it too.
+  return offset === 0 || crossed === 0;
+}

@@ -1,0 +1,30 @@
+import { list } from './entries';
+
+/** Words that say nothing of what a question is about. */
+export const FILLERS = new Set(
+  list(`
+  보험, 상품, 약관, 계약, 가입, 가입자, 보험사, 회사, 보험회사, 경우, 내용, 관련, 대해, 대한, 대해서, 질문, 여부, 정도
+  이거, 이것, 이건, 이게, 이걸, 그거, 그것, 그건, 여기, 거기, 이런, 그런, 저희, 우리, 제가, 내가, 저는, 나는, 저도, 본인
+  혹시, 만약, 만약에, 그냥, 그럼, 그러면, 근데, 그런데, 그리고, 또는, 아니면, 정말, 진짜, 너무, 많이, 조금, 정확히, 따로
+  어떻게, 어떤, 어느, 어디, 어디서, 언제, 얼마, 얼마나, 무엇, 무슨, 뭐가, 뭐를, 누가, 누구, 며칠, 몇개, 나중, 지금, 요즘
+  갑자기, 이번, 아직, 계속, 다시, 같이, 같은, 모두, 전부, 가능, 궁금, 설명, 알려, 주세요, 있는, 없는, 하는, 되는, 받는, 받을
+  받은, 있을, 중에, 후에, 전에, 때문, 때는, 때도, 동안, 돈이, 돈을, 돈은, 돈도, 안녕하세요, 감사합니다, 비용, 조건, 종류, 항목, 사항
+  거기서, 여기서, 자꾸, 결국, 바로, 잠깐, 한번, 그동안, 아예, 별로, 전혀, 완전, 아무, 아무것, 어제, 오늘, 내일, 작년, 올해
+  이틀, 사흘, 일주일, 이번달, 지난달, 사람, 방법, 사유, 요건, 대상, 해당, 기간, 그때, 이럴때, 몇일, 한푼, 똑같이, 그대로, 실수
+  the, an, is, are, was, were, be, been, am, do, does, did, have, has, had, can, could, will, would, may, must
+  should, shall, my, me, we, our, you, your, it, its, this, that, these, those, they, them, there, here, if, or
+  and, but, not, no, of, to, in, on, at, by, for, from, with, about, as, into, under, after, before, while, during
+  what, whats, when, where, which, who, why, how, much, many, any, some, all, get, got, need, want, know, tell
+  please, policy, insurance, insurer, plan, product, contract, company, case, cases, happen, happens, still, also
+  money, cost, costs, out, up, so, than, then, dont, doesnt, anything, things, kind, kinds, exactly, main`),
+);
+
+/** A question with none of these, and no topic, may not be about insurance at all. */
+export const INSURANCE_CUES = list(`
+  보험, 상품, 약관, 계약, 가입, 특약, 담보, 이거, 이것, 이게, 돈, 사고, 병원, 치료, 비용
+  policy, insur, product, plan, rider, contract, premium, this, it`);
+
+/** Asks for a benefit of the subject's own, which a wide cover does not amount to. */
+export const OWN_BENEFIT_CUES = list(`
+  위로금, 축하금, 진단금, 진단비, 특약/담보 + 있-, 따로/별도 + 지원/나오-/보장/있-
+  is there + rider/benefit, lump sum + diagnos`);

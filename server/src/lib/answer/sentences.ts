@@ -1,0 +1,19 @@
+const PROVISO = /^(다만|단,|그러나)/;
+
+/** A proviso takes back part of the sentence before it, so the two are read together. */
+export function isProviso(sentence: string): boolean {
+  return PROVISO.test(sentence);
+}
+
+/** A full stop inside brackets, as in (이하 “회사”라 합니다.), ends nothing. */
+export function splitSentences(text: string): string[] {
+  const sentences: string[] = [];
+  let start = 0;
+  let depth = 0;
+  for (const { 0: mark, index } of text.matchAll(/[()]|니다\s?\./g)) {
+    if (mark === '(') depth++;
+    else if (mark === ')') depth = Math.max(0, depth - 1);
+    else if (depth === 0) sentences.push(text.slice(start, (start = index + mark.length)));
+  }
+  return [...sentences, text.slice(start)].map((sentence) => sentence.trim()).filter(Boolean);
+}

@@ -1,0 +1,14 @@
+const NOT_WORD = /[^0-9a-z가-힣]+/g;
+
+/** Letters and digits alone. Policies break lines inside words and quote their terms at will. */
+export function squeeze(text: string): string {
+  return text.toLowerCase().replace(NOT_WORD, '');
+}
+
+export function splitWords(text: string): string[] {
+  return text.normalize('NFC').toLowerCase().replace(/['’]/g, '').split(NOT_WORD).filter(Boolean);
+}
+
+export function bigrams(squeezed: string): string[] {
+  return Array.from({ length: squeezed.length - 1 }, (_, at) => squeezed.slice(at, at + 2));
+}

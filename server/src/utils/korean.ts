@@ -1,0 +1,60 @@
+/** Final consonants that endings add to an open stem: 바꾼, 바꿀, 바꿈, 바꿉니다. */
+const FINALS = ['\u11ab', '\u11af', '\u11b7', '\u11b8'];
+const RIEUL = '\u11af';
+const PAST = '\u11bb';
+
+/** The vowel that a stem's last one becomes before 아 or 어, shown on ㅇ: 다치어 is said 다쳐. */
+const CONTRACTIONS = new Map(
+  Object.entries({ 이: '여', 우: '워', 오: '와', 외: '왜', 으: '어아' }).map(([from, to]) => [
+    vowelOf(from),
+    [...to].map(vowelOf),
+  ]),
+);
+
+const PARTICLE =
+  '에서는|에서도|으로는|으로도|이라도|이라는|이라고|인가요|이에요|한테|에게|에서|으로|부터|까지|보다|처럼|마다|밖에|이나|이랑|이란|인데|이면|라도|예요|에는|에도|[은는이가을를에의도로와과만랑요]';
+const CLOSING_PARTICLE = new RegExp(`(?<=..)(${PARTICLE})$`);
+const ONLY_PARTICLE = new RegExp(`^(${PARTICLE})?$`);
+const VERB_ENDING =
+  /(요|죠|여|까|함|됨|옴|[한인]데|[는은한된인던][거것건게지가]|[을할될]?[수때]|니까|니다|는데|은데|던데|는지|을까|다가|거나|면서|[아어해여져쳐워와돼][서도야]|[면고게던는을할한된될준줘해돼나냐니다])$/;
+
+function vowelOf(syllable: string): string {
+  return syllable.normalize('NFD').charAt(1);
+}
+
+/** The ways in which a verb's forms begin: 무르 gives 무르, 무른, 무를, 물러, 물렀 and so on. */
+export function conjugate(stem: string): string[] {
+  const letters = stem.normalize('NFD');
+  const last = letters.slice(-1);
+  const rest = letters.slice(0, -1);
+  const forms = [letters];
+
+  if (last === RIEUL) {
+    forms.push(rest + FINALS[0], `${rest}는`, `${rest}나`);
+  } else if (/[\u1161-\u1175]/.test(last)) {
+    forms.push(...FINALS.map((final) => letters + final));
+    forms.push(...contract(stem, rest, last).flatMap((form) => [form, form + PAST]));
+  }
+  return [...new Set(forms.map((form) => form.normalize('NFC')))];
+}
+
+function contract(stem: string, beforeVowel: string, vowel: string): string[] {
+  const head = stem.slice(0, -1);
+  if (stem.endsWith('하')) return [`${head}해`];
+  if (stem.endsWith('르')) return [`${head}${RIEUL}러`, `${head}${RIEUL}라`];
+  return (CONTRACTIONS.get(vowel) ?? [vowel]).map((contracted) => beforeVowel + contracted);
+}
+
+/** Leaves at least two syllables, since 나이 and 한도 only look as if they ended in a particle. */
+export function stripParticle(word: string): string {
+  return word.replace(CLOSING_PARTICLE, '');
+}
+
+export function isParticleOrNothing(text: string): boolean {
+  return ONLY_PARTICLE.test(text);
+}
+
+/** Tells a conjugated verb or adjective by its ending. A few nouns are taken for one too. */
+export function looksLikeVerb(word: string): boolean {
+  return VERB_ENDING.test(word);
+}
