@@ -72,7 +72,7 @@ function productOf(offer: Offer, edition: Edition): Omit<SampleProduct, 'referen
     optionalCoverageTypes: coverageTypes.filter((type) => !typesOf(offer.main).includes(type)),
     renewalType: plan.renewable ? 'renewable' : 'nonRenewable',
     renewalCycleYears: plan.renewable && edition.term.kind === 'years' ? edition.term.value : null,
-    paymentPeriods: paymentPeriodsOf(offer, edition),
+    paymentPeriods: offer.disclosure === 'single' ? [] : paymentPeriodsOf(offer, edition),
     minAge: plan.ages[0],
     maxAge: plan.ages[1],
     genders,

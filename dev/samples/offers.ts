@@ -113,7 +113,7 @@ function drawOffer(insurer: SampleInsurer, plan: Plan): Offer | null {
       traits.disclosure === 'dollar'
         ? main.map(({ type }) => ({ type, amount: '5만 달러' }))
         : main,
-    riders: coversOf(plan.riders).filter(() => pinned || random.chance(70)),
+    riders: coversOf(plan.riders).filter((_, index) => index === 0 || pinned || random.chance(60)),
   };
   return { ...offer, editions: drawEditions(offer, random) };
 }

@@ -31,8 +31,7 @@ export function gendersOf({ plan }: Offer): Gender[] {
   return plan.gender ? [plan.gender] : [...GENDERS];
 }
 
-export function paymentPeriodsOf({ plan, disclosure }: Offer, { term }: Edition): number[] {
-  if (disclosure === 'single') return [];
+export function paymentPeriodsOf({ plan }: Offer, { term }: Edition): number[] {
   return plan.paymentYears ?? [yearsCovered(term, 0)];
 }
 
