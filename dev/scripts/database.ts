@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
-const DEFAULT_SERVER = 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
+export const DATABASE_SERVER =
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
 export interface ScratchDatabase {
   url: string;
@@ -20,13 +21,12 @@ async function runOn(url: string, sql: string): Promise<void> {
 
 /** Creates an empty database beside the one that DATABASE_URL names, which is never written to. */
 export async function createScratchDatabase(purpose = 'test'): Promise<ScratchDatabase> {
-  const server = process.env.DATABASE_URL || DEFAULT_SERVER;
   const name = `naranhi_${purpose}_${randomBytes(5).toString('hex')}`;
-  await runOn(server, `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
-  const url = new URL(server);
+  await runOn(DATABASE_SERVER, `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+  const url = new URL(DATABASE_SERVER);
   url.pathname = `/${name}`;
   return {
     url: url.href,
-    drop: () => runOn(server, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    drop: () => runOn(DATABASE_SERVER, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
 }
