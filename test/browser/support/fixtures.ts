@@ -1,0 +1,71 @@
+import { test as base, expect } from '@playwright/test';
+import type { Faults } from '../../../dev/server/faults';
+import { serveApp } from './serveApp';
+
+export { expect };
+
+interface TestFixtures {
+  /** `set` replaces all the server's switches, so `{}` turns them off. */
+  faults: { set(faults: Faults): Promise<void> };
+  /** The URLs asked of any other host. They get a blank page and are never sent. */
+  outsideRequests: string[];
+  /** Uncaught errors, which fail the test unless it takes them out. */
+  pageErrors: Error[];
+}
+
+interface WorkerFixtures {
+  /** Holds the samples. Override it to test on another catalog. */
+  databaseUrl: string;
+  appUrl: string;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  databaseUrl: [process.env.TEST_DATABASE_URL ?? '', { scope: 'worker' }],
+
+  // Each worker has its own server, so one test's switches never reach another.
+  appUrl: [
+    async ({ databaseUrl }, use) => {
+      const { url, stop } = await serveApp(process.env.TEST_APP!, databaseUrl);
+      await use(url);
+      await stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ appUrl }, use) => use(appUrl),
+
+  faults: async ({ appUrl }, use) => {
+    async function set(faults: Faults) {
+      const body = JSON.stringify(faults);
+      const response = await fetch(`${appUrl}/dev/faults`, { method: 'PUT', body });
+      if (!response.ok) throw new Error(await response.text());
+    }
+    await use({ set });
+    await set({});
+  },
+
+  outsideRequests: [
+    async ({ context, appUrl }, use) => {
+      const urls: string[] = [];
+      await context.route(
+        (url) => url.origin !== appUrl,
+        (route) => {
+          urls.push(route.request().url());
+          return route.fulfill({ contentType: 'text/html', body: '' });
+        },
+      );
+      await use(urls);
+    },
+    { auto: true },
+  ],
+
+  pageErrors: [
+    async ({ context }, use) => {
+      const errors: Error[] = [];
+      context.on('weberror', (event) => errors.push(event.error()));
+      await use(errors);
+      expect(errors, 'uncaught errors in the page').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
