@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Plugins } from '../lib/ports/plugins';
 import { createConnectivity, type ConnectivityService } from './connectivity';
+import { createCriteria, type CriteriaService } from './criteria';
 import { deleteAll } from './deleteAll';
 import { createInstall, type InstallService } from './install';
 import { createPreferences, type PreferencesService } from './preferences';
@@ -8,6 +9,7 @@ import { createProductCache } from './productCache';
 import { createProducts, type ProductsService } from './products';
 import { createProfile, type ProfileService } from './profile';
 import { createQueryClient } from './queryClient';
+import { createQuestions, type QuestionsService } from './questions';
 import { createReminders, type RemindersService } from './reminders';
 import { createReview, type ReviewService } from './review';
 import { createSaved, type SavedService } from './saved';
@@ -23,8 +25,10 @@ export interface Services extends Pick<
   preferences: PreferencesService;
   install: InstallService;
   profile: ProfileService;
+  criteria: CriteriaService;
   products: ProductsService;
   saved: SavedService;
+  questions: QuestionsService;
   reminders: RemindersService;
   review: ReviewService;
   deleteAll(): Promise<void>;
@@ -40,6 +44,7 @@ export function createServices(plugins: Plugins): Services {
   const { api } = connectivity;
   const preferences = createPreferences(storage, device);
   const install = createInstall(storage, device);
+  const profile = createProfile(storage);
   const reminders = createReminders(plugins, storage, preferences);
   const cache = createProductCache(storage, (id): boolean => saved.store.getState().has(id));
   const products = createProducts(api, cache, queryClient);
@@ -56,9 +61,11 @@ export function createServices(plugins: Plugins): Services {
     connectivity,
     preferences,
     install,
-    profile: createProfile(storage),
+    profile,
+    criteria: createCriteria(storage, profile),
     products,
     saved,
+    questions: createQuestions({ api, device, storage, queryClient, install, preferences }),
     reminders,
     review: createReview(storage, device),
     deleteAll: () => deleteAll({ storage, queryClient, reminders, pdf }),

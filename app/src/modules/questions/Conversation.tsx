@@ -1,0 +1,151 @@
+import type { Product } from '@naranhi/core/lib/catalog';
+import { DAILY_QUESTIONS } from '@naranhi/core/lib/contract/qa';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { Tag } from '../../components/Tag';
+import { useToast } from '../../components/Toast';
+import { useRootNavigation } from '../../lib/routes';
+import { space } from '../../lib/theme';
+import { useOnline } from '../../services/connectivity';
+import { useServices } from '../../services/context';
+import { usePreferences } from '../../services/preferences';
+import { useConversation, useDraft } from '../../services/questions';
+import { useQuota } from '../../services/quota';
+import { ClauseSearchLink } from './ClauseSearchLink';
+import { Composer } from './Composer';
+import { ConsentSheet } from './ConsentSheet';
+import { ExchangeView } from './ExchangeView';
+import { Introduction } from './Introduction';
+
+interface ConversationProps {
+  product: Product;
+  policyVersion: string;
+}
+
+export function Conversation({ product, policyVersion }: ConversationProps): ReactElement {
+  const { id: productId } = product;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const toast = useToast();
+  const { questions, preferences } = useServices();
+  const { qaConsent } = usePreferences();
+  const online = useOnline();
+  const quota = useQuota();
+  const exchanges = useConversation(productId);
+  const [draft, setDraft] = useDraft(productId);
+  const [awaitingConsent, setAwaitingConsent] = useState<string | null>(null);
+  const scroller = useRef<ScrollView>(null);
+
+  const remaining = quota.data?.remaining;
+  const closed = !online || remaining === 0;
+  const busy = exchanges.some((exchange) => exchange.pending);
+  const reportWriteFailure = (): void => toast({ message: t('common.writeFailed') });
+
+  function ask(question: string): void {
+    setDraft('');
+    questions.ask({ productId, question, policyVersion }).catch(reportWriteFailure);
+  }
+
+  function submit(question: string): void {
+    Keyboard.dismiss();
+    if (qaConsent) ask(question);
+    else setAwaitingConsent(question);
+  }
+
+  function consentAndAsk(question: string): void {
+    setAwaitingConsent(null);
+    preferences.change({ qaConsent: true }).then(() => ask(question), reportWriteFailure);
+  }
+
+  // A long answer is read from its start, so the view follows the question, not the end.
+  function reveal({ nativeEvent }: LayoutChangeEvent, isLatest: boolean): void {
+    if (isLatest)
+      scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.sm, animated: false });
+  }
+
+  function status(): ReactElement | null {
+    if (!online) return <OfflineBanner message={t('questions.offline')} />;
+    if (remaining === 0)
+      return (
+        <Notice
+          role="alert"
+          icon="clock"
+          title={t('questions.spent')}
+          message={t('questions.resets')}
+        />
+      );
+    if (remaining !== undefined || !quota.isError) return null;
+    return (
+      <Notice
+        message={t('questions.quotaFailed')}
+        action={{ label: t('common.retry'), onPress: quota.refetch }}
+      />
+    );
+  }
+
+  const counter = remaining !== undefined && (
+    <View role="status" style={styles.counter}>
+      <Tag
+        tone={remaining > 0 ? 'accent' : 'caution'}
+        label={t('questions.remaining', { remaining, total: DAILY_QUESTIONS })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      contentStyle={styles.content}
+      header={<Header title={product.name} actions={counter} />}
+      footer={
+        <>
+          {status()}
+          <Composer
+            value={draft}
+            onChange={setDraft}
+            onSubmit={submit}
+            disabled={closed}
+            busy={busy}
+          />
+        </>
+      }
+    >
+      {exchanges.length === 0 && (
+        <Introduction product={product} disabled={closed} onPick={setDraft} />
+      )}
+      {exchanges.map((exchange) => (
+        <View key={exchange.id} onLayout={(event) => reveal(event, exchange === exchanges.at(-1))}>
+          <ExchangeView
+            exchange={exchange}
+            outdated={exchange.policyVersion !== policyVersion}
+            // An interrupted question may be paid for already, so it can be retried with none left.
+            canRetry={online && !busy && !(remaining === 0 && exchange.failure === 'quotaSpent')}
+            onRetry={() =>
+              questions.retry({ ...exchange, policyVersion }).catch(reportWriteFailure)
+            }
+            onOpenPage={(page) => navigation.navigate('Policy', { productId, page })}
+          />
+        </View>
+      ))}
+      <ClauseSearchLink
+        onPress={() => navigation.navigate('Policy', { productId, showClauses: true })}
+      />
+      {awaitingConsent !== null && (
+        <ConsentSheet
+          onAgree={() => consentAndAsk(awaitingConsent)}
+          onClose={() => setAwaitingConsent(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.sm },
+  counter: { marginLeft: space.sm, marginRight: space.md },
+});

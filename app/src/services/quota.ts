@@ -1,0 +1,40 @@
+import type { Quota } from '@naranhi/core/lib/contract/qa';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useOnline } from './connectivity';
+import { useServices } from './context';
+
+const queryKey = ['quota'];
+const AFTER_MIDNIGHT_MS = 1_000;
+/** A phone whose clock runs fast reaches midnight before the server does, and has to ask again. */
+const RECHECK_MS = 30_000;
+
+function untilReset(quota: Quota | undefined): number | false {
+  if (!quota) return false;
+  const wait = Date.parse(quota.resetsAt) + AFTER_MIDNIGHT_MS - Date.now();
+  return wait > 0 ? wait : RECHECK_MS;
+}
+
+/** Takes the count that came with a reply, over any older reading still on its way. */
+export async function setQuota(queryClient: QueryClient, quota: Quota): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, quota);
+}
+
+export function refreshQuota(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Today's remaining questions, as the server counts them. */
+export function useQuota(): UseQueryResult<Quota> {
+  const { api, install, device, queryClient } = useServices();
+  // Timers stop in the background, where midnight usually passes.
+  useEffect(() => device.onForeground(() => refreshQuota(queryClient)), [device, queryClient]);
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => api.getQuota(await install.id(), signal),
+    enabled: useOnline(),
+    staleTime: 0,
+    refetchInterval: (query) => untilReset(query.state.data),
+  });
+}
