@@ -9,11 +9,16 @@ import { Icon, type IconName } from './components/Icon';
 import { LINKING } from './lib/links';
 import type { RootRoutes, TabRoutes } from './lib/routes';
 import { FONTS, useColors, useScheme } from './lib/theme';
+import { CompareScreen } from './modules/compare/CompareScreen';
 import { OnboardingScreen } from './modules/onboarding/OnboardingScreen';
+import { PolicyScreen } from './modules/policy/PolicyScreen';
+import { ProductScreen } from './modules/product/ProductScreen';
+import { QuestionsScreen } from './modules/questions/QuestionsScreen';
 import { ReminderFormScreen } from './modules/reminders/ReminderFormScreen';
 import { RemindersScreen } from './modules/reminders/RemindersScreen';
 import { useReminderTaps } from './modules/reminders/useReminderTaps';
 import { ResultsScreen } from './modules/results/ResultsScreen';
+import { SavedScreen } from './modules/saved/SavedScreen';
 import { SearchScreen } from './modules/search/SearchScreen';
 import { DataSourcesScreen } from './modules/settings/DataSourcesScreen';
 import { PrivacyScreen } from './modules/settings/PrivacyScreen';
@@ -61,6 +66,7 @@ function Tabs(): ReactElement {
       })}
     >
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Reminders" component={RemindersScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
@@ -102,6 +108,10 @@ export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Wizard" component={WizardScreen} />
             <Stack.Screen name="Results" component={ResultsScreen} />
+            <Stack.Screen name="Product" component={ProductScreen} />
+            <Stack.Screen name="Policy" component={PolicyScreen} />
+            <Stack.Screen name="Questions" component={QuestionsScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="DataSources" component={DataSourcesScreen} />

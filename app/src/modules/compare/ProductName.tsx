@@ -1,0 +1,41 @@
+import type { Product } from '@naranhi/core/lib/catalog';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tag, TagRow } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { joinFacts } from '../../lib/format';
+import { useLargeText } from '../../lib/theme';
+
+interface ProductNameProps {
+  product: Product;
+  small?: boolean;
+  shortened?: boolean;
+}
+
+export function ProductName({ product, small, shortened }: ProductNameProps): ReactElement {
+  const { t } = useTranslation();
+  const oneLine = useLargeText() && shortened;
+  const nameLines = oneLine ? 1 : 2;
+  return (
+    <View>
+      {!oneLine && (
+        <Text variant="caption" color="muted" numberOfLines={shortened ? 1 : undefined}>
+          {joinFacts([product.insurerName, product.source === 'sample' && t('terms.sample')])}
+        </Text>
+      )}
+      <Text
+        variant={small ? 'caption' : 'body'}
+        weight="semibold"
+        numberOfLines={shortened ? nameLines : undefined}
+      >
+        {product.name}
+      </Text>
+      {product.saleStatus === 'discontinued' && !shortened && (
+        <TagRow>
+          <Tag tone="danger" label={t('terms.saleStatus.discontinued')} />
+        </TagRow>
+      )}
+    </View>
+  );
+}
