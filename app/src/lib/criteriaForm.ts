@@ -21,7 +21,7 @@ export function toForm(criteria: Criteria): CriteriaForm {
 }
 
 export function readBudget(text: string): number | null {
-  return parseWholeNumber(text, 1, MAX_BUDGET_KRW);
+  return parseWholeNumber(text.replaceAll(',', ''), 1, MAX_BUDGET_KRW);
 }
 
 /** A number that cannot be read becomes null. `invalidFields` says which. */

@@ -1,6 +1,6 @@
-/** Reads typed digits, with or without thousands commas. Null when it is anything else or out of range. */
+/** Reads typed digits. Null when it is anything else or out of range. */
 export function parseWholeNumber(text: string, min: number, max: number): number | null {
-  const digits = text.normalize('NFKC').trim().replaceAll(',', '');
+  const digits = text.normalize('NFKC').trim();
   if (!/^\d+$/.test(digits)) return null;
   const value = Number(digits);
   return value >= min && value <= max ? value : null;

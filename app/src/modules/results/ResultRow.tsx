@@ -33,6 +33,7 @@ export function ResultRow({ item, query }: ResultRowProps): ReactElement {
   return (
     <View testID="result" style={styles.row}>
       <Touchable
+        testID={`open:${item.id}`}
         onPress={() => navigation.navigate('Product', { productId: item.id, priceFor })}
         style={styles.body}
       >
@@ -43,9 +44,7 @@ export function ResultRow({ item, query }: ResultRowProps): ReactElement {
               item.source === 'sample' && t('terms.sample'),
             ])}
           </Text>
-          <Text testID="product-name" variant="subheading">
-            {item.name}
-          </Text>
+          <Text variant="subheading">{item.name}</Text>
         </View>
         <PriceBlock price={item} renewalType={item.renewalType} />
         <ProductTags product={item} wanted={query.coverageTypes} />
