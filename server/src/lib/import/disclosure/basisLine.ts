@@ -17,11 +17,15 @@ interface BasisLine {
 /** Not the end of a range or a list: `5~30년만기` is no one term. */
 const ALONE = String.raw`(?<!\d|\d[년세]?~|(?<![\dA-Za-z가-힣])\d{1,3}[,/·])`;
 const TERMS = [
-  new RegExp(String.raw`${ALONE}(\d{1,3}[년세])(?:만기|갱신)|(종신)(?!보험|전환|납|형|연금)`),
+  new RegExp(
+    String.raw`${ALONE}(?:(\d{1,3}년)(?:만기|갱신)|(\d{1,3}세)만기(?!환급|지급))|(종신)(?!보험|전환|납|형|연금)`,
+  ),
   /보험기간:?(?:주계약)?\(?(\d{1,3}[년세])/,
 ];
 const PAYMENTS = [
-  new RegExp(String.raw`${ALONE}(\d{1,3}[년세]|전기|일시)[월연]?납`),
+  new RegExp(
+    String.raw`${ALONE}(?:(\d{1,3}년|전기|일시)[월연]?납|(\d{1,3}세)납)(?!입(?:기간|주기|방법|면제))`,
+  ),
   /납입기간:?(?:주계약)?\(?(\d{1,3}[년세])/,
 ];
 const SUM = /(?<!특약[^,]{0,20})가입금액:?(?:주계약|주보험)?\(?(\d[\d,.억천백만]{0,14}[억만원])/;
@@ -33,7 +37,7 @@ const CYCLES: [Cycle, RegExp][] = [
 ];
 
 const QUOTED_AGE =
-  /(?<!\d|~|최[대고]|보험기간:?|납입기간:?|(?:전환|개시|체증|체감|은퇴|시작|지급)(?:나이|연령|시점)?[:(]?)(\d{1,2})세(?!만기|월?납|까지|부터|이[상하후전]|미만|형|~|체[증감]|개시|전환|보증)/g;
+  /(?<!\d|~|최[대고]|보험기간:?|납입기간:?|(?:전환|개시|체증|체감|은퇴|시작|지급)(?:나이|연령|시점)?[:(]?)(\d{1,2})세(?!만기(?!환급|지급)|납(?!입)|까지|부터|이[상하후전]|미만|형|~|체[증감]|개시|전환|보증)/g;
 
 /** The parts of a basis that speak of the main contract, compacted. */
 export function mainContractText(section: string): string {

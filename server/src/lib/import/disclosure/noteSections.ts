@@ -2,7 +2,7 @@ import { compact } from './prose';
 
 const MAX_HEADING_LENGTH = 40;
 const MARKER =
-  /^"?(\d{1,2}(?:\.(?!\d)|,?(?=보험|가입|납입))|\(?\d{1,2}\)|[가나다라마바사아]\.|[①-⑳]|-\.?|[○●◦□■ㅁㅇ*※·▶])?/;
+  /^"?(\d{1,2}(?:\.(?!\d{1,3}[%.)배만억])|,?(?=보험|가입|납입))|\(?\d{1,2}\)|[가나다라마바사아]\.|[①-⑳]|-\.?|[○●◦□■ㅁㅇ*※·▶])?/;
 
 /** A heading that follows another on one line. */
 const RUN_ON_HEADING = / (?=\d{1,2}\. ?(?:보험|가입|납입))|(?<=납|만기) ?\/ ?(?=보험기간 ?:)/g;
@@ -72,6 +72,12 @@ function isBasis(topic: Topic): boolean {
   return topic.endsWith('Basis');
 }
 
+/** A numbered item that is a basis without its heading: `40세, 1억원, 20년납, 월납 기준`. */
+function isBareBasis({ marker, text, topics }: Line): boolean {
+  if (marker !== '1.' || topics.length > 0 || /특약|지수|비용|:/.test(text)) return false;
+  return /\d세/.test(text) && text.includes('납') && text.endsWith('기준');
+}
+
 /**
  * Splits a note (특이사항) by its headings. Its lists nest, and a heading such as 보험기간 inside
  * the premium's basis describes the premium, not what the product offers.
@@ -81,6 +87,7 @@ export function splitNote(note: string): NoteSections {
   const topMarker = lines.find(({ topics }) => topics.length > 0)?.marker;
   const sections = Object.fromEntries(TOPIC_NAMES.map((topic) => [topic, ''])) as NoteSections;
 
+  const stated = new Set<Topic>();
   let open: Topic[] = [];
   for (const { marker, text, topics, body } of lines) {
     const inBasis = open.some(isBasis);
@@ -92,8 +99,13 @@ export function splitNote(note: string): NoteSections {
         : marker === topMarker || /^(?:1\.|[□■])$/.test(marker) || topics[0] === 'rider');
     if (!starts && !inBasis && marker === '※') continue;
     // A later heading on the same topic is a remark on it.
-    if (starts) open = topics.filter((topic) => !/\d|납|종신/.test(sections[topic]));
-    for (const topic of open) sections[topic] += `${starts ? body : text}\n`;
+    if (starts) open = topics.filter((topic) => !stated.has(topic));
+    const content = starts ? body : text;
+    for (const topic of open) {
+      sections[topic] += `${content}\n`;
+      if (/\d|납|종신/.test(content)) stated.add(topic);
+    }
   }
+  sections.premiumBasis ||= lines.find(isBareBasis)?.text ?? '';
   return sections;
 }
