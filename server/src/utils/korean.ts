@@ -16,7 +16,11 @@ const PARTICLE =
 const CLOSING_PARTICLE = new RegExp(`(?<=..)(${PARTICLE})$`);
 const ONLY_PARTICLE = new RegExp(`^(${PARTICLE})?$`);
 const VERB_ENDING =
-  /(요|죠|여|까|함|됨|옴|[한인]데|[는은한된인던][거것건게지가]|[을할될]?[수때]|니까|니다|는데|은데|던데|는지|을까|다가|거나|면서|[아어해여져쳐워와돼][서도야]|[면고게던는을할한된될준줘해돼나냐니다])$/;
+  /(요|죠|여|까|함|됨|옴|[한인]데|[는은한된인던][거것건게지가]|[을할될]?[수때]|니까|니다|는데|은데|던데|는지|을까|다가|거나|면서|[아어해여져쳐워와돼내나가떠써타][서도야]|[받하되있없않]지|[온간난된한든]지|[면고게던는을할한된될준줘해돼나냐니다])$/;
+
+/** How the endings and helping verbs that can follow a stem begin. */
+const AFTER_STEM =
+  /^($|[고면는어아여서도야요지게기나니다던려러자죠으은을음었았였수때거것건걸까대데래줘주줄준줬버놓놔놨봤보봐먹가갔있없네냐든더겠습시신셨세라드두둔둬와왔오올진졌져질야달구긴길쓰써쓸서선도돈날분적줌만])/;
 
 function vowelOf(syllable: string): string {
   return syllable.normalize('NFD').charAt(1);
@@ -48,6 +52,11 @@ function contract(stem: string, beforeVowel: string, vowel: string): string[] {
 /** Leaves at least two syllables, since 나이 and 한도 only look as if they ended in a particle. */
 export function stripParticle(word: string): string {
   return word.replace(CLOSING_PARTICLE, '');
+}
+
+/** Tells 데이면 from 데이터. */
+export function canFollowStem(text: string): boolean {
+  return AFTER_STEM.test(text);
 }
 
 export function isParticleOrNothing(text: string): boolean {

@@ -8,7 +8,6 @@ import { rank } from './ranking';
 import { choose } from './selection';
 import { dealsWith } from './support';
 
-export const MAX_CITATIONS = 3;
 const MAX_SENTENCES = 3;
 
 export const NOT_FOUND: Answer = {
@@ -27,8 +26,8 @@ const NO_ADVICE: Record<Language, string> = {
 
 export interface Finding extends Quotation {
   isQuoted: boolean;
-  /** The rider that it depends on. */
-  rider: string | null;
+  /** The rider that it depends on, or the table that it is a row of. */
+  label: string;
 }
 
 export function declineAdvice(language: Language): Answer {
@@ -36,7 +35,7 @@ export function declineAdvice(language: Language): Answer {
 }
 
 /** What the policy says to a question, best first. Empty if it says nothing. */
-export function lookUp(index: PolicyIndex, reading: Reading, limit = MAX_CITATIONS): Finding[] {
+export function lookUp(index: PolicyIndex, reading: Reading): Finding[] {
   if (!dealsWith(index, reading)) return [];
   const sought = [
     ...reading.subjects.flatMap(({ terms, related }) => [...terms, ...related]),
@@ -44,11 +43,12 @@ export function lookUp(index: PolicyIndex, reading: Reading, limit = MAX_CITATIO
       ...terms,
       ...phrases,
     ]),
-    ...reading.words,
+    ...reading.unexplained,
   ];
-  return choose(index, reading, rank(index, reading), limit).map(({ entry, isQuoted }) => {
-    const { name, isRider } = entry.clause.part;
-    return { ...quote(entry, sought), isQuoted, rider: isRider ? name : null };
+  return choose(index, reading, rank(index, reading)).map(({ entry, isQuoted }) => {
+    const { part, kind, heading } = entry.clause;
+    const names = [part.isRider ? part.name : [], kind === 'appendix' ? heading : []].flat();
+    return { ...quote(entry, sought), isQuoted, label: names.join(' ') };
   });
 }
 
@@ -62,8 +62,10 @@ export function answerWithQuotations(findings: Finding[], { subjects }: Reading)
     // Where there is no room for a proviso, the reader still learns that there is one.
     return `${statement}${statement.includes('\n') ? '\n' : ' '}${spareSentences-- > 0 ? proviso : `다만, ${OMISSION}`}`;
   });
-  const labelled = quoted.map(({ rider }, at) =>
-    rider && rider !== quoted[at - 1]?.rider ? `[${rider}]\n${paragraphs[at]}` : paragraphs[at],
+  const labelled = quoted.map(({ label, citation }, at) =>
+    label === (quoted[at - 1]?.label ?? '')
+      ? paragraphs[at]
+      : `[${label || citation.part}]\n${paragraphs[at]}`,
   );
   const losses = subjects.filter(({ role }) => role === 'loss').flatMap(({ terms }) => terms);
 

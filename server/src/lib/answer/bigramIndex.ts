@@ -6,8 +6,8 @@ const BYTES_PER_LETTER = 60;
 
 export interface BigramIndex {
   bytes: number;
-  /** The BM25 score of each text, in the order in which they were given. */
-  score(words: string[]): Float32Array;
+  /** The BM25 scores of the texts that match, by position. */
+  score(words: string[]): Map<number, number>;
 }
 
 /** Character-bigram BM25 over squeezed texts. Riders repeat whole clauses, which are held once. */
@@ -45,10 +45,10 @@ export function indexBigrams(texts: string[]): BigramIndex {
   return {
     bytes: distinct.reduce((sum, text) => sum + text.length * BYTES_PER_LETTER, 0),
     score(words) {
-      const scores = new Float32Array(texts.length);
+      const scores = new Map<number, number>();
       for (const { id, score, queryTerms } of search.search(words.join(' '))) {
         // MiniSearch multiplies BM25 by the number of terms that matched.
-        for (const position of positions[id] ?? []) scores[position] = score / queryTerms.length;
+        for (const position of positions[id] ?? []) scores.set(position, score / queryTerms.length);
       }
       return scores;
     },

@@ -1,4 +1,4 @@
-import { conjugate, isParticleOrNothing } from '../../utils/korean';
+import { canFollowStem, conjugate, isParticleOrNothing } from '../../utils/korean';
 import { squeeze } from './words';
 
 /** A stretch of the question, counted in its letters without spaces. */
@@ -100,12 +100,14 @@ function standsAsWord(
     end -= word.length;
     crossed++;
   }
+  const startsWord = offset === 0 || /\d\D/.test(words[0]?.slice(offset - 1, offset + 1) ?? '');
   const ending = words[crossed]?.slice(end) ?? '';
 
   if (/^[a-z]/.test(letters)) {
-    return offset === 0 && (letters.length >= ENGLISH_STEM_LENGTH || ENGLISH_ENDING.test(ending));
+    return startsWord && (letters.length >= ENGLISH_STEM_LENGTH || ENGLISH_ENDING.test(ending));
   }
-  if (letters.length === 1) return offset === 0 && (isVerb || isParticleOrNothing(ending));
+  if (isVerb && !canFollowStem(ending)) return false;
+  if (letters.length === 1) return startsWord && (isVerb || isParticleOrNothing(ending));
   // Korean compounds freely, so a cue may start inside a word, but must then end in it too.
-  return offset === 0 || crossed === 0;
+  return startsWord || crossed === 0;
 }

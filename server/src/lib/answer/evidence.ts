@@ -1,109 +1,150 @@
-import type { Subject, Topic } from './lexicon/entries';
-import { isAboutCover } from './lexicon/topics/cover';
-import type { Entry, Level, PolicyIndex } from './policyIndex';
+import type { Entry } from './entries';
+import type { Subject, Topic } from './lexicon/notation';
+import { isAboutCover, REDUCTION, WAITING } from './lexicon/topics/cover';
+import type { Level, PolicyIndex } from './policyIndex';
 import { WEIGHTS } from './weights';
 
-/** How strongly a passage, with what stands around it, speaks of one thing that was asked. */
-export type Evidence = (entry: Entry) => number;
-
-type Marks = Map<number, number>;
-
-/** The passages that hold any of the lexicon's terms. */
-export function entriesWith({ entries }: PolicyIndex, terms: string[]): Entry[] {
-  return terms.flatMap(entries.find).flatMap((id) => entries.items[id] ?? []);
+/** Points by id. A passage scores its own and its clause's. */
+export interface Points {
+  entries: Float32Array;
+  clauses: Float32Array;
 }
 
-export function topicEvidence(index: PolicyIndex, topic: Topic): Evidence {
-  const { entries, parts } = index;
-  const inText = new Float32Array(entries.items.length);
-  for (const phrase of topic.phrases) {
-    const found = entries.find(phrase);
-    const worth = rarity(found.length, inText.length);
-    for (const id of found) inText[id] = (inText[id] ?? 0) + worth;
-  }
-  const named = new Set(topic.terms.flatMap(entries.find));
-  const namedParts = new Set(topic.terms.flatMap(parts.find));
+/** What a term is worth, by where it was found. */
+type Marks<Item> = Map<Item, number>;
+
+interface Tier {
+  terms: string[];
+  worth: number;
+}
+
+const CLASS_HEADING = /^(?:대상이되는)?(.{3,16}?)(?:분류표$|의정의)/;
+/** A topic lists first the phrases of the sentence that usually answers. */
+const LATER_PHRASE = 0.8;
+
+export function noPoints({ entries, clauses }: PolicyIndex): Points {
+  return {
+    entries: new Float32Array(entries.items.length),
+    clauses: new Float32Array(clauses.items.length),
+  };
+}
+
+export function pointsOf({ entries, clauses }: Points, { id, clause }: Entry): number {
+  return (entries[id] ?? 0) + (clauses[clause.id] ?? 0);
+}
+
+export function award(points: Float32Array, { id }: { id: number }, more: number): void {
+  points[id] = (points[id] ?? 0) + more;
+}
+
+/** The items that hold any of the lexicon's terms. */
+export function holding<Item>({ find }: Level<Item>, terms: string[]): Item[] {
+  return [...new Set(([] as Item[]).concat(...terms.map(find)))];
+}
+
+export function scoreTopic(points: Points, index: PolicyIndex, topic: Topic, share: number): void {
+  const { entries, clauses, parts } = index;
   const heading = isAboutCover(topic) ? WEIGHTS.coverHeading : WEIGHTS.heading;
-  const ofClause = index.clauses.items.map(
-    ({ topics, part }) =>
-      (topics.includes(topic) ? heading : 0) + (namedParts.has(part.id) ? WEIGHTS.topicInRider : 0),
-  );
+  const riders = holding(parts, topic.terms);
+  for (const clause of clauses.items) {
+    if (clause.topics.includes(topic)) award(points.clauses, clause, share * heading);
+    if (riders.includes(clause.part)) award(points.clauses, clause, share * WEIGHTS.topicInRider);
+  }
 
-  return ({ id, clause }) =>
-    (ofClause[clause.id] ?? 0) +
-    (named.has(id) ? WEIGHTS.topicTerm : 0) +
-    Math.tanh(inText[id] ?? 0) * WEIGHTS.topicPhrases;
+  for (const entry of holding(entries, topic.terms)) {
+    award(points.entries, entry, share * WEIGHTS.topicTerm);
+  }
+  const phrases: Marks<Entry> = new Map();
+  for (const [at, found] of topic.phrases.map(entries.find).entries()) {
+    const worth = rarity(found.length, entries.items.length) * LATER_PHRASE ** (at - 1);
+    for (const entry of found) phrases.set(entry, (phrases.get(entry) ?? 0) + worth);
+  }
+  for (const [entry, worth] of phrases) {
+    const isDelay = entry.effect === 'delays' && (topic === WAITING || topic === REDUCTION);
+    award(
+      points.entries,
+      entry,
+      share * (Math.tanh(worth) * WEIGHTS.topicPhrases + (isDelay ? WEIGHTS.delay : 0)),
+    );
+  }
 }
 
-export function subjectEvidence(index: PolicyIndex, subject: Subject): Evidence {
-  const own = worthOf(index, entriesWith(index, subject.terms));
-  const tiers = [
-    { terms: subject.terms, share: 1 },
-    { terms: subject.related, share: WEIGHTS.related },
-    { terms: classesOf(index, subject), share: WEIGHTS.related },
-    { terms: subject.covers, share: WEIGHTS.wideCover },
-  ].map(({ terms, share }) => ({
+export function scoreSubject(
+  points: Points,
+  index: PolicyIndex,
+  subject: Subject,
+  weight: number,
+): void {
+  const worthOfTerms = (terms: string[]): number => worthOf(index, holding(index.entries, terms));
+  const own = worthOfTerms(subject.terms);
+  const tier = (terms: string[], share: number): Tier => ({
     terms,
-    worth: share * Math.min(own, worthOf(index, entriesWith(index, terms))),
-  }));
+    worth: weight * share * Math.min(own, worthOfTerms(terms)),
+  });
+  const tiers = [
+    tier(subject.covers, WEIGHTS.wideCover),
+    tier(classesOf(index, subject), WEIGHTS.related),
+    tier(subject.related, WEIGHTS.related),
+    { terms: subject.terms, worth: weight * own },
+  ];
 
-  function mark({ find }: Level<unknown>): Marks {
-    const marks: Marks = new Map();
+  function mark<Item>(level: Level<Item>): Marks<Item> {
+    const marks: Marks<Item> = new Map();
     for (const { terms, worth } of tiers) {
-      for (const id of terms.flatMap(find)) raise(marks, id, worth);
+      for (const item of holding(level, terms)) raise(marks, item, worth);
     }
     return marks;
   }
-  return spread(index, mark(index.entries), mark(index.clauses), mark(index.parts));
+  spread(points, index, mark);
 }
 
-/** For a noun of the question that the lexicon lacks. */
-export function wordEvidence(index: PolicyIndex, word: string): Evidence {
-  const found = index.findWord(word).flatMap((id) => index.entries.items[id] ?? []);
-  const worth = worthOf(index, found);
-  return spread(index, new Map(found.map(({ id }) => [id, worth])), new Map(), new Map());
+/** For a noun as the question spells it. */
+export function scoreNoun(points: Points, index: PolicyIndex, noun: string): void {
+  const found = index.entries.findOnce(noun);
+  if (found.length === 0) return;
+  const worth = WEIGHTS.noun * worthOf(index, found);
+  spread(points, index, (level) => new Map(level.findOnce(noun).map((item) => [item, worth])));
 }
 
 /** The policy's own names for a subject: 장염 listed in a 주요질병 분류표 is a 주요질병. */
 function classesOf(index: PolicyIndex, { terms, related, role }: Subject): string[] {
   if (role !== 'loss') return [];
-  const tables = entriesWith(index, [...terms, ...related])
-    .map(({ clause }) => clause)
-    .filter(({ matter, title }) => matter === 'cover' && title.endsWith('분류표'));
-  const names = new Set(tables.map(({ title }) => title.replace(/^대상이되는|분류표$/g, '')));
-  return [...names].filter((name) => name.length > 2);
+  const names = holding(index.entries, [...terms, ...related])
+    .filter(({ clause, effect }) => clause.matter === 'cover' && !effect)
+    .flatMap(({ clause }) => CLASS_HEADING.exec(clause.key)?.[1] ?? [])
+    .map((name) => name.replace(/관?의악성신생물/, ''));
+  return [...new Set(names)];
 }
 
 /** A passage also speaks of what its clause and its rider are about. */
-function spread(index: PolicyIndex, inText: Marks, inHeading: Marks, inName: Marks): Evidence {
-  const here = new Float32Array(index.entries.items.length);
-  const inClause: Marks = new Map();
-  const inPart: Marks = new Map();
-  for (const [id, worth] of inText) {
-    const clause = index.entries.items[id]?.clause;
-    if (!clause) continue;
-    here[id] = worth;
-    raise(inClause, clause.id, worth);
-    raise(inPart, clause.part.id, worth);
+function spread(
+  points: Points,
+  index: PolicyIndex,
+  mark: <Item>(level: Level<Item>) => Marks<Item>,
+): void {
+  const inText = mark(index.entries);
+  const around: Marks<object> = new Map();
+  for (const [part, worth] of mark(index.parts)) raise(around, part, worth * WEIGHTS.inRiderName);
+  for (const [clause, worth] of mark(index.clauses))
+    raise(around, clause, worth * WEIGHTS.inHeading);
+  for (const [{ clause }, worth] of inText) {
+    raise(around, clause, worth * WEIGHTS.inClause);
+    if (clause.matter === 'cover') raise(around, clause.part, worth * WEIGHTS.inPart);
   }
-  const around = index.clauses.items.map(({ id, part }) =>
-    Math.max(
-      (inName.get(part.id) ?? 0) * WEIGHTS.inRiderName,
-      (inHeading.get(id) ?? 0) * WEIGHTS.inHeading,
-      (inClause.get(id) ?? 0) * WEIGHTS.inClause,
-      (inPart.get(part.id) ?? 0) * WEIGHTS.inPart,
-    ),
-  );
+  for (const clause of index.clauses.items) {
+    raise(around, clause, around.get(clause.part) ?? 0);
+    award(points.clauses, clause, around.get(clause) ?? 0);
+  }
 
-  return ({ id, clause }) => {
-    const own = here[id] ?? 0;
-    const near = around[clause.id] ?? 0;
-    return Math.max(own, near) + Math.min(own, near) * WEIGHTS.inBoth;
-  };
+  for (const [entry, worth] of inText) {
+    // What the surroundings have said already counts for little a second time.
+    const shared = Math.min(worth, around.get(entry.clause) ?? 0);
+    award(points.entries, entry, worth - shared * (1 - WEIGHTS.inBoth));
+  }
 }
 
-function raise(marks: Marks, id: number, worth: number): void {
-  marks.set(id, Math.max(marks.get(id) ?? 0, worth));
+function raise<Item>(marks: Marks<Item>, item: Item, worth: number): void {
+  if (worth > (marks.get(item) ?? 0)) marks.set(item, worth);
 }
 
 /** Words that few clauses hold say more. Even the policy's own theme says something. */

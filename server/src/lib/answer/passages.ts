@@ -1,5 +1,6 @@
 import { CELL_SEPARATOR, type PolicyChunk } from '../ports/policyReader';
-import { isProviso } from './sentences';
+import { comesNext, readMarker, type Marker } from './markers';
+import { endsSentence, introducesList, isProviso } from './sentences';
 
 /** A paragraph, list item or table row: the unit that is ranked and quoted. */
 export interface Passage {
@@ -15,58 +16,47 @@ export interface Passage {
   isNote: boolean;
 }
 
-/** List markers, outermost first. */
-const MARKERS = [
-  /^[①-⑳]\s*/,
-  /^\d{1,2}\s?\.(?!\d)\s*/,
-  /^[가나다라마바사아자차카타파하]\s?\.\s*/,
-  /^\(?(\d{1,2}|[가나다라마바사])\)\s*/,
-  /^[-·ㆍ•∙○●▶■□※]\s*/,
-];
-const NOTE_TITLE = /^(【.*】|\[.*[\]}]|<.*>|〔.*〕)$/;
-const SENTENCE_END = /(다\s?\.|니다|[요오]\.)\)?$/;
+/** A passage that later ones may belong to. */
+interface Opening {
+  passage: Passage;
+  marker: Marker | null;
+}
+
+const BOX_TITLE = /(^|\| )(【.{0,80}】|\[.{0,80}[\]}]|<.{0,80}>|〔.{0,80}〕)$/;
+const LAW_TITLE = /법.*제\s?\d+\s?조|법규|법령|규정」/;
 /** Policies speak politely (합니다). The statutes that they quote in boxes do not (한다). */
-const STATUTE_STYLE = /[한된있없같본는]다\s?\.?(\s*<.*>)?$/;
-export const INTRODUCES_LIST = /다음(?!\s?(날|달))|아래|각\s?호|각\s?목/;
-
-export function withoutMarker(text: string): string {
-  return text.replace(MARKERS.find((marker) => marker.test(text)) ?? '', '');
-}
-
-function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text);
-}
+const STATUTE_STYLE = /[한된있없같본는]다\s?\.?(\s?<.{0,80}>)?$/;
 
 /** Reads the chunks of one clause into passages, leaving out box titles and quoted law. */
 export function readPassages(chunks: PolicyChunk[]): Passage[] {
   const passages: Passage[] = [];
-  let open: { passage: Passage; depth: number }[] = [];
+  let open: Opening[] = [];
   let box: 'note' | 'law' | null = null;
 
   for (const passage of readLines(chunks)) {
     const { text } = passage;
-    const depth = depthOf(text);
+    const marker = readMarker(text);
     const previous = passages.at(-1);
-    if (NOTE_TITLE.test(text)) {
-      box = /법.*제\s?\d+\s?조|법규|법령|규정」/.test(text) ? 'law' : 'note';
+
+    if (BOX_TITLE.test(text)) {
+      box = LAW_TITLE.test(text) ? 'law' : 'note';
       continue;
     }
     if (box && STATUTE_STYLE.test(text)) box = 'law';
+    else if (open.some((outer) => comesNext(marker, outer.marker))) box = null;
     if (box === 'law' && !text.includes('니다')) continue;
 
-    if (passage.form === 'row') {
+    if (passage.form === 'row' && !introducesList(text)) {
       passage.lead = previous?.form === 'row' ? (previous.lead ?? previous) : null;
-    } else if (box === 'note' && depth !== 0) {
+    } else if (box === 'note') {
       passage.isNote = true;
     } else if (isProviso(text) && previous?.page === passage.page && !previous.isNote) {
       previous.text += ` ${text}`;
       continue;
-    } else if (depth > 0 || (depth === 0 && !endsSentence(text) && open[0]?.depth === -1)) {
-      open = open.filter((outer) => outer.depth < depth);
-      adopt(open.at(-1)?.passage, passage);
-      open.push({ passage, depth });
-    } else if (depth === 0 || (INTRODUCES_LIST.test(text) && endsSentence(text))) {
-      open = [{ passage, depth }];
+    } else if (marker && passage.form !== 'row') {
+      open = nest(open, { passage, marker });
+    } else if (introducesList(text)) {
+      open = [{ passage, marker: readMarker(text.split(CELL_SEPARATOR).at(-1) ?? '') }];
     }
     if (!passage.isNote || endsSentence(text)) box = null;
     passages.push(passage);
@@ -74,15 +64,16 @@ export function readPassages(chunks: PolicyChunk[]): Passage[] {
   return passages;
 }
 
-function depthOf(text: string): number {
-  return MARKERS.findIndex((marker) => marker.test(text));
-}
+/** An item stands beside the last one marked in the same way, or else under what precedes it. */
+function nest(open: Opening[], item: Opening): Opening[] {
+  const sibling = open.findIndex(({ marker }) => marker?.style === item.marker?.style);
+  const outer = sibling < 0 ? open : open.slice(0, sibling);
+  const lead = outer.at(-1)?.passage;
+  if (!lead || (item.marker?.style === 'paragraph' && !introducesList(lead.text))) return [item];
 
-function adopt(lead: Passage | undefined, item: Passage): void {
-  if (!lead) return;
-  item.form = 'item';
-  item.lead = lead;
-  lead.items.push(item);
+  Object.assign(item.passage, { form: 'item', lead });
+  lead.items.push(item.passage);
+  return [...outer, item];
 }
 
 /** One passage a line, with a sentence that a page break cut made whole again. */

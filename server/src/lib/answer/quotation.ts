@@ -1,8 +1,9 @@
 import type { Citation } from '@naranhi/core/lib/contract/policy';
 import { CELL_SEPARATOR } from '../ports/policyReader';
-import { INTRODUCES_LIST, withoutMarker, type Passage } from './passages';
-import { keyOf, type Entry } from './policyIndex';
-import { isProviso, splitSentences } from './sentences';
+import { withoutMarker } from './markers';
+import type { Passage } from './passages';
+import { keyOf, type Entry } from './entries';
+import { endsSentence, introducesList, isProviso, splitSentences } from './sentences';
 
 export interface Quotation {
   /** One sentence, with the list or table rows that complete it. */
@@ -17,10 +18,14 @@ const MAX_LIST = 260;
 const MAX_ITEM = 130;
 export const OMISSION = '…';
 const NAMING_ASIDE = /\s?\((이하[^()]{1,60}(\([^()]{0,20}\)[^()]{0,40})?|[^()]{0,60}참조\s?)\)/g;
+/** Lead-ins that add nothing to an item that is a sentence itself. */
+const IDLE_LEAD = /다음과 같습니다|^.{0,4}$/;
 const LONG_ASIDE = /\([^()]{30,}\)/g;
 
 /** Quotes the sentence of a passage that holds most of the `sought` terms. */
-export function quote({ passage, clause }: Entry, sought: string[]): Quotation {
+export function quote({ clause, passage: found }: Entry, sought: string[]): Quotation {
+  const [firstItem] = found.items;
+  const passage = firstItem?.items.length && IDLE_LEAD.test(found.text) ? firstItem : found;
   const sentences = splitSentences(withoutMarker(passage.text));
   const isWholeRow = passage.form === 'row' && passage.text.length <= MAX_SENTENCE;
   let at = positionOfBest(sentences, sought);
@@ -31,7 +36,7 @@ export function quote({ passage, clause }: Entry, sought: string[]): Quotation {
 
   const leads = leadsOf(passage).map((lead) => shorten(lead, sought));
   const own = passage.form === 'row' ? readRow(sentence, passage.lead) : sentence;
-  const listed = INTRODUCES_LIST.test(sentence) || passage.form === 'item' ? passage.items : [];
+  const listed = introducesList(sentence) || passage.form === 'item' ? passage.items : [];
   const [first, ...rest] = [...leads, shorten(own, sought), ...listItems(listed, sought)];
 
   return {
@@ -46,16 +51,20 @@ export function quote({ passage, clause }: Entry, sought: string[]): Quotation {
 }
 
 function positionOfBest(texts: string[], sought: string[]): number {
-  const counts = texts.map(keyOf).map((key) => sought.filter((term) => key.includes(term)).length);
+  const counts = texts
+    .map(keyOf)
+    .map((key) => sought.filter((term) => key.includes(term)).join('').length);
   return counts.indexOf(Math.max(...counts));
 }
 
 /** The sentences that lead down to a list item, outermost first. */
-function leadsOf({ form, lead }: Passage): string[] {
+function leadsOf({ text, form, lead }: Passage): string[] {
   if (form !== 'item' || !lead) return [];
   const sentences = splitSentences(withoutMarker(lead.text.split(CELL_SEPARATOR).at(-1) ?? ''));
-  const introduction = sentences.find((sentence) => INTRODUCES_LIST.test(sentence));
-  return [...leadsOf(lead), introduction ?? sentences[0] ?? ''];
+  const introduction = sentences.find((sentence) => introducesList(sentence));
+  const sentence = introduction ?? sentences[0] ?? '';
+  const isIdle = sentence.includes('용어') || (endsSentence(text) && IDLE_LEAD.test(sentence));
+  return [...leadsOf(lead), ...(isIdle ? [] : [sentence])];
 }
 
 /** As many items as fit, from the first one that bears on the question if that comes late. */

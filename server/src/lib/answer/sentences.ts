@@ -17,3 +17,11 @@ export function splitSentences(text: string): string[] {
   }
   return [...sentences, text.slice(start)].map((sentence) => sentence.trim()).filter(Boolean);
 }
+
+export function endsSentence(text: string): boolean {
+  return /(다\s?\.|니다|[요오]\.)\)?$/.test(text);
+}
+
+export function introducesList(text: string): boolean {
+  return /다음(?!\s?(날|달|영업일))|아래|각\s?호|각\s?목/.test(text) && text.includes('니다');
+}

@@ -1,6 +1,7 @@
-import { entriesWith } from './evidence';
-import type { Subject, Topic } from './lexicon/entries';
-import { isAboutCover } from './lexicon/topics/cover';
+import type { Entry } from './entries';
+import { holding } from './evidence';
+import type { Subject, Topic } from './lexicon/notation';
+import { AMOUNT, GRANT, isAboutCover } from './lexicon/topics/cover';
 import type { PolicyIndex } from './policyIndex';
 import type { Reading } from './question';
 
@@ -9,66 +10,112 @@ import type { Reading } from './question';
  * is what tells "not found". A wrong one can stop a claim, so doubt counts for answering.
  */
 export function dealsWith(index: PolicyIndex, reading: Reading): boolean {
-  const { subjects, unexplained } = reading;
-  const withRole = (...roles: Subject['role'][]): Subject[] =>
-    subjects.filter(({ role }) => roles.includes(role));
   const isNamed = (subject: Subject): boolean => names(index, subject);
-  const isTakenIn = (subject: Subject): boolean =>
-    isNamed(subject) || (!reading.wantsOwnBenefit && hasWideCover(index, subject));
-  const unknown = unexplained.filter((word) => index.findWord(word).length === 0);
+  const losses = withRole(reading, 'loss', 'outcome');
 
-  if (withRole('outside').some(({ terms }) => entriesWith(index, terms).length === 0)) return false;
-  if (
-    !reading.soundsLikeInsurance &&
-    unknown.length > 0 &&
-    !withRole('loss', 'outcome').some(isNamed)
-  )
+  if (!withRole(reading, 'outside').every(({ terms }) => mentions(index, terms))) return false;
+  if (!reading.soundsLikeInsurance && !losses.some(isNamed) && hasForeignNoun(index, reading))
     return false;
 
   const contractTopics = reading.topics.filter((topic) => !isAboutCover(topic));
   if (contractTopics.some((topic) => hasTopic(index, topic))) return true;
-
-  if (!withRole('insured').every(isNamed)) return false;
-  if (withRole('outcome').some((subject) => isGranted(index, subject))) return true;
-  if (withRole('loss').some((subject) => hasRider(index, subject.terms))) return true;
-  if (!withRole('loss', 'benefit', 'outcome').every(isTakenIn)) return false;
-  if (withRole('loss', 'outcome', 'benefit').length > 0) return true;
+  if (!withRole(reading, 'insured').every(isNamed)) return false;
+  if (losses.length > 0) return dealsWithLosses(index, reading);
   if (contractTopics.length > 0) return false;
 
-  // The lexicon knows no subject here, so the question's own nouns have to be in the policy.
-  if (unexplained.length > 0) return unknown.length * 2 <= unexplained.length;
-  return reading.soundsLikeInsurance || subjects.length > 0;
+  const benefits = withRole(reading, 'benefit');
+  if (benefits.length > 0) return benefits.every((benefit) => offers(index, benefit));
+  return holdsOwnNouns(index, reading);
+}
+
+/** Whether a rider's name or a sentence that grants a benefit holds one of the terms. */
+export function grants(index: PolicyIndex, terms: string[]): boolean {
+  return mentions(index, terms, ({ effect }) => effect === 'grants');
+}
+
+function dealsWithLosses(index: PolicyIndex, reading: Reading): boolean {
+  const losses = withRole(reading, 'loss');
+  if (withRole(reading, 'outcome').some((outcome) => offers(index, outcome))) return true;
+  // A rider or an exclusion for one of them is an answer, whatever else the question names.
+  if (losses.some(({ terms }) => holding(index.parts, terms).length > 0)) return true;
+  if (losses.length > 0 && losses.every((loss) => excludes(index, loss))) return true;
+
+  const isTakenIn = (loss: Subject): boolean =>
+    names(index, loss) || (!reading.wantsOwnBenefit && mentions(index, loss.covers, isInGrant));
+  return (
+    losses.every(isTakenIn) &&
+    withRole(reading, 'benefit', 'outcome').every(
+      (benefit) =>
+        offers(index, benefit) ||
+        (losses.some(({ terms }) => grants(index, terms)) &&
+          !benefit.covers.length &&
+          isVague(benefit)),
+    )
+  );
+}
+
+/** 치료비 and 병원비 are said of any benefit. */
+function isVague({ terms }: Subject): boolean {
+  return terms.includes('치료비');
+}
+
+/** Where the lexicon knows no subject, half of the question's nouns have to be in the policy. */
+function holdsOwnNouns(index: PolicyIndex, reading: Reading): boolean {
+  const { unexplained, soundsLikeInsurance, subjects } = reading;
+  if (unexplained.length === 0) return soundsLikeInsurance || subjects.length > 0;
+  const held = unexplained.filter((noun) => holdsNoun(index, noun));
+  return held.length * 2 >= unexplained.length;
+}
+
+function hasForeignNoun(index: PolicyIndex, { unexplained }: Reading): boolean {
+  return !unexplained.every((noun) => holdsNoun(index, noun));
+}
+
+function holdsNoun(index: PolicyIndex, noun: string): boolean {
+  return (
+    index.parts.findOnce(noun).length + index.clauses.findOnce(noun).length > 0 ||
+    // Two letters turn up by chance in the front matter's addresses and examples.
+    index.entries.findOnce(noun).some(({ clause }) => noun.length > 2 || clause.kind !== 'summary')
+  );
 }
 
 function hasTopic(index: PolicyIndex, topic: Topic): boolean {
   return (
-    index.clauses.items.some(({ topics }) => topics.includes(topic)) ||
-    hasRider(index, topic.terms) ||
-    entriesWith(index, topic.terms).length > 0
+    index.clauses.items.some(({ topics }) => topics.includes(topic)) || mentions(index, topic.terms)
   );
-}
-
-function hasRider({ parts }: PolicyIndex, terms: string[]): boolean {
-  return terms.some((term) => parts.find(term).length > 0);
 }
 
 function names(index: PolicyIndex, { terms, related }: Subject): boolean {
-  const all = [...terms, ...related];
-  return (
-    hasRider(index, all) || entriesWith(index, all).some(({ clause }) => clause.matter === 'cover')
+  return mentions(
+    index,
+    [...terms, ...related],
+    ({ clause }) => clause.matter === 'cover' && clause.kind !== 'summary',
   );
 }
 
-function grants(index: PolicyIndex, terms: string[]): boolean {
-  return (
-    hasRider(index, terms) || entriesWith(index, terms).some(({ effect }) => effect === 'grants')
-  );
+function excludes(index: PolicyIndex, { terms }: Subject): boolean {
+  return !grants(index, terms) && mentions(index, terms, ({ effect }) => effect === 'excludes');
 }
 
-function isGranted(index: PolicyIndex, { terms, covers }: Subject): boolean {
-  return grants(index, [...terms, ...covers]);
+function offers(index: PolicyIndex, { terms, related, covers }: Subject): boolean {
+  return mentions(index, [...terms, ...related, ...covers], isInGrant);
 }
 
-function hasWideCover(index: PolicyIndex, { covers }: Subject): boolean {
-  return grants(index, covers);
+function isInGrant({ clause: { topics, matter } }: Entry): boolean {
+  return matter === 'cover' && (topics.includes(GRANT) || topics.includes(AMOUNT));
+}
+
+/** In a policy whose grants could not be told from its other clauses, any mention counts. */
+function mentions(
+  index: PolicyIndex,
+  terms: string[],
+  counts?: (entry: Entry) => boolean,
+): boolean {
+  const found = holding(index.entries, terms);
+  const isInText = counts && index.hasGrants ? found.some(counts) : found.length > 0;
+  return isInText || holding(index.parts, terms).length > 0;
+}
+
+function withRole({ subjects }: Reading, ...roles: Subject['role'][]): Subject[] {
+  return subjects.filter(({ role }) => roles.includes(role));
 }

@@ -1,29 +1,30 @@
-/** Gives the positions of the texts that hold a term. */
-export type TermFinder = (term: string) => number[];
+/** Gives the items whose key holds a term, in order. */
+export type TermFinder<Item> = (term: string) => Item[];
 
-/** Searches squeezed texts as one string, which the engine scans far faster than each apart. */
-export function createTermFinder(texts: string[]): TermFinder {
-  const whole = texts.join('\n');
+/** Searches the keys as one string, which the engine scans far faster than each apart. */
+export function createTermFinder<Item extends { key: string }>(items: Item[]): TermFinder<Item> {
+  const whole = items.map(({ key }) => key).join('\n');
   let offset = 0;
-  const ends = texts.map((text) => (offset += text.length + 1));
+  const stretches = items.map((item) => ({ item, end: (offset += item.key.length + 1) }));
 
   return (term) => {
-    const positions: number[] = [];
-    let position = 0;
-    for (let at = whole.indexOf(term); at >= 0; at = whole.indexOf(term, ends[position])) {
-      while (at >= (ends[position] ?? Infinity)) position++;
-      positions.push(position);
+    const found: Item[] = [];
+    let at = whole.indexOf(term);
+    for (const { item, end } of stretches) {
+      if (at < 0) break;
+      if (at >= end) continue;
+      found.push(item);
+      at = whole.indexOf(term, end);
     }
-    return positions;
+    return found;
   };
 }
 
-/** For the lexicon's terms alone, which are finite and nobody's question. */
-export function remembering(find: TermFinder): TermFinder {
-  const known = new Map<string, number[]>();
+export function remembering<Item>(find: TermFinder<Item>): TermFinder<Item> {
+  const known = new Map<string, Item[]>();
   return (term) => {
-    const positions = known.get(term) ?? find(term);
-    known.set(term, positions);
-    return positions;
+    const found = known.get(term) ?? find(term);
+    known.set(term, found);
+    return found;
   };
 }

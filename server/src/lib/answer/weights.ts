@@ -6,15 +6,16 @@ export const WEIGHTS = {
   topicTerm: 1.2,
   topicPhrases: 2.5,
   topicInRider: 1.5,
+  delay: 2,
   // Shares of those points.
   coverTopic: 0.8,
   hint: 0.45,
-  impliedGrant: 0.3,
 
-  // A subject, in points, times its rarity in the policy, which is at least `commonest`.
-  subject: 4,
-  setting: 1.8,
-  unknownWord: 1.5,
+  // A subject or noun, in points, times its rarity in the policy, which is at least `commonest`.
+  subject: 4.5,
+  benefit: 3,
+  setting: 2,
+  noun: 1.5,
   commonest: 0.3,
   // Shares of those points: by the term that was found, and by where it was found.
   related: 0.7,
@@ -25,19 +26,29 @@ export const WEIGHTS = {
   inPart: 0.2,
   inBoth: 0.25,
   besideContractTopic: 0.6,
-  restriction: 0.3,
 
   // The question's own words, in points for each unit of BM25.
-  wordsInText: 0.1,
-  wordsInHeading: 0.06,
-  wordsInRiderName: 0.1,
+  wordsInText: 0.07,
+  wordsInHeading: 0.05,
+  wordsInRiderName: 0.08,
 
-  // Points taken off.
-  rider: 0.6,
+  // Points for being the kind of passage that was asked for.
+  grant: 1,
+  namedExclusion: 1.8,
+  definition: 3,
+  figure: 0.8,
+
+  // Points taken off a clause.
+  rider: 0.5,
+  riderForMore: 0.3,
+  repeatedInRider: 1.5,
   summary: 0.9,
-  note: 0.6,
-  stockTable: 2,
-  offMatter: 1,
-  fragment: 1.5,
-  laterParagraph: 0.3,
+  stockTable: 2.5,
+  offMatter: 1.2,
+  // Points taken off a passage, by its standing.
+  opening: 0,
+  later: 0.3,
+  dependent: 0.6,
+  note: 0.9,
+  fragment: 4,
 };

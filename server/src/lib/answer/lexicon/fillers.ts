@@ -1,4 +1,4 @@
-import { list } from './entries';
+import { list } from './notation';
 
 /** Words that say nothing of what a question is about. */
 export const FILLERS = new Set(
@@ -11,6 +11,7 @@ export const FILLERS = new Set(
   받은, 있을, 중에, 후에, 전에, 때문, 때는, 때도, 동안, 돈이, 돈을, 돈은, 돈도, 안녕하세요, 감사합니다, 비용, 조건, 종류, 항목, 사항
   거기서, 여기서, 자꾸, 결국, 바로, 잠깐, 한번, 그동안, 아예, 별로, 전혀, 완전, 아무, 아무것, 어제, 오늘, 내일, 작년, 올해
   이틀, 사흘, 일주일, 이번달, 지난달, 사람, 방법, 사유, 요건, 대상, 해당, 기간, 그때, 이럴때, 몇일, 한푼, 똑같이, 그대로, 실수
+  다른, 남은, 일찍, 늦게, 얼른, 빨리, 날짜, 전액, 공짜, 무료, 일부, 매년, 매달, 평소, 원래, 하필, 살짝, 심하게, 엄청, 최소, 최대한
   the, an, is, are, was, were, be, been, am, do, does, did, have, has, had, can, could, will, would, may, must
   should, shall, my, me, we, our, you, your, it, its, this, that, these, those, they, them, there, here, if, or
   and, but, not, no, of, to, in, on, at, by, for, from, with, about, as, into, under, after, before, while, during
@@ -18,13 +19,3 @@ export const FILLERS = new Set(
   please, policy, insurance, insurer, plan, product, contract, company, case, cases, happen, happens, still, also
   money, cost, costs, out, up, so, than, then, dont, doesnt, anything, things, kind, kinds, exactly, main`),
 );
-
-/** A question with none of these, and no topic, may not be about insurance at all. */
-export const INSURANCE_CUES = list(`
-  보험, 상품, 약관, 계약, 가입, 특약, 담보, 이거, 이것, 이게, 돈, 사고, 병원, 치료, 비용
-  policy, insur, product, plan, rider, contract, premium, this, it`);
-
-/** Asks for a benefit of the subject's own, which a wide cover does not amount to. */
-export const OWN_BENEFIT_CUES = list(`
-  위로금, 축하금, 진단금, 진단비, 특약/담보 + 있-, 따로/별도 + 지원/나오-/보장/있-
-  is there + rider/benefit, lump sum + diagnos`);

@@ -1,12 +1,12 @@
-import { subjects, type Subject } from '../entries';
+import { subjects, type Subject } from '../notation';
 import { ANY_INJURY, MEDICAL_BILLS, TRAFFIC } from './covers';
 
 const INJURIES = `
   골절 | 부러지-, 뼈 + 금/다치-, 금이 가-, fracture, broken/break/broke + bone/arm/leg/wrist/ankle/rib/hip/finger
   깁스 | 기브스, 반깁스, 석고, 부목, cast, splint
   화상 | 데이-, 데었, 데여, 뜨거운 물, burn, scald | 부식
-  염좌, 인대, 탈구, 연골 | 삐-, 삐끗, 접질리-, 십자인대, 아킬레스, 힘줄, sprain, ligament, dislocat, tendon
-  창상봉합, 봉합 | 꿰매-, 찢어지-, 베이-, stitches, laceration
+  염좌, 인대, 탈구, 연골 | 삐었, 삐어, 삐면, 삔, 삐끗, 접질리-, 십자인대, 아킬레스, 힘줄, sprain, ligament, dislocat, tendon
+  창상봉합, 봉합 | 꿰매-, 살/피부/이마/손/얼굴/입술 + 찢어지-/베이-, stitches, laceration
   흉터, 반흔, 추상 | 흉, scar, disfigure
   뇌진탕, 뇌손상 | 머리 + 다치-/부딪, concussion, head injury`;
 
@@ -70,11 +70,13 @@ const DRIVERS_COSTS = `
   중대법규위반, 중과실 | 신호위반, 중앙선, 과속, 12대, speeding, red light
   자동차사고부상, 부상등급, 부상치료 | 자부상, 자부치, 상해등급, 상해급수, injury grade
   과태료, 범칙금 | 딱지, 주차위반, 주정차, 단속 카메라, parking ticket, speeding ticket, traffic ticket
-  자기차량손해, 차량손해, 차량수리 | 자차, 차/자동차/차량/범퍼 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen | 수리비용
+  자기차량손해, 차량손해, 차량수리 | 자차, 내 차/제 차/자동차/차량/범퍼/차 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen | 수리비용
   긴급출동, 견인 | 렉카, 레커, 방전, 펑크, 타이어, towing, tow, roadside, flat tire
-  렌터카, 렌트카, 대차료 | 렌트비, 렌트, rental car, rent a car, car rental | 대여
+  렌터카, 렌트카, 대차료 | 렌트비, 렌트, rental car, rent a car, car rental | 차량 원동력
   보복운전 | 난폭운전, 위협운전, 차/뒤차/앞차/운전 + 위협/협박/보복/급정거, road rage
   로드킬, 야생동물 | 고라니, 멧돼지, 노루, 동물 + 치-/박-/부딪, roadkill, deer, hit an animal
+  대물, 재물 | 가드레일, 전봇대, 신호등, 시설물, 담벼락, guardrail, property damage
+  약물 | 마약, 수면제, 약 먹고 + 운전, narcotic, drugged
   포트홀 | 도로 + 파이-/구멍/패이-, pothole
   차량유리 | 앞유리, 차 유리, 뒷유리, 돌빵, windshield, windscreen
   침수차량 | 차/자동차/차량 + 침수/물에 잠기-, car + flood

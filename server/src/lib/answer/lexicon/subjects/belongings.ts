@@ -1,18 +1,20 @@
-import { subjects, type Subject } from '../entries';
+import { subjects, type Subject } from '../notation';
 import { LIABILITY, PET } from './covers';
 
 const TRAVEL = `
-  휴대품 | 소지품, 짐, 가방, 캐리어, 카메라, 노트북, 태블릿, belongings, personal effects, suitcase, camera, laptop, bag
+  휴대품 | 소지품, 물건 + 망가지-/깨지-/파손/도둑/잃어버리-, 짐, 가방, 캐리어, 카메라, 노트북, 태블릿, belongings, personal effects, suitcase, camera, laptop, bag
   휴대폰, 휴대전화, 이동통신단말기 | 핸드폰, 스마트폰, 폰, 아이폰, 액정, phone, smartphone, iphone | 휴대품
   도난 | 도둑, 소매치기, 훔치-, 털리-, 날치기, 절도, theft, stolen, steal, pickpocket, robbed, burglar
   분실 | 잃어버리-, 두고 오-, 놓고 오-, 두고 내리-, 놓고 내리-, lost, misplace | 방치
   유가증권, 현금 | 지갑, 상품권, cash, wallet | 통화
   자택 도난 | 빈집, 집 + 도둑/털리-, home + burglar/broken into | 가재
+  로밍, 유심 | 와이파이, roaming, sim card
+  취소수수료, 위약금 | 예약 + 취소/노쇼, cancellation fee | 여행중단, 여행취소
   여권 | passport | 여행증명서
   항공편, 항공기 지연, 결항 | 비행기/항공기/항공 + 늦-/지연/연착/취소/놓치-/안 뜨-, 연착, 오버부킹, flight
-  수하물, 수화물 | 짐/캐리어/가방 + 늦게/안 오-/안 나오-/지연/도착, baggage, luggage
+  수하물, 수화물 | 짐/캐리어/가방 + 늦-/안 오-/안 나오-/지연/도착, 부친 + 짐/캐리어/가방, checked bag, bag/suitcase + late/delay, baggage, luggage
   여행중단, 여행취소 | 여행 + 중단/취소/못 가-/포기, 조기 귀국, 중도 귀국, 일찍/급히/중간에 + 귀국/돌아오-, trip + cancel/interrupt/cut short, curtail
-  구조송환, 특별비용, 수색구조 | 조난, 송환, 유해, 시신, 구조 비용, 가족 + 현지/오는 비용, repatriat, rescue`;
+  구조송환, 특별비용, 수색구조 | 조난, 송환, 유해, 시신, 구조 비용, 헬기, 가족/보호자/부모님 + 현지/오는 비용/와야/오면/데리러/오는 비행기, repatriat, rescue`;
 
 const HOME = `
   화재 | 불이 나-, 불나-, 불에 타-, fire | 폭발
@@ -27,7 +29,7 @@ const HOME = `
 const HARM_TO_OTHERS = `
   배상책임 | 배상, 일배책, 물어주-, 물어 달라, 물어내-, 변상, liabilit, liable, third party
   타인의 재물, 재물손해, 대물 | 남의/친구/다른 사람/호텔/숙소/가게/이웃 + 망가뜨리-/깨뜨리-/부수-/파손/고장 내-/깨-, someone/other people/hotel + property/damage/break/broke
-  타인의 신체, 대인 | 남을/사람을/친구를/행인 + 다치게/물-/때리-, 다른 개/다른 강아지/남의 개 + 물-, bites, injure/hurt + someone`;
+  타인의 신체, 대인 | 남을/사람/친구를/행인/이웃/손님/택배 + 다치게/물었/물면/물어서/때리-, 다른 개/다른 강아지/남의/옆집 + 물었/물면/물어서, bites, injure/hurt + someone`;
 
 const PETS = `
   반려동물, 반려견, 반려묘 | 강아지, 고양이, 애완, 댕댕이, 냥이, 펫, 우리 개, 개가, 애견, pet, dog, cat, puppy, kitten
@@ -43,11 +45,13 @@ const PET_CARE = `
   사료, 처방식 | 간식, pet food, prescription diet | 식이요법, 음식물
   목욕, 약욕 | 샴푸, 발톱, 귀 청소, 항문낭, grooming, bath, nail
   마이크로칩, 동물등록 | 내장칩, microchip
-  훈련, 행동교정 | 분리불안, 짖-, training, behavio | 문제행동
-  위탁비용, 위탁 | 애견호텔, 펫시터, 맡기-, boarding, kennel, pet sitter
-  양도, 입양 | 분양, 파양, 주인 + 바뀌-, rehome, adopt, new owner
+  훈련, 행동교정 | 분리불안, 짖-, training, behavio | 문제행동, 카운슬링
+  위탁비용, 반려동물호텔, 보관 비용 | 애견호텔, 펫호텔, 펫시터, 맡기-, boarding, kennel, pet sitter
+  양도, 입양 | 분양, 파양, 다른 사람/지인/친척/친구한테 + 보내-/넘기-, 주인 + 바뀌-, rehome, adopt, new owner
   잔존유치, 잠복고환 | retained teeth, cryptorchid
   교배, 번식 | 새끼, breeding
+  아포퀠 | apoquel
+  유실 | 강아지/고양이/반려견 + 잃어버리-/실종/가출, lost/missing + dog/pet/cat
   맹견 | 도사견, 핏불, 로트와일러, pit bull, dangerous breed`;
 
 export const BELONGINGS: Subject[] = [

@@ -1,8 +1,8 @@
-import { subjects, type Subject } from '../entries';
+import { subjects, type Subject } from '../notation';
 import { ANY_ILLNESS, CANCER, MEDICAL_BILLS } from './covers';
 
 const CANCERS = `
-  암, 악성신생물 | 암진단, 암보장, 암치료, 암수술, 암입원, 암환자, 암걸, 일반암, 악성종양, cancer, malignan, carcinoma
+  일반암, 암으로, 암진단, 암보장, 암이란, 암이라 함, 암의 정의, 악성신생물 | 암, 암치료, 암수술, 암입원, 암환자, 암걸, 암같, 암이래, 암이라, 암판정, 암때문, 암생기-, 악성종양, cancer, malignan, carcinoma
   갑상선암, 갑상샘암, 갑상선의 악성신생물 | 갑상선 + 암, 갑성선암, thyroid cancer | 유사암, 소액암
   기타피부암, 피부암 | 흑색종, 기저세포암, skin cancer, melanoma | 유사암
   제자리암, 상피내암 | 0기암, 0기, 영기암, in situ, stage 0 | 유사암
@@ -10,13 +10,13 @@ const CANCERS = `
   대장점막내암, 점막내암 | intramucosal | 유사암, 제자리암
   유사암, 소액암 | 작은 암, 가벼운 암, 초기암, minor cancer, early stage cancer | 갑상선암, 제자리암, 기타피부암
   고액암, 고액치료비암 | 비싼 암, high cost cancer | 특정암
-  유방암, 유방의 악성신생물 | breast cancer | 소액암, 여성특정암
-  전립선암, 전립선의 악성신생물 | 전립샘암, prostate cancer | 소액암, 남성특정암
+  유방암, 유방의 악성신생물 | breast cancer | 여성특정암
+  전립선암, 전립선의 악성신생물 | 전립샘암, prostate cancer | 생식기암, 남성특정암
   위암, 위의 악성신생물 | stomach cancer, gastric cancer | 소화기관의 악성신생물
   대장암, 결장의 악성신생물 | 직장암, 결장암, colon cancer, colorectal, bowel cancer | 소화기관의 악성신생물
   간암, 췌장암, 식도암, 담낭암, 담도암 | liver cancer, pancreatic cancer | 소화기관의 악성신생물
   폐암, 폐의 악성신생물 | 후두암, lung cancer | 흉곽내 기관의 악성신생물
-  자궁암, 자궁경부암, 난소암 | 자궁내막암, cervical cancer, ovarian cancer, uterine cancer | 여성생식기관의 악성신생물
+  자궁암, 자궁경부암, 난소암 | 자궁내막암, cervical cancer, ovarian cancer, uterine cancer | 생식기암, 여성생식기관의 악성신생물
   방광암, 신장암 | bladder cancer, kidney cancer | 요로의 악성신생물
   백혈병, 림프종, 혈액암 | 골수암, 임파선암, 골수종, leukemia, leukaemia, lymphoma, blood cancer | 조혈, 고액암, 소아암
   뇌암, 뇌종양 | brain tumor, brain tumour, brain cancer | 중추신경계통, 고액암
@@ -59,7 +59,7 @@ const ILLNESSES = `
   식중독 | 배탈, 상한 음식, 잘못 먹-, food poisoning | 장염
   장염, 위염, 위궤양 | 설사, 복통, 구토, 역류성, 배가 아프-, gastritis, enteritis, ulcer, diarrh, stomach ache
   충수염, 맹장 | appendicitis, appendix, appendectomy
-  탈장 | hernia
+  탈장, 허니아 | hernia
   치핵, 치질, 항문질환 | 치루, 치열, hemorrhoid, haemorrhoid, piles | 직장 또는 항문
   용종, 폴립, 양성종양, 양성신생물 | 물혹, 혹, 낭종, 선종, 결절, polyp, benign, cyst
   간염, 간경화, 간경변, 간질환 | 지방간, hepatitis, cirrhosis, liver disease

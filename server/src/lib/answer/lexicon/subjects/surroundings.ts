@@ -1,7 +1,10 @@
-import { subjects, type Subject } from '../entries';
+import { subjects, type Subject } from '../notation';
 
-const SETTINGS = `
-  해외, 국외, 외국 | 미국, 일본, 유럽, 중국, 동남아, 현지, 유학, 이민, 출장, abroad, overseas, foreign, outside korea, another country
+const CIRCUMSTANCES = `
+  해외, 국외, 대한민국 이외 | 외국, 미국, 일본, 유럽, 중국, 동남아, 현지, 유학, 이민, 출장, abroad, overseas, foreign, outside korea, another country
+  군인, 군복무 | 군대, 입대, military, army`;
+
+const WORDINGS = `
   국내 | 한국, 귀국, in korea, back home
   여행 | 휴가, 관광, travel, trip, vacation, holiday
   운전 | 차 몰-, 차를 몰-, drive, driving
@@ -12,7 +15,6 @@ const SETTINGS = `
   질병 | 병, 아프-, 질환, illness, disease, sick, ill
   진단 | 걸리-, 판정, diagnos
   파손, 손상 | 깨지-, 망가지-, 고장, 떨어뜨리-, 부서지-, damage, broken
-  군인, 군복무 | 군대, 입대, military, army
   학교, 유치원, 어린이집 | school, kindergarten, daycare
   장애인 | 장애 등록, 복지카드, 장애가 있는, registered disab
   단체 | 회사 동료, 직원들, 여럿이, group
@@ -21,20 +23,29 @@ const SETTINGS = `
   피해자 | 상대방, 다친 사람, victim
   숙박 | 호텔, 숙소, 호텔비, hotel, accommodation
   식사, 식비 | 밥값, 밥, 간식비, meal, food
-  교통비, 운임 | 차비, 택시비, 비행기표, 항공권, fare, airfare
+  교통비, 운임 | 차비, 택시비, 비행기표, 비행기값, 항공료, 항공권, fare, airfare
   의복, 필수품 | 옷, 속옷, 세면도구, 생필품, clothes, toiletries
   재발급 | 다시 만들-, 새로 만들-, 새로 발급, reissue, replace
-  보험기간이 끝, 보험기간 종료, 보험기간이 만료 | 보험/기간 + 끝나-/지나고/만료, after + expire/ends
+  보험기간이 끝, 보험기간 종료, 보험기간이 만료 | 보험/기간 + 끝나-/지나고/만료/만기, after + expire/ends
   1개 또는 1조, 1개당 | 하나당, 한 개당, 개당, 물건당, per item, each item, single item
   1일당, 1일 | 하루, 일당, per day, a day, daily
   연간 | 1년에, 일 년에, 한 해, per year, a year, annual
   보너스 | 오래 유지, bonus
   체증 | 늘어나-, 불어나-, increase over time
-  보증 | guarantee`;
+  보증 | guarantee
+  동반인, 동반자 | 일행, 같이 가-, companion
+  보상비율 | 몇 프로, 몇 퍼센트, percent
+  이미 납입한 보험료 | 낸 돈, 낸 보험료, 부은 돈, 넣은 돈, premiums paid
+  통원, 외래 | 병원 가-, 병원에 가-
+  재해 이외, 해당하지 않는 사유 | 사고 말고, 사고가 아니-, 병으로 + 죽-/사망/돌아가시-, natural causes
+  살아있을 때, 종신 | 평생, 죽을 때까지, for life, lifetime
+  연금개시 전, 연금개시전 보험기간 | 연금 + 받기 전/시작 전/타기 전/나오기 전, before + annuity/pension
+  보증지급, 연금개시 후 | 연금 + 받다가/받는 중/타다가, after + annuity/pension
+  시간 이상 | 몇 시간, how many hours`;
 
 /** What people ask of an insurer, and a policy rarely says. */
 const OUTSIDE = `
-  주가, 시가총액 | 주식, 코스피, 비트코인, 코인, 부동산, stock price, share price, stock, bitcoin, crypto
+  시가총액 | 주가, 주식, 코스피, 비트코인, 코인, 부동산, stock price, share price, stock, bitcoin, crypto
   지급여력비율, 신용등급, 당기순이익 | 매출, 영업이익, 순이익, 실적, 재무, 점유율, solvency, credit rating, revenue, market share
   대표이사 이름 | 대표이사, 사장, 회장, 직원 수, 연봉, 채용, 창립, 설립, ceo, founded, employees
   부지급률, 민원 건수, 손해율 | 거절률, 거절 비율, 승인율, 만족도, 후기, 평판, 리뷰, 가입자 수, 몇 명이나 가입, 판매량, approval rate, denial rate, review, satisfaction, how many people, how many customers
@@ -43,15 +54,17 @@ const OUTSIDE = `
   영업시간, 운영시간 | 상담 시간, 지점/본사/센터/창구 + 어디/위치/주소/몇 시/주차/가까운/주말, opening hours, office hours, branch, headquarters
   로그인, 비밀번호 | 앱/어플 + 설치/다운/오류/안 되-, 아이디, password, log in, login
   날씨 | 오늘/내일/today + 환율/exchange rate, 맛집, 로또, 운세, 레시피, 점심 메뉴, 관광지, 환전, weather, restaurant, recipe, lottery
-  비자 | visa
+  비자 발급 | 비자, visa
+  면세점 | duty free
   비흡연, 건강체, 우량체 | 담배/금연/운동/걸음 + 할인/깎아/싸-, non smoker, nonsmoker
-  블랙박스 할인, 무사고 할인 | 블랙박스/안전운전/티맵/주행거리 + 할인, dashcam, safe driving
+  블랙박스 할인, 무사고 할인, 안전운전 할인 | 블랙박스/안전운전/티맵/주행거리 + 할인, dashcam, safe driving
   제휴병원, 협력병원 | 병원/의사 + 잘하는/유명한/가까운/근처/예약/소개, 명의 + 병원, nearest + hospital/vet/clinic
   보험료 예시 | 세/살/남자/여자/남성/여성/한 달/월/매달 + 보험료가 얼마/보험료는 얼마/보험료 얼마, 견적, how much is the premium, how much is the monthly premium, premium for a, quote
   상속세, 증여세 | inheritance tax, gift tax, estate tax
   국민연금, 기초연금, 주택연금 | 공무원연금, national pension, state pension`;
 
 export const SURROUNDINGS: Subject[] = [
-  ...subjects('setting', '', SETTINGS),
+  ...subjects('circumstance', '', CIRCUMSTANCES),
+  ...subjects('wording', '', WORDINGS),
   ...subjects('outside', '', OUTSIDE),
 ];

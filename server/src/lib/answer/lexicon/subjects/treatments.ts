@@ -1,4 +1,4 @@
-import { subjects, type Subject } from '../entries';
+import { subjects, type Subject } from '../notation';
 import { ANY_SURGERY, DENTAL, MEDICAL_BILLS } from './covers';
 
 const OUTCOMES = `
@@ -6,18 +6,19 @@ const OUTCOMES = `
   후유장해, 장해 | 후유장애, 후유증, 장애, 불구, 못 쓰게, 못 움직이-, 못 걷-, disabilit, disabled, impairment`;
 
 const BENEFITS = `
-  입원 | 입원비, 입원일당, 병원에 누워, hospitaliz, hospitalis, inpatient, hospital stay, admitted, in hospital, in the hospital
-  통원, 외래 | 병원 다니-, 동네 병원, 동네 의원, outpatient, clinic, doctor visit
-  수술 | 수술비, surgery, surgeries, surgical, operation
+  입원 | 입원비, 암입원, 입원일당, 병원에 누워, hospitaliz, hospitalis, inpatient, hospital stay, admitted, in hospital, in the hospital
+  통원, 외래 | 병원 다니-, 동네 병원, 동네 의원, 진료 보-, outpatient, clinic, doctor visit
+  수술 | 수술비, 암수술, surgery, surgeries, surgical, operation
   의료비, 치료비 | 병원비, 진료비, 실비, 실손, medical bill, medical expense, medical cost, hospital bill, treatment cost, vet bill
-  진단비, 진단금, 진단급여금, 진단보험금, 진단자금 | diagnosis benefit | 진단확정`;
+  진단비, 진단금, 진단급여금, 진단보험금, 진단자금 | diagnosis benefit | 진단확정, 진단이 확정`;
 
 const OTHER_BENEFITS = `
-  헬스케어, 건강관리서비스 | 진료예약, 건강상담, 간호사 동행, health care service
+  헬스케어, 건강관리서비스 | 진료예약, 검진 + 무료/공짜/할인/혜택, 건강상담, 간호사 동행, health care service
   홀인원, 알바트로스 | hole in one
   골프용품 | 골프채, golf club
   결혼자금, 결혼축하금 | 결혼 + 축하/비용, wedding
   출산축하금, 출산지원금 | 출산/아기/아이 + 축하금, baby bonus
+  펀드, 특별계정 | 투자, fund switch, invest
   가사도우미, 가사지원 | housekeep
   생활자금, 생활비 | 생계비, living expenses, living benefit | 연금전환
   선지급 | 시한부, 여명, 사망보험금 + 미리/먼저/당기-, terminal, accelerated
@@ -36,7 +37,7 @@ const CARE = `
   요양병원 | convalescent, nursing hospital
   상급종합병원, 종합전문요양기관, 종합병원 | 대학병원, 큰 병원, university hospital, general hospital
   비급여 | 건강보험 안 되-, 건강보험이 안 되-, non covered, uninsured treatment
-  국민건강보험법을 적용받지 못 | 건강보험 + 적용 못/적용을 못/적용 안/없-/자격, without/not/no/dont + national health insurance | 국민건강보험 비가입
+  적용받지 못 | 건강보험 + 적용 못/적용을 못/적용 안/없-/자격, without/not/no/dont + national health insurance | 국민건강보험 비가입
   본인부담금 상한, 본인부담상한 | 상한제
   도수치료, 체외충격파, 증식치료 | 도수, 충격파, 카이로프랙틱, manual therapy, chiropract, shockwave | 척추지압술
   물리치료, 재활 | physiotherapy, physical therapy, rehab
@@ -46,7 +47,9 @@ const CARE = `
   예방접종, 백신 | 예방주사, 독감 주사, 접종, vaccin, immuniz, flu shot | 예방
   영양제, 비타민 | 수액, 링거, 링겔, 영양주사, 마늘주사, 건강기능식품, 유산균, supplement, vitamin, iv drip | 보신용, 건강보조
   주사료, 주사 | injection
-  한방, 한의원, 한약, 침술, 첩약, 추나 | 침, 침 맞-, 뜸, 부항, 보약, 한의사, acupunctur, herbal, oriental medicine, korean medicine, traditional medicine
+  한방치료, 한방, 한약, 첩약 | 한의원, 보약, 한의사, herbal, oriental medicine, korean medicine, traditional medicine
+  침술, 약침, 추나, 부항 | 침, 침 맞-, 뜸, acupunctur | 한방
+  왕진, 원격진료 | 비대면 진료, house call, telemedicine
   보조기, 보청기, 의족, 의수, 목발 | 휠체어, 보장구, hearing aid, wheelchair, crutch, prosthe | 진료재료, 신체보조장구
   안경, 콘택트렌즈 | 렌즈, 선글라스, glasses, contact lens, spectacles
   제증명, 증명료 | 진단서 + 발급비/비용/떼는 돈, certificate fee | 진료와 무관한
@@ -81,7 +84,7 @@ const TEETH = `
   치열교정, 치아교정, 부정교합 | 교정, 덧니, braces, orthodont | 치과치료
   치아미백, 라미네이트 | 미백, whitening, veneer | 미용
   영구치, 유치 | 젖니, baby tooth, baby teeth, permanent tooth
-  치아파절, 치아의 파절 | 이가/이빨/치아/앞니/어금니 + 깨지-/부러지-/금 가-, broken/chipped/break/broke + tooth/teeth | 파절`;
+  치아파절, 치아의 파절 | 이가/이빨/치아/앞니/어금니 + 깨지-/부러지-/금 가-, broken/chipped/break/broke + tooth/teeth | 파절, 골절`;
 
 export const TREATMENTS: Subject[] = [
   ...subjects('outcome', '', OUTCOMES),

@@ -1,4 +1,4 @@
-import { topic, type Topic } from '../entries';
+import { topic, type Topic } from '../notation';
 
 /** Making a claim and being paid. */
 export const CLAIM_TOPICS: Topic[] = [
@@ -8,7 +8,7 @@ export const CLAIM_TOPICS: Topic[] = [
     terms: '구비서류, 청구서류, 사고증명서, 청구서',
     cues: `서류, 준비물, 증빙, 청구/신청/받으려면/타려면 + 어떻게/방법/절차/뭐/뭘/무엇/필요/준비/제출/챙기-/내야
       document, paperwork, how + claim, file/submit/make + claim`,
-    hints: '청구, 영수증, claim',
+    hints: '영수증, receipt',
     phrases: '서류를 제출하고, 청구서, 사고증명서, 신분증',
   },
   {
@@ -18,8 +18,8 @@ export const CLAIM_TOPICS: Topic[] = [
     cues: `청구/접수/신청/서류/입금 + 며칠/몇 일/얼마 만에/얼마나 걸리-/언제 나오-/언제 들어오-/언제 받/언제 주-/입금/언제쯤
       보험금/돈 + 며칠 만에/며칠 안에/며칠 걸리-/며칠이나 걸리-/얼마나 걸리-/언제 들어오-/언제쯤/입금/지급 기한
       조사/심사 + 먼저/일부/길어지-
-      how long/how soon/how fast/how quickly/how many days/when + paid/payout/pay out/pay a claim/pay the claim/get the money/process`,
-    phrases: '3영업일 이내, 서류를 접수한 날부터, 10영업일, 지급예정일, 가지급',
+      how long/how soon/how fast/how quickly/how many days/when will i/when do i + paid/payout/pay out/pay a claim/pay the claim/get the money/process`,
+    phrases: '3영업일, 서류를 접수한 날부터, 10영업일',
   },
   {
     name: 'urgent payment',
@@ -39,8 +39,8 @@ export const CLAIM_TOPICS: Topic[] = [
     name: 'time limit on claims',
     heading: /소멸시효/,
     terms: '소멸시효, 시효, 청구기한, 청구기간',
-    cues: `청구/신청 + 언제까지/기한/몇 년/년 전/년 지나-/년이 지나-/년 넘/오래/뒤늦/늦게/깜빡/잊-/지금이라도/이제라도/작년/예전/까먹
-      년 전 + 지금/아직/이제, deadline/time limit/too late/years ago/how long do i have/expire + claim
+    cues: `청구/신청 + 언제까지/기한/몇 년/년 전/년 지나-/년이 지나-/년 넘/오래/뒤늦/늦게 하-/깜빡/잊-/지금이라도/이제라도/작년/예전/까먹
+      년 전/년 됐/년 지나-/년 넘/년이나/재작년/한참 + 지금/아직/이제, 늦게 청구, deadline/time limit/too late/years ago/how long do i have/expire + claim
       limitation period, statute of limitations`,
     phrases: '3년간 행사하지, 2년간 행사하지, 소멸시효가 완성',
   },

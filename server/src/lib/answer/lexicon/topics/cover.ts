@@ -1,4 +1,4 @@
-import { topic, type Topic } from '../entries';
+import { topic, type Topic } from '../notation';
 import { JOINED } from '../wordings';
 
 export const GRANT = topic({
@@ -6,9 +6,9 @@ export const GRANT = topic({
   heading:
     /(?<!않는|아니하는)(보험금|급여금|자금)의?(종류및)?지급사유$|보상하는(손해|사항|내용)|보상내용|보장내용|보장종목$|담보종목$|(손해|비용)의범위/,
   terms: '지급사유, 보상하는 손해, 보장내용, 보상내용, 보장범위',
-  cues: `뭘/뭐/무엇/어떤/어디까지/무슨 + 보장/보상, 어떤 경우/어떨 때/언제 + 보험금
+  cues: `뭘/뭐/무엇/어떤/어디까지/무슨 + 보장/보상, 어떤 경우/어떨 때 + 보험금
     what + cover/covered/benefits`,
-  hints: `보장, 보상, 보험금, 지원, 혜택, 대 주-, 내 주-, 해 주-, 나오-, 됨, 될까, 되는, 받을 수, 받나, 받아, 주나, 줘요, 되나, 돼요, 되요, 커버, 적용, 지급, 탈 수, 처리
+  hints: `청구, claim, 보장, 보상, 보험금, 지원, 혜택, 대 주-, 내 주-, 해 주-, 나오-, 됨, 될까, 되는, 받을 수, 받나, 받아, 주나, 줘요, 되나, 돼요, 되요, 커버, 적용, 지급, 탈 수, 처리
     cover, pay, paid, benefit, reimburse, compensat, insured, include`,
   phrases: '지급합니다, 보상합니다, 보상하여 드립니다, 지급하여 드립니다',
 });
@@ -17,7 +17,7 @@ export const EXCLUSION = topic({
   name: 'what is not paid',
   heading: /(지급|보상|보장)하지(않|아니)|면책사[유항]/,
   terms: '지급하지 않는 사유, 보상하지 않는, 면책사유, 면책사항, 부지급',
-  cues: `안 나오는, 안 주는, 못 받는, 안 되는, 안 해 주는, 지급하지 않, 지급되지 않, 보장하지 않, 보장되지 않, 제외, 예외
+  cues: `안 나오는, 받지 못하는, 받을 수 없는, 안 주는, 못 받는, 안 되는, 안 해 주는, 지급하지 않, 지급되지 않, 보장하지 않, 보장되지 않, 제외, 예외
     exclu, not covered, not cover, not pay, not paid, isnt covered, wont + pay/cover, doesnt + cover/pay`,
   hints: '면책, 못 받-, 안 나오-',
   phrases: '지급하지 않습니다, 보상하지 않습니다, 드리지 않습니다, 아니합니다',
@@ -28,10 +28,9 @@ export const WAITING = topic({
   heading: /보장의?개시|면책기간|대기기간/,
   terms: '면책기간, 대기기간, 보장개시일',
   cues: `가입하자마자, 들자마자, 90일, 기다려야, ${JOINED} + 만에/직후/얼마 안/지나야/바로/다음 날/한 달/두 달/며칠/일주일/열흘/보름/주 됐/일 됐/주밖에
-    언제부터 + 보장/보상/받-/나오-, waiting period, wait, right after, soon after, immediately
+    언제부터 + 보장/보상/받-/나오-, when + cover + start/begin, waiting period, wait, right after, soon after, immediately
     month/week/days + after + signing/joining/buying/enrol`,
-  phrases:
-    '보장개시일은, 90일이 지난, 지난 날의 다음 날, 30일 이내에 발생, 보장개시일 전, 면책기간',
+  phrases: '날의 다음 날, 이내에 발생한, 90일, 보장개시일 전, 시작되기 전, 보장개시일은',
 });
 
 export const REDUCTION = topic({
@@ -54,14 +53,23 @@ export const AMOUNT = topic({
   phrases: '지급금액, 가입금액의, 만원, 가입금액을',
 });
 
-const DEFINITION = topic({
+export const DEFINITION = topic({
   name: 'definition',
-  heading: /정의|분류표|용어/,
-  terms: '정의, 분류표',
-  cues: `무슨 뜻, 무슨 말, 뜻이, 의미, 이란, 란 게, 라는 게, 해당하-, 해당되-, 인정, 치나요, 쳐 주-, 보나요, 분류, 질병코드
-    define, definition, mean, meaning, count as, counts as, considered, qualify, classif`,
-  hints: '뭐예요, 뭔가요, 뭐죠, 뭐야, 무엇인가, 기준, 범위, 포함, what is',
-  phrases: '라 함은, 말합니다, 말하며',
+  heading: /정의|용어/,
+  terms: '정의',
+  cues: `무슨 뜻, 무슨 말, 뜻이, 의미, 이란, 란 게, 라는 게, 뭘 말하-, 무엇을 말하-, 어떤 걸 말하-, 어떻게 구분
+    define, definition, mean, meaning, what counts as`,
+  hints: '뭐예요, 뭐에요, 뭔가요, 뭐죠, 뭐야, 뭔데, what is a, what is an',
+  phrases: '라 함은, 말합니다, 말하며, 의미합니다',
+});
+
+export const LIMIT = topic({
+  name: 'limit',
+  heading: /한도/,
+  terms: '보상한도, 지급한도, 한도',
+  cues: `최대, 최고, 얼마까지, 며칠까지, 몇 일까지, 며칠 동안, 며칠치, 몇 번까지, 몇 회, 횟수, 1년에 몇, 몇 개까지
+      limit, maximum, cap, up to, how many + days/times/visits/sessions`,
+  phrases: '한도로, 한도, 연간, 최고',
 });
 
 /** Sides of a question about cover. They say which clause on a subject is wanted. */
@@ -73,12 +81,21 @@ export const COVER_TOPICS: Topic[] = [
   AMOUNT,
   DEFINITION,
   topic({
+    name: 'what falls under a term',
+    heading: /정의|분류표|범위/,
+    terms: '분류표',
+    cues: '질병코드, 분류번호, 어떤 병/무슨 병/어떤 질병/어떤 것/뭐뭐 + 들어가-/포함/해당, which + diseases/conditions',
+    hints:
+      '해당하-, 해당되-, 인정, 치나요, 쳐 주-, 보나요, 분류, 포함, 범위, count as, considered, qualify, classif',
+    phrases: '말합니다, 포함합니다, 제외합니다',
+  }),
+  topic({
     name: 'proof of diagnosis',
     heading: /진단확정/,
     terms: '진단확정',
     cues: `확진, 진단 + 어떻게/누가/어디서/어떤 검사/무슨 검사/인정/기준/방법, 조직검사 + 꼭/없이/해야/필요
       diagnos + confirm/how is/how must/how does/proof/who can/who must/test`,
-    phrases: '진단확정은, 전문의 자격증, 현미경 소견, 기초로',
+    phrases: '진단확정은, 진단은, 전문의, 내려져야, 내려야, 현미경 소견',
   }),
   topic({
     name: 'deductible',
@@ -88,14 +105,7 @@ export const COVER_TOPICS: Topic[] = [
       deductible, copay, co pay, excess, out of pocket, coinsurance`,
     phrases: '자기부담금, 공제금액, 공제한, 뺀 금액, 차감, 보상비율',
   }),
-  topic({
-    name: 'limit',
-    heading: /한도/,
-    terms: '보상한도, 지급한도, 한도',
-    cues: `최대, 최고, 얼마까지, 며칠까지, 몇 일까지, 며칠 동안, 며칠치, 몇 번까지, 몇 회, 횟수, 1년에 몇, 몇 개까지
-      limit, maximum, cap, up to, how many + days/times/visits/sessions`,
-    phrases: '한도로, 한도, 연간, 최고',
-  }),
+  LIMIT,
   topic({
     name: 'repeat claims',
     heading: /지급에관한세부규정|지급기준표/,

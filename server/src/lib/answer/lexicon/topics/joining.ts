@@ -1,5 +1,5 @@
-import { topic, type Topic } from '../entries';
-import { CHANGE, INSURER, MUST_TELL, TELL } from '../wordings';
+import { topic, type Topic } from '../notation';
+import { CHANGE, INSURER, MUST_TELL, PAID_IN, TELL } from '../wordings';
 
 /** Taking out a contract, backing out of it, and what the insurer must be told. */
 export const JOINING_TOPICS: Topic[] = [
@@ -39,6 +39,7 @@ export const JOINING_TOPICS: Topic[] = [
     terms: '계약의 무효, 무효',
     cues: `동의/허락 + 없이/안 받/받지 않/필요/받아야, 몰래 + 가입/들-/보험, 앞으로 + 들어 놓-/들어 놔/들어도, 모르게 + 가입/들-, 15세 미만
       미성년/초등학생/어린 + 사망보험/사망 보장, 심신상실자, 심신박약
+      유산/사산/아기를 잃-/아이를 잃- + ${PAID_IN}/보험은/계약은
       void, invalid, without + consent/knowing/permission`,
     phrases: '무효로 하, 이미 납입한 보험료를 돌려, 서면에 의한 동의, 15세 미만',
   },

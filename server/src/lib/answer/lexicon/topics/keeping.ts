@@ -1,4 +1,4 @@
-import { topic, type Topic } from '../entries';
+import { topic, type Topic } from '../notation';
 import { CANCEL, GET_BACK, PAID_IN, PREMIUM } from '../wordings';
 
 /** Changing, renewing and ending a contract, and disputes over it. */
@@ -61,7 +61,7 @@ export const KEEPING_TOPICS: Topic[] = [
     name: 'surrender value',
     heading: /^(해약|해지)환급금|보험료의?환급/,
     terms: '해약환급금, 해지환급금',
-    cues: `${CANCEL} + ${GET_BACK}/${PAID_IN}/손해/얼마/한 푼, 무해지, 저해지, 남은 + 보험료/기간 + 돌려/환불/환급
+    cues: `${CANCEL} + ${GET_BACK}/${PAID_IN}/손해/얼마/한 푼, 무해지, 저해지, 남은/안 쓴/일찍 + ${GET_BACK}
       surrender, cash value, cancel/terminate + money back/refund/get back/early`,
     hints: '환급금, 원금',
     phrases: '산출방법서에 따라 계산, 환급금, 경과하지 않은 기간, 적거나 없, 단기요율',
@@ -85,7 +85,7 @@ export const KEEPING_TOPICS: Topic[] = [
     name: 'end of the contract',
     heading: /(계약|특약|약관)의?소멸/,
     terms: '계약의 소멸, 계약 소멸, 특약 소멸',
-    cues: `죽-/사망/돌아가시-/받고 나-/받은 후/받은 뒤/타고 나- + 계약은/보험은/소멸/끝나-/없어지-/유지/낸 돈/낸 보험료
+    cues: `죽-/사망/돌아가시-/받고 나-/받은 후/받은 뒤/타고 나- + 계약은/보험은/소멸/끝나-/없어지-/유지/한 푼/${PAID_IN}
       what happens + die/dies/death, policy/contract + end/continue + after`,
     hints: '소멸되-',
     phrases: '그때부터 효력이 없, 소멸, 사망 당시, 계약자적립액, 책임준비금',

@@ -1,4 +1,4 @@
-import { topic, type Topic } from '../entries';
+import { topic, type Topic } from '../notation';
 import { PREMIUM } from '../wordings';
 
 /** Paying, falling behind, and the money held in a contract. */
@@ -59,7 +59,9 @@ export const PREMIUM_TOPICS: Topic[] = [
     heading: /납입(일시중지|유예|중지|종료)/,
     terms: '납입 일시중지, 납입유예, 납입중지, 납입종료',
     cues: `${PREMIUM}/내는 + 쉬-/멈추-/미루-/중단/잠깐/잠시/당분간
+      잠깐/잠시/당분간/몇 달만/한동안 + 안 내-/못 내-/쉬-
       pause/suspend/defer/break + premium/payment/paying, payment holiday, premium holiday`,
+    hints: '형편, 사정이 어려, 사정이 안 좋, cant afford',
     phrases: '일시중지, 납입유예, 신청할 수 있',
   },
   {
@@ -87,8 +89,8 @@ export const PREMIUM_TOPICS: Topic[] = [
   {
     name: 'discount',
     heading: /할인/,
-    terms: '할인',
-    cues: '깎아, 깍아, 싸게 + 해/되-, 싸지-, 우대, discount',
+    terms: '보험료 할인, 보험료의 할인, 보험료를 할인, 할인율, 할인금액',
+    cues: '할인, 깎아, 깍아, 싸게 + 해/되-, 싸지-, 우대, discount',
     phrases: '할인하여, 할인, 영업보험료',
   },
   {
@@ -138,6 +140,13 @@ export const PREMIUM_TOPICS: Topic[] = [
     phrases: '세액공제, 소득세, 비과세, 세법',
   },
   {
+    name: 'tax relief for disabled people',
+    heading: /장애인전용/,
+    terms: '장애인전용',
+    cues: '장애인/장애 + 세액공제/연말정산/세금/전환, disab + tax',
+    phrases: '세액공제, 전환하여 드립니다, 모두 만족',
+  },
+  {
     name: 'annuity',
     heading: /연금(의?지급|개시)|보험금의지급사유|지급기준표/,
     terms: '연금개시, 연금지급, 연금수령, 종신연금, 확정연금, 상속연금, 보증지급',
@@ -147,9 +156,9 @@ export const PREMIUM_TOPICS: Topic[] = [
   },
   {
     name: 'conversion',
-    heading: /전환/,
-    terms: '연금전환, 계약전환, 전환',
-    cues: '연금으로/연금처럼/노후/생활비로 + 바꾸-/돌리-/받-/타-, 갈아타-, convert, conversion',
+    heading: /(?<!장애인전용보험으로의)전환$/,
+    terms: '연금전환, 계약전환, 연금으로 전환, 연금계약으로 전환',
+    cues: '전환, 연금으로/연금처럼/노후/생활비로 + 바꾸-/돌리-/받-/타-, 갈아타-, convert, conversion',
     phrases: '전환할 수, 전환을 신청, 전환일',
   },
 ].map(topic);

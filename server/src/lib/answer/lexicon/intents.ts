@@ -1,4 +1,4 @@
-import { list } from './entries';
+import { list } from './notation';
 
 /** Cues of a request for an opinion on a product, which the app never gives. */
 export const ADVICE_CUES = list(`
@@ -16,3 +16,21 @@ export const ADVICE_CUES = list(`
   recommend, worth it, worth buying, worth the, good deal, good value, value for money, rip off, overpriced
   better than, which is better, which one is better, is it better, the best, right for me, good for me, suit me, suitable for me
   good policy, good insurance, good product, good plan, good choice, good idea, policy good, insurance good, any good, your opinion, do you think, your advice`);
+
+/** A question with none of these, and no topic, may not be about insurance at all. */
+export const INSURANCE_CUES = list(`
+  보험, 상품, 약관, 계약, 가입, 특약, 담보, 이거, 이것, 이게, 돈, 사고, 병원, 치료, 비용
+  policy, insur, product, plan, rider, contract, premium, this, it`);
+
+/** Asks for a benefit of the subject's own, which a wide cover does not amount to. */
+export const OWN_BENEFIT_CUES = list(`
+  위로금, 축하금, 진단금, 진단비, 특약/담보 + 있-, 따로/별도 + 지원/나오-/보장/있-
+  is there + rider/benefit, lump sum + diagnos`);
+
+export const AMOUNT_CUES = list(`
+  얼마, 금액, 한도, 액수, 비율, 지급률, 이율, 할인율, 몇 프로, 몇 퍼센트, 전액, 자기부담
+  how much, amount, percent, limit, rate, deductible`);
+
+export const PERIOD_CUES = list(`
+  언제, 며칠, 몇 일, 몇 년, 몇 달, 몇 개월, 몇 시간, 몇 번, 몇 회, 몇 살, 몇 세, 기간, 기한, 횟수, 최장, 얼마 동안
+  when, how long, how soon, how many, how often, deadline, period`);

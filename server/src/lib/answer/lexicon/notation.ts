@@ -35,10 +35,11 @@ export interface Topic {
  * - `benefit`: the same, but too common (수술, 입원) to show by itself that a policy has one.
  * - `outcome`: death or disability, which a policy covers without naming each cause.
  * - `insured`: an animal. A policy that never mentions it has no answer, whatever else is asked.
- * - `setting`: where, when or to whom it happened. A policy need not mention it.
+ * - `circumstance`: where or how it happened. A policy need not mention it, but may exclude it.
+ * - `wording`: only the policy's word for an everyday one.
  * - `outside`: asked of insurers, and rarely in a policy.
  */
-type Role = 'loss' | 'benefit' | 'outcome' | 'insured' | 'setting' | 'outside';
+type Role = 'loss' | 'benefit' | 'outcome' | 'insured' | 'circumstance' | 'wording' | 'outside';
 
 /** A disease, treatment, accident or thing. */
 export interface Subject {

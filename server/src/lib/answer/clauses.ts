@@ -1,0 +1,71 @@
+import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
+import type { PolicyChunk } from '../ports/policyReader';
+import type { Subject, Topic } from './lexicon/notation';
+import { TOPICS } from './lexicon/lexicon';
+import { isAboutCover } from './lexicon/topics/cover';
+import { readQuestion } from './question';
+import { squeeze } from './words';
+
+/** The main contract, a rider, or a section such as the front summaries. */
+export interface Part {
+  id: number;
+  name: string;
+  isRider: boolean;
+  /** A rider that only changes how the contract works, as one for claims by proxy does. */
+  isProcedural: boolean;
+  /** A rider's name as it is searched. */
+  key: string;
+  /** What a rider's name says it is for. */
+  subjects: Subject[];
+}
+
+export interface Clause {
+  id: number;
+  kind: PolicyChunk['kind'];
+  part: Part;
+  heading: string;
+  /** The heading as it is searched. */
+  key: string;
+  topics: Topic[];
+  /**
+   * A word is a sign of cover only in a clause on `cover`. One on `procedure` mentions 휴대전화 in
+   * passing, and `stock` tables of body parts and diseases are printed in every policy.
+   */
+  matter: 'cover' | 'procedure' | 'stock';
+}
+
+/** 골절 진단비(치아파절 제외) is no cover for 치아파절. */
+const CARVE_OUT = /\(([^()]|\([^()]{0,30}\)){0,60}제외\s?\)/g;
+const CLAUSE_NUMBER = /^(제\d+조(의\d+)?|(별표|부표|붙임|별첨)[^(]*)/;
+/** As in 제3조(보상내용) [질병입원담보]. */
+const COVER_NAME = /\s\[.*\]$/;
+const STOCK_TABLE = /특정(신체)?(부위|질병)분류표|장해(분류|평가)표|장애정도/;
+const PROCEDURAL_RIDER =
+  /대리청구|제한부|조건부|표준하체|장애인전용|자동납입|자동갱신|전자서명|단체/;
+const BOILERPLATE = /준용|^목적$|통화의정의/;
+const SUMMARY_OF_COVER = /보장|보상|지급제한|유의|특징|특성|담보/;
+
+export function readPart(id: number, name: string): Part {
+  const isRider = name !== MAIN_CONTRACT && /특약|특별\s?약관/.test(name);
+  const title = isRider ? name.replace(CARVE_OUT, ' ').replace(/특별\s?약관|특약/g, '') : '';
+  const { subjects } = readQuestion(title);
+  const key = squeeze(title);
+  return { id, name, isRider, isProcedural: PROCEDURAL_RIDER.test(key), key, subjects };
+}
+
+export function readClause(id: number, part: Part, { kind, heading }: PolicyChunk): Clause {
+  const title = heading.replace(CLAUSE_NUMBER, '').replace(COVER_NAME, '');
+  const key = squeeze(title.replace(/^\((.*)\)$/, '$1').replace(CARVE_OUT, ''));
+  const topics = BOILERPLATE.test(key) ? [] : TOPICS.filter((topic) => topic.heading.test(key));
+  const cover = squeeze(COVER_NAME.exec(heading)?.[0] ?? '');
+  const clause = { id, kind, part, heading, key: key + cover, topics };
+  return { ...clause, matter: matterOf(clause) };
+}
+
+function matterOf({ kind, part, key, topics }: Omit<Clause, 'matter'>): Clause['matter'] {
+  if (kind === 'appendix' && STOCK_TABLE.test(key)) return 'stock';
+  if (part.isProcedural || /제1회보험료|^용어/.test(key)) return 'procedure';
+  if (topics.some(isAboutCover)) return 'cover';
+  if (topics.length > 0 || BOILERPLATE.test(key)) return 'procedure';
+  return kind !== 'summary' || SUMMARY_OF_COVER.test(key) ? 'cover' : 'procedure';
+}

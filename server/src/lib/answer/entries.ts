@@ -1,0 +1,84 @@
+import type { Clause } from './clauses';
+import { EXCLUSION, GRANT } from './lexicon/topics/cover';
+import type { Passage } from './passages';
+import { squeeze } from './words';
+
+/** A passage as the index holds it. */
+export interface Entry {
+  id: number;
+  clause: Clause;
+  passage: Passage;
+  /** The text as it is searched. */
+  key: string;
+  /** What it does to a benefit. To delay one is to set a waiting or reduced period. */
+  effect: 'grants' | 'excludes' | 'delays' | null;
+  /** How well it stands alone, from a clause's opening rule down to a caption. */
+  standing: 'opening' | 'later' | 'dependent' | 'note' | 'fragment';
+  hasAmount: boolean;
+  hasPeriod: boolean;
+}
+
+/** The title in 제7조(보험금의 지급사유) says what another clause is about, not this one. */
+const CROSS_REFERENCE =
+  /제\s?\d+\s?조(\s?의\s?\d+)?\s?(\(([^()]|\([^()]{0,30}\)){1,80}\)|\[[^\]]{1,80}\]|【[^】]{1,80}】)/g;
+
+const PAYS = /(지급|보상)(합니다|하여드립니다|해드립니다)/;
+const EXCLUDES =
+  /(지급|보상|보장)(하지|되지|하여드리지|해드리지)(않습|않거나|않으며|아니합)|포함되지(않습|아니합)/;
+const DELAYS =
+  /\d+(일|년|개월)이(지난|되는)날의?다음날|(보장개시일의?|보장이시작되기)(전일|전에|이전).{0,90}(무효|않습)|\d+(일|년)이내에발생한.{0,120}않습|\d+일간보장제외|[12]년(미만|이내|간|이지나기전).{0,60}50/;
+const DEPENDENT = /^\d*(제\d+[항호]|따라서|이경우|위의?제|상기)/;
+const AMOUNT = /\d\s?([억천백]?만?\s?원|%|배)|가입금액|\$/;
+const PERIOD = /\d\s?(영업일|개월|시간|[일년세회])/;
+
+export function keyOf(text: string): string {
+  return squeeze(text.replace(CROSS_REFERENCE, ''));
+}
+
+/** The entries of one clause, numbered from `firstId`. */
+export function readEntries(firstId: number, clause: Clause, passages: Passage[]): Entry[] {
+  const entries = new Map<Passage | null, Entry>();
+  const opening = passages.find(({ text, isNote }) => !isNote && text.includes('니다'));
+  for (const passage of passages) {
+    const key = keyOf(passage.text);
+    const lead = passage.form === 'item' ? entries.get(passage.lead) : undefined;
+    const standing = passage === opening ? 'opening' : standingOf(passage, key, lead);
+    entries.set(passage, {
+      id: firstId + entries.size,
+      clause,
+      passage,
+      key,
+      standing,
+      effect: effectOf({ clause, passage, key, standing }, lead),
+      hasAmount: AMOUNT.test(passage.text),
+      hasPeriod: PERIOD.test(passage.text),
+    });
+  }
+  return [...entries.values()];
+}
+
+function standingOf(passage: Passage, key: string, lead: Entry | undefined): Entry['standing'] {
+  const isSentence = /니다|[다요]\./.test(passage.text);
+  if (!isSentence && (!passage.lead || passage.items.length > 0)) {
+    return passage.lead && key.length >= 12 ? 'later' : 'fragment';
+  }
+  if (passage.isNote) return 'note';
+  if (DEPENDENT.test(key)) return 'dependent';
+  return lead?.standing === 'opening' ? 'opening' : 'later';
+}
+
+function effectOf(
+  { clause, passage, key, standing }: Pick<Entry, 'clause' | 'passage' | 'key' | 'standing'>,
+  lead: Entry | undefined,
+): Entry['effect'] {
+  if (clause.matter === 'stock' || clause.part.isProcedural || standing === 'note') return null;
+  const isBenefitRow = clause.key.includes('지급기준표') && passage.form === 'row' && passage.lead;
+  if (isBenefitRow || lead?.effect === 'grants') return 'grants';
+  if (DELAYS.test(key)) return 'delays';
+  if (clause.matter !== 'cover') return null;
+  if (clause.topics.includes(EXCLUSION) || lead?.effect === 'excludes') return 'excludes';
+
+  const isRule = standing === 'opening' || /^.{0,20}회사는.*(피보험자|반려)/.test(key);
+  if (clause.topics.includes(GRANT) && isRule && PAYS.test(key)) return 'grants';
+  return EXCLUDES.test(key) ? 'excludes' : null;
+}
