@@ -8,6 +8,7 @@ import { TextField } from './TextField';
 interface AgeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   control: Control<CriteriaForm>;
   isInsuranceAge: boolean;
+  large?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -23,8 +23,13 @@ function stopFor(budget: number | null): number {
   return index === -1 ? STOPS.length - 1 : index;
 }
 
+interface BudgetFieldProps {
+  control: Control<CriteriaForm>;
+  large?: boolean;
+}
+
 /** The maximum monthly premium, typed exactly or slid to a round figure. */
-export function BudgetField({ control }: { control: Control<CriteriaForm> }): ReactElement {
+export function BudgetField({ control, large }: BudgetFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useColors();
@@ -47,6 +52,7 @@ export function BudgetField({ control }: { control: Control<CriteriaForm> }): Re
     <View>
       <TextField
         ref={ref}
+        large={large}
         label={t('search.budget.label')}
         placeholder={noLimit}
         suffix={t('search.budget.unit')}

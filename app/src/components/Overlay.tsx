@@ -35,7 +35,10 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: scrim }]}>
-        <View style={[styles.fill, { paddingTop: top + space.xl }, style]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.fill, { paddingTop: top + space.xl }, style]}
+        >
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}

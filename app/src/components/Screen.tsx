@@ -48,6 +48,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}
           >

@@ -11,18 +11,27 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Holds its full height, for content that shrinks as it is filtered. */
+  tall?: boolean;
   /** Stays below the content, which scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  tall,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay visible={visible} label={title} onClose={onClose} style={styles.bottom}>
-      <View style={[styles.sheet, { paddingBottom: bottom }]}>
+      <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
         <View style={styles.bar}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
@@ -52,6 +61,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: 20,
     backgroundColor: colors.surface,
   },
+  tall: { flexGrow: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,6 +23,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   /** A unit, such as 세 or 원. */
   suffix?: string;
   clearable?: boolean;
+  /** For a figure that is the only thing a screen asks for. */
+  large?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -36,6 +38,7 @@ export function TextField({
   icon,
   suffix,
   clearable,
+  large,
   style,
   onFocus,
   onBlur,
@@ -45,7 +48,10 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   // A line height would push the text off centre on iOS.
-  const { fontFamily, fontSize } = useFont('subheading', 'regular');
+  const { fontFamily, fontSize } = useFont(
+    large ? 'display' : 'subheading',
+    large ? 'semibold' : 'regular',
+  );
   const [focused, setFocused] = useState(false);
   const counter = maxCharacters
     ? { used: countCharacters(input.value), max: maxCharacters }
@@ -81,7 +87,12 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { fontFamily, fontSize }, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            { fontFamily, fontSize },
+            large && styles.large,
+            input.multiline && styles.multiline,
+          ]}
           {...input}
         />
         {suffix ? <Text color="muted">{suffix}</Text> : null}
@@ -124,6 +135,7 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  large: { minHeight: 66 },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
   clear: { marginRight: -space.md, marginLeft: -space.sm },
 }));

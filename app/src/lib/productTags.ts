@@ -18,21 +18,32 @@ export interface ProductTag {
   tone: 'neutral' | 'caution' | 'danger';
 }
 
-/** What was searched for comes first, then the main contract's cover, then riders. */
+/** What was searched for comes first, then the main contract's cover. The rest is counted. */
 function coverageLabels(
   product: ProductSummary,
   wanted: readonly CoverageType[],
   language: Language,
 ): string[] {
   const t = translator(language);
-  const held = COVERAGE_TYPES.filter((type) => product.coverageTypes.includes(type));
-  const detailed = new Set<CoverageType>(held.filter((type) => !isCategory(type)).map(categoryOf));
-  const sought = new Set(wanted.flatMap(typesSatisfying));
+  const detailed: CoverageType[] = product.coverageTypes
+    .filter((type) => !isCategory(type))
+    .map(categoryOf);
+  const held = COVERAGE_TYPES.filter(
+    (type) => product.coverageTypes.includes(type) && !detailed.includes(type),
+  );
   const isRider = (type: CoverageType): boolean => product.optionalCoverageTypes.includes(type);
+  // One coverage is enough to show why a product answers a request, and a rider is the last resort.
+  const sought = new Set(
+    wanted.map((request) => {
+      const answers = held.filter((type) => typesSatisfying(request).includes(type));
+      return answers.find((type) => !isRider(type)) ?? answers[0];
+    }),
+  );
   const place = (type: CoverageType): number => (sought.has(type) ? 0 : 2) + Number(isRider(type));
 
-  const types = held.filter((type) => !detailed.has(type)).sort((a, b) => place(a) - place(b));
-  const labels = types.slice(0, MAX_COVERAGE_TAGS).map((type) => {
+  const types = held.sort((a, b) => place(a) - place(b));
+  const named = types.filter((type, index) => index === 0 || sought.has(type) || !isRider(type));
+  const labels = named.slice(0, MAX_COVERAGE_TAGS).map((type) => {
     const coverage = shortCoverageLabel(type, language);
     return isRider(type) ? t('terms.rider', { coverage }) : coverage;
   });

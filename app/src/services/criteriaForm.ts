@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { ageOf } from '../lib/age';
 import type { Criteria } from '../lib/criteria';
@@ -10,6 +11,7 @@ import {
   toForm,
   type CriteriaForm,
 } from '../lib/criteriaForm';
+import { useServices } from './context';
 import { useCriteria } from './criteria';
 import { useProfile } from './profile';
 
@@ -20,6 +22,8 @@ interface CriteriaDraft {
   invalid: (keyof CriteriaForm)[];
   /** The age is the profile's 보험나이, and is labelled so. */
   isInsuranceAge: boolean;
+  /** Makes the fields the shared criteria. Leaving the screen does so too. */
+  share(): void;
 }
 
 /** A form over the shared criteria, which follows them when another screen changes them. */
@@ -30,7 +34,15 @@ export function useCriteriaForm(): CriteriaDraft {
   const typed = useWatch({ control: form.control }) as CriteriaForm;
   const draft = readForm(typed);
   const ownAge = ageOf(useProfile(), new Date());
+
+  const navigation = useNavigation();
+  const { change } = useServices().criteria;
+  const share = useCallback(() => change(readForm(form.getValues())), [change, form]);
+  useEffect(() => navigation.addListener('blur', share), [navigation, share]);
+  useEffect(() => navigation.addListener('beforeRemove', share), [navigation, share]);
+
   return {
+    share,
     form,
     draft,
     invalid: invalidFields(typed),

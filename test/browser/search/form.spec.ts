@@ -45,7 +45,7 @@ test('the profile fills the form, and typing over it leaves the profile alone', 
   await expect(button(page, '68세 남성, 바꾸기')).toBeVisible();
   expect(new URL(page.url()).search).toBe('');
 
-  await page.reload();
+  await page.goto('/');
   await expect(field(page, '보험나이')).toHaveValue('35');
   await expect(radio(page, '여성')).toBeChecked();
 });
@@ -163,4 +163,18 @@ test('with the server unreachable, search is off until it returns by itself', as
   await faults.set({});
   await expect(button(page, /결과 보기 · \d+개/)).toBeEnabled();
   await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('deleting all data forgets the criteria too', async ({ page }) => {
+  await openApp(page);
+  await fillPerson(page, 35, '여성');
+  await field(page, '검색어').fill('든든');
+  await page.getByRole('tab', { name: '설정' }).click();
+  await button(page, /모든 로컬 데이터 삭제/).click();
+  await page.getByRole('dialog').getByRole('button', { name: /삭제/ }).click();
+  await button(page, '다음').click();
+  await button(page, '시작하기').click();
+
+  await expect(field(page, '나이')).toBeEmpty();
+  await expect(field(page, '검색어')).toBeEmpty();
 });

@@ -84,8 +84,8 @@ test('a budget names the period that fits, and offers the products it cannot jud
   expect((await readAllRows(page)).find(({ id }) => id === over.id)!.text).toContain(
     `${paymentPeriodYears}년납이면 월 ${monthlyPremiumKrw.toLocaleString('en')}원`,
   );
-  await expect(list(page)).toContainText(`상품이 ${hidden.undisclosed}개 있어요`);
-  await button(page, '포함해서 보기').click();
+  await expect(list(page)).toContainText(`빠진 상품 ${hidden.undisclosed}개`);
+  await button(page, /포함해서 보기/).click();
   await expectCount(page, count + hidden.undisclosed);
   await button(page, '미공시 포함 조건 빼기').click();
   await expectCount(page, count);
@@ -133,7 +133,7 @@ test('a policy one already owns is offered by name, or found by name alone', asy
 
   await search(page, 99);
   await expectCount(page, 0);
-  await button(page, '이름으로 모두 보기').click();
+  await button(page, /이미 가입한 보험을 찾나요/).click();
   await expect(owned).toBeVisible();
   expect(new URL(page.url()).search).toBe('');
 });

@@ -6,7 +6,7 @@ export const onboarding = defineCopy({
     subtitle: '보험사가 공시한 자료를 그대로 보여 드려요.',
     noRanking: {
       title: '순위도 추천도 없어요',
-      body: '조건도 정렬도 직접 정해요. 광고가 순서를 바꾸지 않아요.',
+      body: '조건과 순서는 직접 정해요. 광고와 무관해요.',
     },
     noCalls: {
       title: '영업 전화가 없어요',
@@ -14,14 +14,14 @@ export const onboarding = defineCopy({
     },
     policy: {
       title: '약관에서 답을 찾아요',
-      body: '평소 쓰는 말로 물으면 해당 조항과 쪽수를 보여 드려요.',
+      body: '평소 말로 물으면 조항과 쪽수를 보여 드려요.',
     },
     otherLanguage: 'English',
     next: '다음',
     profileTitle: '매번 입력하지 않게\n기억해 둘까요?',
-    profileSubtitle: '비워 두어도 돼요. 설정에서 언제든 바꾸거나 지울 수 있어요.',
+    profileSubtitle: '비워 둬도 돼요. 설정에서 언제든 바꿀 수 있어요.',
     privacy:
-      '생년월일은 이 휴대폰 밖으로 나가지 않아요. 검색할 때는 나이와 성별만 누구인지 알 수 있는 정보 없이 보내고, 서버에 기록하지 않아요.',
+      '생년월일은 이 휴대폰 밖으로 나가지 않아요. 검색할 때는 식별 정보 없이 나이와 성별만 조건으로 보내고, 서버는 이를 기록하지 않아요.',
     start: '시작하기',
   },
   en: {

@@ -19,13 +19,12 @@ export const results = defineCopy({
     },
     basesDiffer: '상품마다 가입금액과 기간이 달라요. 보험료 아래의 기준을 함께 보세요.',
     undisclosed: {
-      message: '공시에 없는 항목이 있어 조건을 확인하지 못한 상품이 {{count, number}}개 있어요.',
+      message: '미공시 항목 때문에 빠진 상품 {{count, number}}개',
       action: '포함해서 보기',
     },
     owned: {
-      message:
-        '이미 가입한 보험을 찾나요? 나이, 성별이나 판매 상태 때문에 빠진 상품이 {{count, number}}개 있어요.',
-      action: '이름으로 모두 보기',
+      message: '이미 가입한 보험을 찾나요?\n나이·성별·판매 상태로 빠진 상품 {{count, number}}개',
+      action: '모두 보기',
     },
     lookup: {
       title: '이름으로 찾기',
@@ -75,17 +74,15 @@ export const results = defineCopy({
     },
     basesDiffer: 'Sums insured and terms differ. Read each premium with the basis under it.',
     undisclosed: {
-      message:
-        "{{count, number}} products are hidden only because their disclosures don't answer your criteria.",
-      message_one: "1 product is hidden only because its disclosure doesn't answer your criteria.",
-      action: 'Include in the list',
+      message: '{{count, number}} products are hidden only because a field is not disclosed',
+      message_one: '1 product is hidden only because a field is not disclosed',
+      action: 'Include',
     },
     owned: {
       message:
-        'Looking for a policy you already own? {{count, number}} products of this name are hidden by age, gender or sale status.',
-      message_one:
-        'Looking for a policy you already own? 1 product of this name is hidden by age, gender or sale status.',
-      action: 'Show all by name',
+        'Already own it? {{count, number}} products of this name are hidden by age, gender or sale status',
+      message_one: 'Already own it? 1 product of this name is hidden by age, gender or sale status',
+      action: 'Show all',
     },
     lookup: {
       title: 'Find by name',

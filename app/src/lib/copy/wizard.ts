@@ -29,7 +29,7 @@ export const wizard = defineCopy({
       },
       budget: {
         title: '한 달에 얼마까지\n낼 수 있나요?',
-        hint: '공시된 예시 보험료와 견줘요. 실제 보험료는 직업과 건강에 따라 달라요.',
+        hint: '공시된 예시 보험료가 기준이에요. 실제 보험료는 직업과 건강에 따라 달라요.',
       },
       insurers: {
         title: '보고 싶은\n보험사가 있나요?',

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useRootNavigation } from '../../lib/routes';
-import { makeStyles, space } from '../../lib/theme';
+import { makeStyles, space, TOUCH } from '../../lib/theme';
 import { useServices } from '../../services/context';
 import type { Results } from '../../services/search';
 import { FilterChips } from './FilterChips';
+import { Offer } from './Offer';
 import { SortControl } from './SortControl';
 
 interface ResultsHeaderProps extends Pick<Results, 'count' | 'hidden'> {
@@ -42,32 +43,24 @@ export function ResultsHeader({
         <Text role="status" variant="heading">
           {count !== undefined && t('results.count', { count })}
         </Text>
-        <SortControl />
+        {count !== 0 && <SortControl />}
       </View>
       {hidden && hidden.ownedLookup > 0 && (
-        <Notice
-          icon="search"
+        <Offer
           message={t('results.owned.message', { count: hidden.ownedLookup })}
-          action={{
-            label: t('results.owned.action'),
-            onPress: () => navigation.push('Results', { lookup: query.query }),
-          }}
-          style={styles.notice}
+          action={t('results.owned.action')}
+          onPress={() => navigation.push('Results', { lookup: query.query })}
         />
       )}
       {hidden && hidden.undisclosed > 0 && (
-        <Notice
-          icon="eye-off"
+        <Offer
           message={t('results.undisclosed.message', { count: hidden.undisclosed })}
-          action={{
-            label: t('results.undisclosed.action'),
-            onPress: () => criteria.change({ includeUndisclosed: true }),
-          }}
-          style={styles.notice}
+          action={t('results.undisclosed.action')}
+          onPress={() => criteria.change({ includeUndisclosed: true })}
         />
       )}
       {byPremium && count !== undefined && count > 1 && (
-        <Text variant="caption" color="caution" style={styles.notice}>
+        <Text variant="caption" color="caution" style={styles.caution}>
           {t('results.basesDiffer')}
         </Text>
       )}
@@ -83,8 +76,10 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
+    alignContent: 'center',
+    minHeight: TOUCH,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  notice: { marginTop: space.md },
+  caution: { marginTop: space.md },
 }));

@@ -41,6 +41,7 @@ export function InsurerField({ control }: { control: Control<CriteriaForm> }): R
         <Icon name="chevron-down" size={20} color="muted" />
       </Touchable>
       <Sheet
+        tall
         visible={picking}
         title={label}
         onClose={close}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,11 +10,10 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { activeFilters, NO_FILTERS, toLookupQuery, toSearchQuery } from '../../lib/criteria';
-import { isLookup, readForm, toForm } from '../../lib/criteriaForm';
+import { isLookup, toForm } from '../../lib/criteriaForm';
 import { useRootNavigation } from '../../lib/routes';
 import { space } from '../../lib/theme';
 import { useOnline } from '../../services/connectivity';
-import { useServices } from '../../services/context';
 import { useCriteriaForm } from '../../services/criteriaForm';
 import { useMeta } from '../../services/meta';
 import { useMatchCount } from '../../services/search';
@@ -29,7 +28,6 @@ const CONTEXT_ABOVE = 140;
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { criteria } = useServices();
   const toast = useToast();
   const online = useOnline();
   const focused = useIsFocused();
@@ -39,22 +37,16 @@ export function SearchScreen(): ReactElement {
   const justOpened = useRef(false);
   const [moreOpen, setMoreOpen] = useState(false);
 
-  const { form, draft, invalid, isInsuranceAge } = useCriteriaForm();
+  const { form, draft, invalid, isInsuranceAge, share } = useCriteriaForm();
   const lookup = isLookup(draft);
   const query = lookup ? toLookupQuery(draft.query, draft.sort) : toSearchQuery(draft);
   const count = useMatchCount(focused && invalid.length === 0 ? query : null);
   const hasFilters = Object.keys(activeFilters(draft)).length > 0;
 
-  // Otherwise a change of profile in Settings would discard what was entered here.
-  useEffect(
-    () => navigation.addListener('blur', () => criteria.change(readForm(form.getValues()))),
-    [navigation, criteria, form],
-  );
-
   function showResults(): void {
     if (!online) return;
     Keyboard.dismiss();
-    criteria.change(draft);
+    share();
     navigation.navigate('Results', lookup ? { lookup: draft.query } : undefined);
   }
 
@@ -66,7 +58,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function openWizard(): void {
-    criteria.change(draft);
+    share();
     navigation.navigate('Wizard');
   }
 

@@ -12,7 +12,6 @@ import { toForm } from '../../lib/criteriaForm';
 import type { RootScreenProps } from '../../lib/routes';
 import { space } from '../../lib/theme';
 import { useOnline } from '../../services/connectivity';
-import { useServices } from '../../services/context';
 import { useCriteriaForm } from '../../services/criteriaForm';
 import { useMeta } from '../../services/meta';
 import { useMatchCount } from '../../services/search';
@@ -25,12 +24,11 @@ import { WizardFooter } from './WizardFooter';
 
 export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactElement {
   const { t } = useTranslation();
-  const { criteria } = useServices();
   const online = useOnline();
   const meta = useMeta();
   const scroll = useRef<ScrollView>(null);
   const [step, setStep] = useState<Step>('age');
-  const { form, draft, invalid, isInsuranceAge } = useCriteriaForm();
+  const { form, draft, invalid, isInsuranceAge, share } = useCriteriaForm();
   const count = useMatchCount(toSearchQuery(onlyAnswers(draft)));
 
   const { control } = form;
@@ -44,21 +42,18 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  /** Each move keeps the answers, so closing early leaves them in the search form. */
+  /** Past the last step come the results. */
   function go(to: Step | undefined, answers: Criteria = draft): void {
-    if (to) {
-      form.reset(toForm(answers));
-      criteria.change(answers);
-      setStep(to);
-    } else {
-      criteria.change(onlyAnswers(answers));
-      navigation.popTo('Results');
-    }
+    form.reset(toForm(to ? answers : onlyAnswers(answers)));
+    if (to) return setStep(to);
+    share();
+    navigation.popTo('Results');
   }
 
   const questions: Record<Step, ReactElement> = {
     age: (
       <AgeField
+        large
         control={control}
         isInsuranceAge={isInsuranceAge}
         autoFocus={!answered}
@@ -70,7 +65,7 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
     specifics: <SpecificChoices control={control} />,
     renewal: <RenewalChoices control={control} />,
     payment: <PaymentChoices control={control} age={draft.age ?? 0} />,
-    budget: <BudgetField control={control} />,
+    budget: <BudgetField large control={control} />,
     insurers: <InsurerPicker control={control} meta={meta} />,
   };
 
