@@ -13,7 +13,7 @@ export const profile = defineCopy({
     gender: '성별',
     age: { calendar: '나이 {{years}}세', insurance: '보험나이 {{years}}세' },
     rises: '{{date}}에 {{years}}세가 돼요',
-    addBirthday: '달과 날까지 넣으면 보험료의 기준인 보험나이를 계산해요.',
+    addBirthday: '보험료의 기준인 보험나이는 생년월일로 계산해요.',
     problems: {
       year: '{{first}}–{{last}} 사이로 입력해 주세요',
       yearMissing: '태어난 해도 입력해 주세요',
@@ -28,7 +28,7 @@ export const profile = defineCopy({
   },
   en: {
     title: 'My profile',
-    unset: 'Fills in your age and gender for you',
+    unset: 'Prefills your age and gender',
     intro:
       'Your birth date stays on this phone. A search sends only an age and a gender, with no identifier.',
     birthYear: 'Birth year',
@@ -38,7 +38,7 @@ export const profile = defineCopy({
     gender: 'Gender',
     age: { calendar: 'Age {{years}}', insurance: 'Insurance age {{years}}' },
     rises: 'Rises to {{years}} on {{date}}',
-    addBirthday: 'Add the month and day to get your insurance age, which sets premiums.',
+    addBirthday: 'A full birth date gives your insurance age, which sets premiums.',
     problems: {
       year: 'Enter a year from {{first}} to {{last}}',
       yearMissing: 'Enter the year too',

@@ -28,6 +28,7 @@ import { useReminders } from '../../services/reminders';
 import { PermissionDialog } from './PermissionDialog';
 import { ProductPicker } from './ProductPicker';
 import { useDeleteReminder } from './useDeleteReminder';
+import { useFormScroll } from './useFormScroll';
 import { useProductChoices } from './useProductChoices';
 import { useScheduleReport } from './useScheduleReport';
 import { WhenField } from './WhenField';
@@ -61,6 +62,7 @@ export function ReminderFormScreen({
   const { onChange: changeNote, ...note } = useController({ control, name: 'note' }).field;
   const { errors, isDirty, isSubmitting } = formState;
   const { dialog, leave } = useLeaveGuard(isDirty && !denied);
+  const scrollRef = useFormScroll(formState);
 
   const choices = useProductChoices(params?.productId, edited);
   const product = choices.find((choice) => choice.id === productId.value) ?? null;
@@ -98,9 +100,9 @@ export function ReminderFormScreen({
         />
       }
       footer={<Button label={t('common.save')} busy={isSubmitting} onPress={handleSubmit(save)} />}
+      scrollRef={scrollRef}
       contentStyle={styles.content}
     >
-      <ProductPicker choices={choices} chosen={product} onChange={productId.onChange} />
       <WhenField
         value={fireAt.value}
         onChange={fireAt.onChange}
@@ -115,6 +117,7 @@ export function ReminderFormScreen({
           onChange={repeat.onChange}
         />
       </Field>
+      <ProductPicker choices={choices} chosen={product} onChange={productId.onChange} />
       <TextField
         {...note}
         multiline
