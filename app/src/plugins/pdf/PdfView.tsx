@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
 import NativePdf, { type PdfRef } from 'react-native-pdf';
 import type { PdfViewProps } from '../../lib/ports/pdf';
 import { makeStyles } from '../../lib/theme';
@@ -25,7 +33,8 @@ export function PdfView(props: PdfViewProps): ReactNode {
     return () => controller.abort();
   }, [url, version]);
 
-  useEffect(() => {
+  // A later effect could run after the next scroll event, and pull the reader back a page.
+  useLayoutEffect(() => {
     if (page > pageCount || page === shownPage.current) return;
     shownPage.current = page;
     view.current?.setPage(page);
@@ -33,25 +42,26 @@ export function PdfView(props: PdfViewProps): ReactNode {
 
   if (!path) return null;
   return (
-    <NativePdf
-      ref={view}
-      aria-label={props.label}
-      source={{ uri: `file://${path}` }}
-      trustAllCerts={false}
-      page={firstPage}
-      fitPolicy={FIT_WIDTH}
-      maxScale={5}
-      onLoadComplete={(count) => {
-        setPageCount(count);
-        props.onLoad(count);
-      }}
-      onPageChanged={(shown) => {
-        shownPage.current = shown;
-        props.onPageChange(shown);
-      }}
-      onError={() => void Promise.allSettled([removePdfFile(path)]).then(props.onError)}
-      style={styles.document}
-    />
+    <View aria-label={props.label} style={styles.document}>
+      <NativePdf
+        ref={view}
+        source={{ uri: `file://${path}` }}
+        trustAllCerts={false}
+        page={firstPage}
+        fitPolicy={FIT_WIDTH}
+        maxScale={5}
+        onLoadComplete={(count) => {
+          setPageCount(count);
+          props.onLoad(count);
+        }}
+        onPageChanged={(shown) => {
+          shownPage.current = shown;
+          props.onPageChange(shown);
+        }}
+        onError={() => void Promise.allSettled([removePdfFile(path)]).then(props.onError)}
+        style={styles.document}
+      />
+    </View>
   );
 }
 
