@@ -1,13 +1,19 @@
 import '@expo/metro-runtime';
+import bold from '@naranhi/app/assets/fonts/Pretendard-Bold.otf';
+import regular from '@naranhi/app/assets/fonts/Pretendard-Regular.otf';
+import semibold from '@naranhi/app/assets/fonts/Pretendard-SemiBold.otf';
 import { App } from '@naranhi/app/src/App';
 import { i18n } from '@naranhi/app/src/lib/i18n';
 import type { Plugins } from '@naranhi/app/src/lib/ports/plugins';
+import { FONTS } from '@naranhi/app/src/lib/theme';
 import { asyncStorage } from '@naranhi/app/src/plugins/asyncStorage';
 import { device } from '@naranhi/app/src/plugins/device';
 import { createHouseAds } from '@naranhi/app/src/plugins/houseAds';
 import { createHttpApi } from '@naranhi/app/src/plugins/httpApi';
 import { createNetwork } from '@naranhi/app/src/plugins/network';
 import { registerRootComponent } from 'expo';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
 import { DateTimeInput } from './DateTimeInput';
 import { createNotificationStandIn } from './notifications';
 import './page.css';
@@ -34,4 +40,14 @@ i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;
 });
 
-registerRootComponent(() => <App plugins={plugins} textScale={switches.textScale.get()} />);
+function BrowserApp(): ReactNode {
+  // A phone build has these fonts embedded.
+  const [loaded, error] = useFonts({
+    [FONTS.regular]: regular,
+    [FONTS.semibold]: semibold,
+    [FONTS.bold]: bold,
+  });
+  return (loaded || error) && <App plugins={plugins} textScale={switches.textScale.get()} />;
+}
+
+registerRootComponent(BrowserApp);

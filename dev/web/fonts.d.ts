@@ -1,0 +1,4 @@
+declare module '*.otf' {
+  const address: string;
+  export default address;
+}
