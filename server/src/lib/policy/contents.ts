@@ -99,6 +99,7 @@ function endOfContents(paragraphs: Paragraph[], entries: number[]): number {
   });
   if (opensPolicy && entries.length - before.length < MIN_ENTRIES && before.length)
     return before.at(-1)!;
-  const hasText = holdsSentence(paragraphs[entries.at(-1)! + 1]?.text ?? '');
+  const next = paragraphs[entries.at(-1)! + 1];
+  const hasText = next?.page === lastPage && holdsSentence(next.text);
   return entries.at(hasText ? -2 : -1) ?? -1;
 }

@@ -7,6 +7,8 @@ export interface BodyStyle {
   maxLeading: number;
 }
 
+/** From this multiple of another size, type is seen to be larger. */
+export const LARGER = 1.05;
 /** From this multiple of the body's size, type is a title's. */
 export const TITLE_SCALE = 1.15;
 const USUAL_MAX_LEADING = 2;

@@ -30,7 +30,7 @@ const APPENDIX = new RegExp(
 );
 /** What follows a mention of a clause, and never its heading. */
 const REFERENCE_TAIL =
-  /^(?:[,.·ㆍ~)’”」]|(?:은|는|이|가|도|나|로|으로|만)(?: |$)| ?(?:에|의 |[을를와과] |및 |또는 |내지|부터|까지|참[조고]|중 |규정|각 ?호|단서|본문|제 ?\d+ ?[항호]))/;
+  /^(?:[,.·ㆍ~)’”」]|(?:은|는|이|가|도|나|로|으로|만)(?: (?!보험계약|계약[은에의]|특약|특별|추가|약관)|$)| ?(?:에|의 |[을를와과] |및 |또는 |내지|부터|까지|참[조고]|중 |규정|각 ?호|단서|본문|제 ?\d+ ?[항호]))/;
 
 /** Reads text that starts as an article's heading does. Its place in the sequence is not checked. */
 export function parseArticleHeading(text: string): ArticleHeading | null {

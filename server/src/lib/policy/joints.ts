@@ -1,5 +1,5 @@
-import { isNextLine, isSameSize, rightEdge, TITLE_SCALE, type BodyStyle } from './geometry';
-import { isWholeHeading } from './headings';
+import { isNextLine, isSameSize, LARGER, rightEdge, TITLE_SCALE, type BodyStyle } from './geometry';
+import { isWholeHeading, namesRider } from './headings';
 import type { TextLine } from './pageText';
 import type { Column } from './readingOrder';
 import { endsSentence, endsWithLeader, hasOpenBracket, isMarkerOnly, startsItem } from './wording';
@@ -18,6 +18,9 @@ interface Stack {
 
 /** These open a paragraph, or a reference in the middle of a sentence. */
 const MAY_START_PARAGRAPH = /^(?:[[<【〔(·ㆍ]|제 ?\d[\d-]* ?[조관장절편])/;
+/** A line is full with less room left than this many characters take. */
+const FULL = 1.5;
+const SHORT_LINE = 25;
 
 /** The joint before each of a column's lines. */
 export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] {
@@ -34,8 +37,10 @@ export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] 
     return stack.lines.map((line, at): Joint => {
       const upper = stack.lines[at - 1];
       if (!upper) return beside[index] ? jointInRow(stacks[index - 1]!, line) : 'break';
-      if (continuesTitle(upper, line, body)) return 'space';
-      if (wraps(upper, line, edge)) return isCell && upper.text.length < 25 ? 'cellWrap' : 'wrap';
+      const isCutShort = !fills(upper, margin) || upper.text.length < SHORT_LINE;
+      if (isCutShort && continuesTitle(upper, line, body)) return 'space';
+      if (wraps(upper, line, edge))
+        return isCell && upper.text.length < SHORT_LINE ? 'cellWrap' : 'wrap';
       return rowGoesOn ? 'space' : 'break';
     });
   });
@@ -44,16 +49,26 @@ export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] 
 /** Whether `lower` goes on from `upper` for want of room before `edge`. */
 export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
   if (lower.bulleted || !isSameSize(upper, lower) || endsWithLeader(upper.text)) return false;
-  const room = (edge - upper.right) / upper.size;
+  const isFull = fills(upper, edge);
+  // The last syllable of 합니다. looks like the third item of a list.
   if (/[니한된있없같는본]$/.test(upper.text) && /^다[.)\]]/.test(lower.text)) return true;
   if (startsItem(lower.text))
-    return room < 1.5 && hasOpenBracket(upper.text) && /^\d+\)/.test(lower.text);
-  if (endsSentence(upper.text)) return room < 1.5 && !MAY_START_PARAGRAPH.test(lower.text);
-  if (room > 1.5 && /^[·ㆍ]/.test(lower.text)) return false;
-  if (room > 1.5 && isWholeHeading(upper.text) && !hasOpenBracket(upper.text)) return false;
+    return isFull && hasOpenBracket(upper.text) && /^\d+\)/.test(lower.text);
+  if (!fills(lower, edge) && isWholeHeading(lower.text)) return false;
+  if (endsSentence(upper.text)) {
+    const isOutdented = lower.left < upper.left - upper.size / 2;
+    return isFull && !isOutdented && !MAY_START_PARAGRAPH.test(lower.text);
+  }
+  if (!isFull && /^[·ㆍ]/.test(lower.text)) return false;
+  if (!isFull && isWholeHeading(upper.text) && !hasOpenBracket(upper.text)) return false;
+  // A line wrapped at words stops short by up to the next word's width.
   const firstWord = lower.text.split(' ', 1)[0]!;
   const firstWordWidth = ((lower.right - lower.left) * firstWord.length) / lower.text.length;
-  return room < (1.25 * firstWordWidth) / upper.size + 2.5;
+  return edge - upper.right < 1.25 * firstWordWidth + 2.5 * upper.size;
+}
+
+function fills(line: TextLine, edge: number): boolean {
+  return edge - line.right < FULL * line.size;
 }
 
 function splitStacks(lines: TextLine[], body: BodyStyle): Stack[] {
@@ -102,6 +117,7 @@ function isBeside(previous: Stack, stack: Stack, inRow: boolean): boolean {
 function jointInRow(previous: Stack, line: TextLine): Joint {
   const before = previous.lines.at(-1)!.text;
   if (/^[가-힣]$/.test(before) && /^[가-힣]$/.test(line.text)) return 'wrap';
+  if (/^[\d-]+$/.test(before) && namesRider(line.text)) return 'space';
   return isMarkerOnly(before) || /[(:｜]$/.test(before) || line.text.startsWith(':')
     ? 'space'
     : 'cell';
@@ -114,10 +130,14 @@ function isBoxedProse({ lines }: Stack): boolean {
 }
 
 function continuesTitle(upper: TextLine, lower: TextLine, body: BodyStyle): boolean {
+  const isLarge = upper.size >= body.size * TITLE_SCALE && upper.text.length < 30;
+  const indent = lower.left - upper.left;
+  const isCentred =
+    Math.abs(indent) > upper.size && Math.abs(upper.right - lower.right - indent) < upper.size;
+  const standsOut = isCentred || upper.size > body.size * LARGER;
   return (
-    upper.size >= body.size * TITLE_SCALE &&
+    (isLarge || (standsOut && namesRider(`${upper.text} ${lower.text}`))) &&
     isSameSize(upper, lower) &&
-    upper.text.length < 30 &&
     !endsSentence(upper.text) &&
     !/(?:약관|특약)$/.test(upper.text) &&
     !startsItem(lower.text) &&

@@ -1,5 +1,5 @@
-import type { PolicyChunk } from '../ports/policyReader';
-import { TITLE_SCALE } from './geometry';
+import { CELL_SEPARATOR, type PolicyChunk } from '../ports/policyReader';
+import { LARGER, TITLE_SCALE } from './geometry';
 import { isDivisionTitle, isTitle, namesRider, parseAppendixHeading } from './headings';
 import type { Paragraph } from './paragraphs';
 import { partName } from './parts';
@@ -78,20 +78,21 @@ function appendixAt(paragraphs: Paragraph[], start: number, part: string): Secti
 }
 
 function titledSectionAt(paragraphs: Paragraph[], start: number, current: Section): Section | null {
-  const { text, scale, atTop } = paragraphs[start]!;
-  if (!isTitle(text) || isDivisionTitle(text)) return null;
+  const { scale, atTop, text: row } = paragraphs[start]!;
+  const [text = '', ...beside] = row.split(CELL_SEPARATOR);
+  if (beside.length > 1 || !isTitle(text) || isDivisionTitle(text)) return null;
   if (!standsOut(paragraphs, start) && !(current.part === GUIDE && opensTopic(paragraphs, start)))
     return null;
-  const heading = closeUpLetters(partName(text).replace(/^(?:\d\d?|[Ⅰ-Ⅻ]) /, ''));
-  if (!/[가-힣].*[가-힣]/.test(heading) || heading.length > 50 || /[:：]/.test(heading))
+  const heading = closeUpLetters(partName(text));
+  if (!/(?:[가-힣].*){3}/.test(heading) || heading.length > 50 || /[:：]|··/.test(heading))
     return null;
-  const place = { heading, start, bodyStart: start + 1 };
+  const place = { heading, start, bodyStart: start + 1, lead: beside.join(CELL_SEPARATOR) };
   // A short rider can do without articles.
   if (current.part !== GUIDE && namesRider(text))
     return { ...place, kind: 'article', part: heading };
   // A clause or table has titles within it, so only a larger one on a new page ends it.
   const ends =
-    current.kind === 'summary' || (atTop && scale > paragraphs[current.start]!.scale * 1.05);
+    current.kind === 'summary' || (atTop && scale > paragraphs[current.start]!.scale * LARGER);
   return ends ? { ...place, kind: 'summary', part: GUIDE } : null;
 }
 
@@ -100,7 +101,7 @@ function standsOut(paragraphs: Paragraph[], index: number): boolean {
   const { scale } = paragraphs[index]!;
   if (scale < TITLE_SCALE) return false;
   const sentence = paragraphs.slice(index + 1, index + 10).find(({ text }) => holdsSentence(text));
-  return !sentence || scale > sentence.scale * 1.05;
+  return !sentence || scale > sentence.scale * LARGER;
 }
 
 /** As "3. 청약철회" does in a summary, above the sentences that explain it. */

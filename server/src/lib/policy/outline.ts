@@ -2,6 +2,7 @@ import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
 import { fold } from '@naranhi/core/utils/text';
 import { groupBy } from '../../utils/maps';
 import { findArticleRuns } from './articleRuns';
+import { LARGER } from './geometry';
 import { isDivisionTitle, isTitle } from './headings';
 import { findOtherSections, GUIDE, type Section } from './otherSections';
 import type { Paragraph } from './paragraphs';
@@ -43,7 +44,7 @@ function articlesOf({ name, articles }: Part, paragraphs: Paragraph[]): Section[
     const opensCover =
       repeats &&
       at > 0 &&
-      above.scale > 1.05 &&
+      above.scale > LARGER &&
       isTitle(above.text) &&
       !isDivisionTitle(above.text);
     if (opensCover) cover = ` [${partName(above.text)}]`;

@@ -1,5 +1,6 @@
 import { cleanLine } from '@naranhi/core/utils/text';
 import { groupBy } from '../../utils/maps';
+import { endsSentence } from './wording';
 
 // Positions are in points from the top left corner of the page, with its text upright.
 
@@ -35,7 +36,8 @@ export interface PageText {
 
 export const SPACE = 0x20;
 const NEW_ROW_SHIFT = 4;
-// Gaps are measured in font sizes.
+const EVEN_GAPS = 0.5;
+// These gaps are measured in font sizes.
 const OVERPRINT = 0.1;
 const WORD_GAP = 0.14;
 const SCRIPT_GAP = 0.32;
@@ -123,5 +125,19 @@ function readRow(row: Glyph[]): TextLine[] {
     last = glyph;
   }
   for (const each of lines) each.text = cleanLine(each.text.replace(/[\p{Co}\ufffd]/gu, ''));
-  return lines;
+  return isStretched(lines) ? [joinLines(lines)] : lines;
+}
+
+/** Justification can spread a line's few words as far apart as cells, but evenly. */
+function isStretched(lines: TextLine[]): boolean {
+  if (lines.length < 2 || lines.some(({ text }) => text.includes(' '))) return false;
+  const gaps = lines.slice(1).map(({ left }, index) => left - lines[index]!.right);
+  if (Math.max(...gaps) - Math.min(...gaps) > EVEN_GAPS) return false;
+  const lengths = new Set(lines.map(({ text }) => text.length));
+  return endsSentence(lines.at(-1)!.text) || (gaps.length > 2 && lengths.size > 2);
+}
+
+function joinLines(lines: TextLine[]): TextLine {
+  const { right, endsWithSpace } = lines.at(-1)!;
+  return { ...lines[0]!, text: lines.map(({ text }) => text).join(' '), right, endsWithSpace };
 }

@@ -10,19 +10,30 @@ export interface Column {
   margin: number;
 }
 
+/** The place near a page's middle that the fewest lines cross. */
+interface Gutter {
+  x: number;
+  /** A share of the page's lines. */
+  crossedBy: number;
+}
+
+const THE_ODD_TITLE = 0.04;
+const A_WIDE_INSET = 0.2;
 const GUTTER_POSITIONS = [0.5, 0.49, 0.51, 0.48, 0.52, 0.47, 0.53, 0.46, 0.54];
 const SAME_ROW = 3;
+const MAX_CELL_LINE = 30;
 const MIN_COLUMN_LINES = 4;
 /** The share of two-column pages from which a document's sparse pages are split as well. */
 const TWO_COLUMN_DOCUMENT = 0.3;
 
 export function inReadingOrder(pages: PageText[], body: BodyStyle): Column[] {
   const gutters = pages.map(findGutter);
-  const evident = pages.map((page, index) => hasTwoColumns(page, gutters[index]));
+  const evident = pages.map((page, index) => hasTwoColumns(page, gutters[index]!));
   const usual = evident.filter(Boolean).length >= pages.length * TWO_COLUMN_DOCUMENT;
   const halves = pages.map(({ lines }, index) => {
-    const gutter = (usual || evident[index] ? gutters[index] : undefined) ?? Infinity;
-    return [lines.filter(({ left }) => left < gutter), lines.filter(({ left }) => left >= gutter)];
+    const { x, crossedBy } = gutters[index]!;
+    const split = evident[index] || (usual && crossedBy <= THE_ODD_TITLE) ? x : Infinity;
+    return [lines.filter(({ left }) => left < split), lines.filter(({ left }) => left >= split)];
   });
   return halves
     .flatMap((sides, index) =>
@@ -37,20 +48,23 @@ export function inReadingOrder(pages: PageText[], body: BodyStyle): Column[] {
     .filter(({ lines }) => lines.length);
 }
 
-/** A place near the middle that at most the odd title crosses. */
-function findGutter({ width, lines }: PageText): number | undefined {
+function findGutter({ width, lines }: PageText): Gutter {
   const positions = GUTTER_POSITIONS.map((share) => share * width);
-  const crossings = positions.map((x) => lines.filter((l) => l.left < x && l.right > x).length);
+  const crossings = positions.map((x) => lines.filter((line) => crosses(line, x)).length);
   const fewest = Math.min(...crossings);
-  return fewest <= lines.length * 0.04 ? positions[crossings.indexOf(fewest)] : undefined;
+  return { x: positions[crossings.indexOf(fewest)]!, crossedBy: fewest / lines.length };
+}
+
+function crosses({ left, right }: TextLine, x: number): boolean {
+  return left < x && right > x;
 }
 
 /** A table has a gutter too, but is drawn from side to side, row after row. */
-function hasTwoColumns({ width, lines }: PageText, gutter: number | undefined): boolean {
-  if (gutter === undefined) return false;
+function hasTwoColumns({ width, lines }: PageText, { x, crossedBy }: Gutter): boolean {
+  if (crossedBy > A_WIDE_INSET) return false;
   const sides = lines
-    .filter(({ left, right }) => right - left > width * 0.3)
-    .map(({ left }) => left < gutter);
+    .filter((line) => line.right - line.left > width * 0.3 && !crosses(line, x))
+    .map(({ left }) => left < x);
   const onLeft = sides.filter(Boolean).length;
   const switches = sides.filter((side, index) => index > 0 && side !== sides[index - 1]).length;
   return Math.min(onLeft, sides.length - onLeft) >= MIN_COLUMN_LINES && switches <= 3;
@@ -88,5 +102,10 @@ function topToBottom(lines: TextLine[], body: BodyStyle): TextLine[] {
 function belongsTo(block: Block, line: TextLine, body: BodyStyle): boolean {
   const last = block.lines.at(-1)!;
   if (isNextLine(last, line, body)) return true;
-  return line.left >= last.right && line.baseline <= block.bottom + line.size;
+  if (line.left < last.right || line.baseline > block.bottom + line.size) return false;
+  if (line.baseline >= block.top - line.size) return true;
+  // A tall cell starts above the short ones to its left.
+  return block.lines.every(
+    ({ right, text }) => right <= line.left + line.size && text.length <= MAX_CELL_LINE,
+  );
 }

@@ -1,4 +1,5 @@
 import { CELL_SEPARATOR } from '../ports/policyReader';
+import { LARGER } from './geometry';
 import { isTitle, parseArticleHeading, type ArticleHeading } from './headings';
 import type { Paragraph } from './paragraphs';
 import { toneOf, withoutMarker } from './wording';
@@ -59,7 +60,7 @@ function findTitle(paragraphs: Paragraph[], from: number, heading: number): numb
     .findIndex(
       ({ text, scale, page }) =>
         page >= paragraphs[heading]!.page - 2 &&
-        scale > 1.05 &&
+        scale > LARGER &&
         isTitle(text) &&
         COLLECTION_TITLE.test(text),
     );

@@ -18,7 +18,9 @@ const USUAL_SHARE = 0.27;
 const SHARE_IN_CELLS = 0.5;
 const NO_SPACE_AFTER = /[([{<【「『‘“·ㆍ/~]$/;
 const NO_SPACE_BEFORE = /^[)\]}>】」』’”,.·ㆍ%]/;
-const SPACE_AFTER = /(?:\D,|다\.)$/;
+/** Particles and endings, which a short document may never show in the middle of a line. */
+const NEVER_A_WORD = /^(?:[을를은는의에서로며와]|니?다\.|에서|에게|에는|으로)(?:[ ,)]|$)/;
+const SPACE_AFTER = /(?:\D,|다\.|[을를])$/;
 
 /** How often a space stands between given characters, within the lines of one document. */
 export class WordSpacing {
@@ -74,6 +76,7 @@ export class WordSpacing {
   /** Each longer context that was seen refines the estimate from the shorter ones. */
   private chanceOfSpace(before: string, after: string): number {
     if (NO_SPACE_AFTER.test(before) || NO_SPACE_BEFORE.test(after)) return 0;
+    if (NEVER_A_WORD.test(after)) return 0;
     if (SPACE_AFTER.test(before)) return 1;
     const [b = 1, a = 1] = classesOf(before.slice(-3)).reverse();
     const [c = 1, d = 1] = classesOf(after.slice(0, 3));

@@ -2,22 +2,25 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { init, type Methods } from '@embedpdf/pdfium';
 
-/**
- * PDFium's C functions, called directly as Emscripten exports them: the package's wrappers cost
- * twenty times as much a call, and a document takes a million calls. The heap's views are replaced
- * when memory grows, so they are never kept across a call that allocates.
- */
-export type Pdfium = { [Name in keyof Methods as `_${Name}`]: (...args: number[]) => number } & {
-  _malloc(bytes: number): number;
-  _free(pointer: number): void;
+/** The views are replaced when memory grows, so none is kept across a call that allocates. */
+interface Heap {
   HEAPU8: Uint8Array;
   HEAPF32: Float32Array;
   HEAPF64: Float64Array;
-};
+}
+
+type Functions = Record<keyof Methods | 'malloc' | 'free', (...args: number[]) => number>;
+
+/**
+ * PDFium's C functions as WebAssembly exports them. The package's wrappers convert each argument,
+ * which costs many times the call itself, and a document takes a million calls.
+ */
+export type Pdfium = Functions & { heap: Heap };
 
 export async function loadPdfium(): Promise<Pdfium> {
   const path = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
   const library = await init({ wasmBinary: await readFile(path) });
   library.PDFiumExt_Init();
-  return library.pdfium as unknown as Pdfium;
+  const runtime = library.pdfium as unknown as Heap & { wasmExports: Functions };
+  return { ...runtime.wasmExports, heap: runtime };
 }

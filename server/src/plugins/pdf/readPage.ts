@@ -16,10 +16,10 @@ interface Frame {
 }
 
 export function readPage(pdfium: Pdfium, page: number, scratch: number): PageText {
-  const text = pdfium._FPDFText_LoadPage(page);
+  const text = pdfium.FPDFText_LoadPage(page);
   const frame = readFrame(pdfium, page, text, scratch);
   const glyphs = readGlyphs(pdfium, text, frame, scratch);
-  pdfium._FPDFText_ClosePage(text);
+  pdfium.FPDFText_ClosePage(text);
   const lines = assembleLines(glyphs, readLoneSpaces(pdfium, page, frame, scratch));
   return { width: frame.width, height: frame.height, lines };
 }
@@ -27,20 +27,20 @@ export function readPage(pdfium: Pdfium, page: number, scratch: number): PageTex
 /** Follows the direction of most of the text, so that a table set sideways reads like any other. */
 function readFrame(pdfium: Pdfium, page: number, text: number, scratch: number): Frame {
   const at = scratch / 4;
-  const count = pdfium._FPDFText_CountChars(text);
+  const count = pdfium.FPDFText_CountChars(text);
   const votes = [0, 0, 0, 0];
   for (let index = 0; index < count; index += Math.ceil(count / DIRECTION_SAMPLES)) {
-    if (pdfium._FPDFText_IsGenerated(text, index)) continue;
-    pdfium._FPDFText_GetMatrix(text, index, scratch);
-    const angle = Math.atan2(pdfium.HEAPF32[at + 1]!, pdfium.HEAPF32[at]!);
+    if (pdfium.FPDFText_IsGenerated(text, index)) continue;
+    pdfium.FPDFText_GetMatrix(text, index, scratch);
+    const angle = Math.atan2(pdfium.heap.HEAPF32[at + 1]!, pdfium.heap.HEAPF32[at]!);
     votes[Math.round(angle / (Math.PI / 2)) & 3]!++;
   }
   const turn = (votes.indexOf(Math.max(...votes)) * Math.PI) / 2;
   const cos = Math.round(Math.cos(turn));
   const sin = Math.round(Math.sin(turn));
 
-  pdfium._FPDF_GetPageBoundingBox(page, scratch);
-  const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = pdfium.HEAPF32.subarray(at, at + 4);
+  pdfium.FPDF_GetPageBoundingBox(page, scratch);
+  const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = pdfium.heap.HEAPF32.subarray(at, at + 4);
   const left = Math.min(x1 * cos + y1 * sin, x2 * cos + y2 * sin);
   const top = Math.min(x1 * sin - y1 * cos, x2 * sin - y2 * cos);
   return {
@@ -53,13 +53,13 @@ function readFrame(pdfium: Pdfium, page: number, text: number, scratch: number):
 
 function readGlyphs(pdfium: Pdfium, text: number, frame: Frame, scratch: number): Glyph[] {
   const {
-    _FPDFText_GetUnicode: getUnicode,
-    _FPDFText_IsGenerated: isGenerated,
-    _FPDFText_GetCharOrigin: getOrigin,
-    _FPDFText_GetLooseCharBox: getBox,
+    FPDFText_GetUnicode: getUnicode,
+    FPDFText_IsGenerated: isGenerated,
+    FPDFText_GetCharOrigin: getOrigin,
+    FPDFText_GetLooseCharBox: getBox,
   } = pdfium;
   const at = scratch / 4;
-  const count = pdfium._FPDFText_CountChars(text);
+  const count = pdfium.FPDFText_CountChars(text);
   const glyphs: Glyph[] = [];
   let lastHeight = -1;
   let size = 0;
@@ -68,7 +68,7 @@ function readGlyphs(pdfium: Pdfium, text: number, frame: Frame, scratch: number)
     if (code > 0x10ffff || (code <= SPACE && isGenerated(text, index))) continue;
 
     getOrigin(text, index, scratch, scratch + 8);
-    const { HEAPF32: box, HEAPF64: origin } = pdfium;
+    const { HEAPF32: box, HEAPF64: origin } = pdfium.heap;
     const left = frame.across(origin[at / 2]!, origin[at / 2 + 1]!);
     const baseline = frame.down(origin[at / 2]!, origin[at / 2 + 1]!);
     if (left < 0 || left > frame.width || baseline < 0 || baseline > frame.height) continue;
@@ -83,9 +83,9 @@ function readGlyphs(pdfium: Pdfium, text: number, frame: Frame, scratch: number)
     // The size takes two more calls, and changes only when the box's height does.
     if (Math.abs(height - lastHeight) > NO_WIDTH) {
       lastHeight = height;
-      pdfium._FPDFText_GetMatrix(text, index, scratch);
+      pdfium.FPDFText_GetMatrix(text, index, scratch);
       const scale = Math.max(Math.abs(box[at + 2]!), Math.abs(box[at + 3]!));
-      size = Math.abs(pdfium._FPDFText_GetFontSize(text, index)) * scale;
+      size = Math.abs(pdfium.FPDFText_GetFontSize(text, index)) * scale;
       // A Type 3 font has a scale of its own, which only its box shows.
       if (size < height / 4 || size > height * 20) size = height;
     }
@@ -97,13 +97,13 @@ function readGlyphs(pdfium: Pdfium, text: number, frame: Frame, scratch: number)
 /** PDFium's text leaves out a space that is drawn on its own, as one at a line's end often is. */
 function readLoneSpaces(pdfium: Pdfium, page: number, frame: Frame, scratch: number): Glyph[] {
   const {
-    _FPDFPage_GetObject: getObject,
-    _FPDFPageObj_GetType: getType,
-    _FPDFPageObj_GetBounds: getBounds,
-    HEAPF32: bounds,
+    FPDFPage_GetObject: getObject,
+    FPDFPageObj_GetType: getType,
+    FPDFPageObj_GetBounds: getBounds,
   } = pdfium;
+  const bounds = pdfium.heap.HEAPF32;
   const at = scratch / 4;
-  const count = pdfium._FPDFPage_CountObjects(page);
+  const count = pdfium.FPDFPage_CountObjects(page);
   const spaces: Glyph[] = [];
   for (let index = 0; index < count; index++) {
     const object = getObject(page, index);

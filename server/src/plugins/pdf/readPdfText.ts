@@ -8,25 +8,25 @@ const PASSWORD_ERROR = 4;
 const SECURITY_ERROR = 5;
 
 export function readPdfText(pdfium: Pdfium, pdf: Uint8Array): PageText[] {
-  const scratch = pdfium._malloc(SCRATCH_BYTES + pdf.length);
-  pdfium.HEAPU8.set(pdf, scratch + SCRATCH_BYTES);
-  const document = pdfium._FPDF_LoadMemDocument(scratch + SCRATCH_BYTES, pdf.length, 0);
+  const scratch = pdfium.malloc(SCRATCH_BYTES + pdf.length);
+  pdfium.heap.HEAPU8.set(pdf, scratch + SCRATCH_BYTES);
+  const document = pdfium.FPDF_LoadMemDocument(scratch + SCRATCH_BYTES, pdf.length, 0);
   try {
-    if (!document) throw openingError(pdfium._FPDF_GetLastError());
-    const pageCount = pdfium._FPDF_GetPageCount(document);
+    if (!document) throw openingError(pdfium.FPDF_GetLastError());
+    const pageCount = pdfium.FPDF_GetPageCount(document);
     if (pageCount > MAX_PAGES) {
       throw new PolicyError('tooLarge', `it has ${pageCount} pages, and the limit is ${MAX_PAGES}`);
     }
     return Array.from({ length: pageCount }, (_, index) => {
-      const page = pdfium._FPDF_LoadPage(document, index);
+      const page = pdfium.FPDF_LoadPage(document, index);
       if (!page) throw new PolicyError('damaged', `page ${index + 1} cannot be read`);
       const text = readPage(pdfium, page, scratch);
-      pdfium._FPDF_ClosePage(page);
+      pdfium.FPDF_ClosePage(page);
       return text;
     });
   } finally {
-    if (document) pdfium._FPDF_CloseDocument(document);
-    pdfium._free(scratch);
+    if (document) pdfium.FPDF_CloseDocument(document);
+    pdfium.free(scratch);
   }
 }
 
