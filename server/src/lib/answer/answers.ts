@@ -1,6 +1,7 @@
 import { NOT_FOUND_ANSWER, type Answer } from '@naranhi/core/lib/contract/qa';
 import type { Language } from '@naranhi/core/lib/language';
 import { findHighlights } from './highlights';
+import { isLoss } from './lexicon/notation';
 import type { PolicyIndex } from './policyIndex';
 import type { Reading } from './question';
 import { OMISSION, quote, type Quotation } from './quotation';
@@ -67,7 +68,7 @@ export function answerWithQuotations(findings: Finding[], { subjects }: Reading)
       ? paragraphs[at]
       : `[${label || citation.part}]\n${paragraphs[at]}`,
   );
-  const losses = subjects.filter(({ role }) => role === 'loss').flatMap(({ terms }) => terms);
+  const losses = subjects.filter(isLoss).flatMap(({ terms }) => terms);
 
   return {
     answer: labelled.join('\n\n'),

@@ -1,8 +1,10 @@
 import MiniSearch from 'minisearch';
+import { stripParticle } from '../../utils/korean';
 import { bigrams } from './words';
 
-/** Measured on real policies: the postings dominate what a policy's index holds. */
-const BYTES_PER_LETTER = 60;
+/** Fitted to the heap that real policies take. */
+const BYTES_PER_LETTER = 14;
+const BYTES_PER_BIGRAM = 700;
 
 export interface BigramIndex {
   bytes: number;
@@ -10,7 +12,7 @@ export interface BigramIndex {
   score(words: string[]): Map<number, number>;
 }
 
-/** Character-bigram BM25 over squeezed texts. Riders repeat whole clauses, which are held once. */
+/** Character-bigram BM25 within Korean words. Riders repeat whole clauses, which are held once. */
 export function indexBigrams(texts: string[]): BigramIndex {
   const positionsOf = new Map<string, number[]>();
   texts.forEach((text, position) => {
@@ -32,7 +34,7 @@ export function indexBigrams(texts: string[]): BigramIndex {
 
   const search = new MiniSearch<{ id: number; text: string }>({
     fields: ['text'],
-    tokenize: bigrams,
+    tokenize: (text) => (text.match(/[0-9가-힣]+/g) ?? []).map(stripParticle).flatMap(bigrams),
     processTerm: encode,
     searchOptions: {
       tokenize: (query) => [...new Set(query.split(' ').flatMap(bigrams))],
@@ -43,7 +45,10 @@ export function indexBigrams(texts: string[]): BigramIndex {
   search.addAll(distinct.map((text, id) => ({ id, text })));
 
   return {
-    bytes: distinct.reduce((sum, text) => sum + text.length * BYTES_PER_LETTER, 0),
+    bytes: distinct.reduce(
+      (sum, text) => sum + text.length * BYTES_PER_LETTER,
+      codes.size * BYTES_PER_BIGRAM,
+    ),
     score(words) {
       const scores = new Map<number, number>();
       for (const { id, score, queryTerms } of search.search(words.join(' '))) {

@@ -13,7 +13,8 @@ export interface Part {
   isRider: boolean;
   /** A rider that only changes how the contract works, as one for claims by proxy does. */
   isProcedural: boolean;
-  /** A rider's name as it is searched. */
+  /** What counts of a rider's name, and the same as it is searched. Empty for other parts. */
+  title: string;
   key: string;
   /** What a rider's name says it is for. */
   subjects: Subject[];
@@ -50,7 +51,7 @@ export function readPart(id: number, name: string): Part {
   const title = isRider ? name.replace(CARVE_OUT, ' ').replace(/특별\s?약관|특약/g, '') : '';
   const { subjects } = readQuestion(title);
   const key = squeeze(title);
-  return { id, name, isRider, isProcedural: PROCEDURAL_RIDER.test(key), key, subjects };
+  return { id, name, isRider, isProcedural: PROCEDURAL_RIDER.test(key), title, key, subjects };
 }
 
 export function readClause(id: number, part: Part, { kind, heading }: PolicyChunk): Clause {

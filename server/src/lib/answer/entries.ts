@@ -31,8 +31,16 @@ const DEPENDENT = /^\d*(제\d+[항호]|따라서|이경우|위의?제|상기)/;
 const AMOUNT = /\d\s?([억천백]?만?\s?원|%|배)|가입금액|\$/;
 const PERIOD = /\d\s?(영업일|개월|시간|[일년세회])/;
 
+export function withoutReferences(text: string): string {
+  return text.replace(CROSS_REFERENCE, '');
+}
+
 export function keyOf(text: string): string {
-  return squeeze(text.replace(CROSS_REFERENCE, ''));
+  return squeeze(withoutReferences(text));
+}
+
+export function restricts({ effect }: Entry): boolean {
+  return effect === 'excludes' || effect === 'delays';
 }
 
 /** The entries of one clause, numbered from `firstId`. */

@@ -1,14 +1,10 @@
+import type { Clause, Part } from './clauses';
 import type { Entry } from './entries';
-import type { Subject, Topic } from './lexicon/notation';
+import { isLoss, type Subject, type Topic } from './lexicon/notation';
 import { isAboutCover, REDUCTION, WAITING } from './lexicon/topics/cover';
-import type { Level, PolicyIndex } from './policyIndex';
+import { award, type Points } from './points';
+import { holding, type Level, type PolicyIndex } from './policyIndex';
 import { WEIGHTS } from './weights';
-
-/** Points by id. A passage scores its own and its clause's. */
-export interface Points {
-  entries: Float32Array;
-  clauses: Float32Array;
-}
 
 /** What a term is worth, by where it was found. */
 type Marks<Item> = Map<Item, number>;
@@ -21,37 +17,18 @@ interface Tier {
 const CLASS_HEADING = /^(?:대상이되는)?(.{3,16}?)(?:분류표$|의정의)/;
 /** A topic lists first the phrases of the sentence that usually answers. */
 const LATER_PHRASE = 0.8;
-
-export function noPoints({ entries, clauses }: PolicyIndex): Points {
-  return {
-    entries: new Float32Array(entries.items.length),
-    clauses: new Float32Array(clauses.items.length),
-  };
-}
-
-export function pointsOf({ entries, clauses }: Points, { id, clause }: Entry): number {
-  return (entries[id] ?? 0) + (clauses[clause.id] ?? 0);
-}
-
-export function award(points: Float32Array, { id }: { id: number }, more: number): void {
-  points[id] = (points[id] ?? 0) + more;
-}
-
-/** The items that hold any of the lexicon's terms. */
-export function holding<Item>({ find }: Level<Item>, terms: string[]): Item[] {
-  return [...new Set(([] as Item[]).concat(...terms.map(find)))];
-}
+const LONG_NOUN = 6;
 
 export function scoreTopic(points: Points, index: PolicyIndex, topic: Topic, share: number): void {
   const { entries, clauses, parts } = index;
   const heading = isAboutCover(topic) ? WEIGHTS.coverHeading : WEIGHTS.heading;
-  const riders = holding(parts, topic.terms);
+  for (const rider of new Set(holding(parts, topic.terms)))
+    award(points.parts, rider, share * WEIGHTS.topicInRider);
   for (const clause of clauses.items) {
     if (clause.topics.includes(topic)) award(points.clauses, clause, share * heading);
-    if (riders.includes(clause.part)) award(points.clauses, clause, share * WEIGHTS.topicInRider);
   }
 
-  for (const entry of holding(entries, topic.terms)) {
+  for (const entry of new Set(holding(entries, topic.terms))) {
     award(points.entries, entry, share * WEIGHTS.topicTerm);
   }
   const phrases: Marks<Entry> = new Map();
@@ -95,21 +72,21 @@ export function scoreSubject(
     }
     return marks;
   }
-  spread(points, index, mark);
+  spread(points, mark(index.entries), mark(index.clauses), mark(index.parts));
 }
 
-/** For a noun as the question spells it. */
+/** For a noun as the question spells it. A long one is likely the policy's own term. */
 export function scoreNoun(points: Points, index: PolicyIndex, noun: string): void {
   const found = index.entries.findOnce(noun);
-  if (found.length === 0) return;
-  const worth = WEIGHTS.noun * worthOf(index, found);
-  spread(points, index, (level) => new Map(level.findOnce(noun).map((item) => [item, worth])));
+  const worth = WEIGHTS.nounLetter * Math.min(noun.length, LONG_NOUN) * worthOf(index, found);
+  const mark = <Item>(items: Item[]): Marks<Item> => new Map(items.map((item) => [item, worth]));
+  spread(points, mark(found), mark(index.clauses.findOnce(noun)), mark(index.parts.findOnce(noun)));
 }
 
 /** The policy's own names for a subject: 장염 listed in a 주요질병 분류표 is a 주요질병. */
-function classesOf(index: PolicyIndex, { terms, related, role }: Subject): string[] {
-  if (role !== 'loss') return [];
-  const names = holding(index.entries, [...terms, ...related])
+function classesOf(index: PolicyIndex, subject: Subject): string[] {
+  if (!isLoss(subject)) return [];
+  const names = holding(index.entries, [...subject.terms, ...subject.related])
     .filter(({ clause, effect }) => clause.matter === 'cover' && !effect)
     .flatMap(({ clause }) => CLASS_HEADING.exec(clause.key)?.[1] ?? [])
     .map((name) => name.replace(/관?의악성신생물/, ''));
@@ -119,28 +96,28 @@ function classesOf(index: PolicyIndex, { terms, related, role }: Subject): strin
 /** A passage also speaks of what its clause and its rider are about. */
 function spread(
   points: Points,
-  index: PolicyIndex,
-  mark: <Item>(level: Level<Item>) => Marks<Item>,
+  inText: Marks<Entry>,
+  inHeading: Marks<Clause>,
+  inName: Marks<Part>,
 ): void {
-  const inText = mark(index.entries);
-  const around: Marks<object> = new Map();
-  for (const [part, worth] of mark(index.parts)) raise(around, part, worth * WEIGHTS.inRiderName);
-  for (const [clause, worth] of mark(index.clauses))
-    raise(around, clause, worth * WEIGHTS.inHeading);
-  for (const [{ clause }, worth] of inText) {
-    raise(around, clause, worth * WEIGHTS.inClause);
-    if (clause.matter === 'cover') raise(around, clause.part, worth * WEIGHTS.inPart);
-  }
-  for (const clause of index.clauses.items) {
-    raise(around, clause, around.get(clause.part) ?? 0);
-    award(points.clauses, clause, around.get(clause) ?? 0);
-  }
+  const ofPart: Marks<Part> = new Map();
+  const ofClause: Marks<Clause> = new Map();
+  inName.forEach((worth, part) => raise(ofPart, part, worth * WEIGHTS.inRiderName));
+  inHeading.forEach((worth, clause) => raise(ofClause, clause, worth * WEIGHTS.inHeading));
+  inText.forEach((worth, { clause }) => {
+    raise(ofClause, clause, worth * WEIGHTS.inClause);
+    if (clause.matter === 'cover') raise(ofPart, clause.part, worth * WEIGHTS.inPart);
+  });
 
-  for (const [entry, worth] of inText) {
-    // What the surroundings have said already counts for little a second time.
-    const shared = Math.min(worth, around.get(entry.clause) ?? 0);
-    award(points.entries, entry, worth - shared * (1 - WEIGHTS.inBoth));
-  }
+  // Each level adds only what the one around it has not said yet.
+  ofPart.forEach((worth, part) => award(points.parts, part, worth));
+  ofClause.forEach((worth, clause) => {
+    award(points.clauses, clause, Math.max(0, worth - (ofPart.get(clause.part) ?? 0)));
+  });
+  inText.forEach((worth, entry) => {
+    const around = Math.max(ofClause.get(entry.clause) ?? 0, ofPart.get(entry.clause.part) ?? 0);
+    award(points.entries, entry, worth - Math.min(worth, around) * (1 - WEIGHTS.inBoth));
+  });
 }
 
 function raise<Item>(marks: Marks<Item>, item: Item, worth: number): void {
@@ -149,7 +126,7 @@ function raise<Item>(marks: Marks<Item>, item: Item, worth: number): void {
 
 /** Words that few clauses hold say more. Even the policy's own theme says something. */
 function worthOf(index: PolicyIndex, found: Entry[]): number {
-  const { size } = new Set(found.map(({ clause }) => clause));
+  const { size } = new Set(found.map(({ clause }) => clause.id));
   return Math.max(WEIGHTS.commonest, rarity(Math.max(2, size), index.clauses.items.length + 2));
 }
 

@@ -1,7 +1,8 @@
+import { groupBy } from '../../utils/maps';
 import type { PolicyChunk } from '../ports/policyReader';
 import { indexBigrams, type BigramIndex } from './bigramIndex';
 import { readClause, readPart, type Clause, type Part } from './clauses';
-import { readEntries, type Entry } from './entries';
+import { readEntries, restricts, withoutReferences, type Entry } from './entries';
 import { readPassages } from './passages';
 import { createTermFinder, remembering, type TermFinder } from './termFinder';
 
@@ -20,12 +21,14 @@ export interface PolicyIndex {
   clauses: Level<Clause>;
   entries: Level<Entry>;
   hasGrants: boolean;
+  /** The exclusions and waiting periods of each part. */
+  restrictions: Map<Part, Entry[]>;
   /** An estimate of the memory that it holds. */
   bytes: number;
 }
 
 const BYTES_PER_POLICY = 50_000;
-const BYTES_PER_PASSAGE = 900;
+const BYTES_PER_PASSAGE = 1600;
 
 /** Quoted statutes are left out: they are the law's words, and say nothing of this product. */
 export function indexPolicy(chunks: PolicyChunk[]): PolicyIndex {
@@ -33,7 +36,8 @@ export function indexPolicy(chunks: PolicyChunk[]): PolicyIndex {
   const clauses: Clause[] = [];
   const entries: Entry[] = [];
 
-  for (const pieces of groupByClause(chunks.filter(({ kind }) => kind !== 'statute'))) {
+  const own = chunks.filter(({ kind }) => kind !== 'statute');
+  for (const pieces of groupBy(own, ({ clause }) => clause).values()) {
     const [first] = pieces;
     const part = parts.get(first.part) ?? readPart(parts.size, first.part);
     parts.set(first.part, part);
@@ -43,26 +47,27 @@ export function indexPolicy(chunks: PolicyChunk[]): PolicyIndex {
       entries.push(entry);
   }
 
-  const passages = levelOf(entries);
+  const passages = levelOf(entries, ({ passage }) => passage.text);
   return {
-    parts: levelOf([...parts.values()]),
+    parts: levelOf([...parts.values()], ({ title }) => title),
     clauses: levelOf(clauses),
     entries: passages,
+    restrictions: groupBy(entries.filter(restricts), ({ clause }) => clause.part),
     hasGrants: entries.some(({ effect }) => effect === 'grants'),
     bytes: BYTES_PER_POLICY + entries.length * BYTES_PER_PASSAGE + passages.bigrams.bytes,
   };
 }
 
-function levelOf<Item extends { key: string }>(items: Item[]): Level<Item> {
-  const findOnce = createTermFinder(items);
-  const bigrams = indexBigrams(items.map(({ key }) => key));
-  return { items, find: remembering(findOnce), findOnce, bigrams };
+/** The items that hold any of the lexicon's terms, once for each term. */
+export function holding<Item>({ find }: Level<Item>, terms: string[]): Item[] {
+  return ([] as Item[]).concat(...terms.map(find));
 }
 
-function groupByClause(chunks: PolicyChunk[]): Iterable<[PolicyChunk, ...PolicyChunk[]]> {
-  const clauses = new Map<number, [PolicyChunk, ...PolicyChunk[]]>();
-  for (const chunk of chunks) {
-    if (!clauses.get(chunk.clause)?.push(chunk)) clauses.set(chunk.clause, [chunk]);
-  }
-  return clauses.values();
+function levelOf<Item extends { key: string }>(
+  items: Item[],
+  textOf = (item: Item): string => item.key,
+): Level<Item> {
+  const findOnce = createTermFinder(items, textOf);
+  const bigrams = indexBigrams(items.map(textOf).map(withoutReferences));
+  return { items, find: remembering(findOnce), findOnce, bigrams };
 }

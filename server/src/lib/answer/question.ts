@@ -9,12 +9,13 @@ import {
   PERIOD_CUES,
 } from './lexicon/intents';
 import { SUBJECTS, TOPICS } from './lexicon/lexicon';
-import type { Subject, Topic } from './lexicon/notation';
+import { isLoss, type Subject, type Topic } from './lexicon/notation';
 import { isAboutCover } from './lexicon/topics/cover';
 import { splitWords } from './words';
 
 const findTopics = compileCues(TOPICS, (topic) => topic.cues);
 const findHints = compileCues(TOPICS, (topic) => topic.hints);
+const findCueWords = compileCues(TOPICS, ({ cues }) => cues.flatMap((cue) => cue.split('+')));
 const findSubjects = compileCues(SUBJECTS, (subject) => subject.cues);
 const findIntents = compileCues(
   [ADVICE_CUES, AMOUNT_CUES, INSURANCE_CUES, OWN_BENEFIT_CUES, PERIOD_CUES],
@@ -23,6 +24,12 @@ const findIntents = compileCues(
 
 /** Each costs a pass over the policy, and a real question has far fewer. */
 const MAX_OF_EACH = 8;
+
+/** Found by chance inside the English names that a policy gives in brackets. */
+const SHORT_ENGLISH = /^[a-z]{1,5}$/;
+
+/** How many words of a topic's own, counting shared ones in part, make it a guess. */
+const LEAST_FOR_GUESS = 1.3;
 
 /** A question, in the lexicon's terms. */
 export interface Reading {
@@ -58,21 +65,28 @@ export function readQuestion(text: string): Reading {
     end += word.length;
     const stem = stripParticle(word);
     if (stem.length < 2 || FILLERS.has(stem) || FILLERS.has(word)) return [];
-    const isExplained = spans.some((span) => span.start < end && span.end > start);
+    const isExplained =
+      /^\d/.test(word) || spans.some((span) => span.start < end && span.end > start);
     return { stem, isNoun: looksLikeNoun(word, stem), isExplained };
   });
   const nouns = words.filter(({ isNoun }) => isNoun);
   const has = (cues: string[]): boolean => intents.some(({ entry }) => entry === cues);
   const asked = entriesOf(topics, topics, all);
 
+  const named = entriesOf(subjects, [...topics.filter(isOneWord), ...subjects], all);
+  const guessed = asked.length === 0 && !named.some(isLoss) ? guessTopics(typed) : [];
+  const hinted = new Set([...entriesOf(hints, [...topics, ...subjects], all), ...guessed]);
+
   return {
     topics: asked,
-    hints: entriesOf(hints, [...topics, ...subjects], all).filter((hint) => !asked.includes(hint)),
-    subjects: entriesOf(subjects, [...topics.filter(isOneWord), ...subjects], all),
-    words: stemsOf(words),
-    nouns: stemsOf(nouns).slice(0, MAX_OF_EACH),
+    hints: [...hinted].filter((hint) => !asked.includes(hint)),
+    subjects: named,
+    words: stemsOf(words).filter((word) => /[가-힣]/.test(word)),
+    nouns: stemsOf(nouns)
+      .filter((noun) => !SHORT_ENGLISH.test(noun))
+      .slice(0, MAX_OF_EACH),
     unexplained: stemsOf(nouns.filter(({ isExplained }) => !isExplained)).slice(0, MAX_OF_EACH),
-    soundsLikeInsurance: topics.length + hints.length > 0 || has(INSURANCE_CUES),
+    soundsLikeInsurance: topics.length + hinted.size > 0 || has(INSURANCE_CUES),
     wantsAdvice: has(ADVICE_CUES),
     wantsAmount: has(AMOUNT_CUES),
     wantsPeriod: has(PERIOD_CUES),
@@ -85,13 +99,25 @@ export function isAboutContract({ topics }: Reading): boolean {
   return !topics.every(isAboutCover);
 }
 
+/** Where no whole cue matches: the topics whose cues use most of the question's words. */
+function guessTopics(typed: string[]): Topic[] {
+  const topicsAt = new Map<number, Set<Topic>>();
+  for (const { entry, spans } of findCueWords(typed)) {
+    for (const { start } of spans)
+      topicsAt.set(start, (topicsAt.get(start) ?? new Set<Topic>()).add(entry));
+  }
+  const shareOf = (topic: Topic): number =>
+    [...topicsAt.values()].reduce((sum, users) => sum + (users.has(topic) ? 1 / users.size : 0), 0);
+  return TOPICS.filter((topic) => shareOf(topic) >= LEAST_FOR_GUESS).slice(0, MAX_OF_EACH);
+}
+
 function stemsOf(words: { stem: string }[]): string[] {
   return [...new Set(words.map(({ stem }) => stem))];
 }
 
 function looksLikeNoun(word: string, stem: string): boolean {
   const isOneSyllable = word.length === 2 && isParticleOrNothing(word.slice(1));
-  return !isOneSyllable && !/^\d/.test(word) && !looksLikeVerb(word) && !looksLikeVerb(stem);
+  return !isOneSyllable && !looksLikeVerb(word) && !looksLikeVerb(stem);
 }
 
 type Match = CueMatch<unknown>;

@@ -1,8 +1,7 @@
 import type { Entry } from './entries';
-import { holding } from './evidence';
 import type { Subject, Topic } from './lexicon/notation';
 import { AMOUNT, GRANT, isAboutCover } from './lexicon/topics/cover';
-import type { PolicyIndex } from './policyIndex';
+import { holding, type PolicyIndex } from './policyIndex';
 import type { Reading } from './question';
 
 /**
@@ -11,11 +10,12 @@ import type { Reading } from './question';
  */
 export function dealsWith(index: PolicyIndex, reading: Reading): boolean {
   const isNamed = (subject: Subject): boolean => names(index, subject);
-  const losses = withRole(reading, 'loss', 'outcome');
+  const losses = withRole(reading, 'cause', 'cost', 'outcome');
 
   if (!withRole(reading, 'outside').every(({ terms }) => mentions(index, terms))) return false;
-  if (!reading.soundsLikeInsurance && !losses.some(isNamed) && hasForeignNoun(index, reading))
-    return false;
+  const isOnTopic =
+    reading.soundsLikeInsurance || losses.some((loss) => loss.role === 'cost' || isNamed(loss));
+  if (!isOnTopic && hasForeignNoun(index, reading)) return false;
 
   const contractTopics = reading.topics.filter((topic) => !isAboutCover(topic));
   if (contractTopics.some((topic) => hasTopic(index, topic))) return true;
@@ -23,6 +23,7 @@ export function dealsWith(index: PolicyIndex, reading: Reading): boolean {
   if (losses.length > 0) return dealsWithLosses(index, reading);
   if (contractTopics.length > 0) return false;
 
+  if (reading.hints.some((hint) => !isAboutCover(hint) && hasTopic(index, hint))) return true;
   const benefits = withRole(reading, 'benefit');
   if (benefits.length > 0) return benefits.every((benefit) => offers(index, benefit));
   return holdsOwnNouns(index, reading);
@@ -34,29 +35,24 @@ export function grants(index: PolicyIndex, terms: string[]): boolean {
 }
 
 function dealsWithLosses(index: PolicyIndex, reading: Reading): boolean {
-  const losses = withRole(reading, 'loss');
+  const losses = withRole(reading, 'cause', 'cost');
   if (withRole(reading, 'outcome').some((outcome) => offers(index, outcome))) return true;
   // A rider or an exclusion for one of them is an answer, whatever else the question names.
-  if (losses.some(({ terms }) => holding(index.parts, terms).length > 0)) return true;
-  if (losses.length > 0 && losses.every((loss) => excludes(index, loss))) return true;
+  if (losses.some((loss) => holding(index.parts, loss.terms).length > 0 || excludes(index, loss)))
+    return true;
 
   const isTakenIn = (loss: Subject): boolean =>
-    names(index, loss) || (!reading.wantsOwnBenefit && mentions(index, loss.covers, isInGrant));
+    names(index, loss) || (!reading.wantsOwnBenefit && grants(index, loss.covers));
+  const causes = withRole(reading, 'cause');
+  const isGranted = losses.some(({ terms }) => grants(index, terms));
   return (
-    losses.every(isTakenIn) &&
+    (causes.length === 0 || causes.some(isTakenIn)) &&
+    withRole(reading, 'cost').every(isTakenIn) &&
     withRole(reading, 'benefit', 'outcome').every(
-      (benefit) =>
-        offers(index, benefit) ||
-        (losses.some(({ terms }) => grants(index, terms)) &&
-          !benefit.covers.length &&
-          isVague(benefit)),
+      // People say 치료비 of any benefit.
+      (benefit) => offers(index, benefit) || (isGranted && benefit.terms.includes('치료비')),
     )
   );
-}
-
-/** 치료비 and 병원비 are said of any benefit. */
-function isVague({ terms }: Subject): boolean {
-  return terms.includes('치료비');
 }
 
 /** Where the lexicon knows no subject, half of the question's nouns have to be in the policy. */

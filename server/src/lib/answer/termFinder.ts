@@ -1,23 +1,32 @@
-/** Gives the items whose key holds a term, in order. */
+import { firstPosition } from '@naranhi/core/utils/binarySearch';
+
+/** Gives the items whose key holds a term, which must not be empty, in order. */
 export type TermFinder<Item> = (term: string) => Item[];
 
 /** Searches the keys as one string, which the engine scans far faster than each apart. */
-export function createTermFinder<Item extends { key: string }>(items: Item[]): TermFinder<Item> {
+export function createTermFinder<Item extends { key: string }>(
+  items: Item[],
+  textOf: (item: Item) => string,
+): TermFinder<Item> {
   const whole = items.map(({ key }) => key).join('\n');
   let offset = 0;
-  const stretches = items.map((item) => ({ item, end: (offset += item.key.length + 1) }));
+  const ends = items.map(({ key }) => (offset += key.length + 1));
 
   return (term) => {
     const found: Item[] = [];
-    let at = whole.indexOf(term);
-    for (const { item, end } of stretches) {
-      if (at < 0) break;
-      if (at >= end) continue;
-      found.push(item);
-      at = whole.indexOf(term, end);
+    for (let at = whole.indexOf(term); at >= 0;) {
+      const position = firstPosition(ends.length, (candidate) => (ends[candidate] ?? 0) > at);
+      const item = items[position];
+      if (item && (term.length > 2 || standsIn(textOf(item), term))) found.push(item);
+      at = whole.indexOf(term, ends[position]);
     }
     return found;
   };
+}
+
+/** Without spaces, two letters often meet by chance: 사유가 발생 holds 가발. */
+function standsIn(text: string, term: string): boolean {
+  return text.includes(term.toUpperCase()) || ` ${text}`.includes(` ${[...term].join(' ')}`);
 }
 
 export function remembering<Item>(find: TermFinder<Item>): TermFinder<Item> {

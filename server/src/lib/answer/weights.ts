@@ -1,3 +1,5 @@
+import type { Entry } from './entries';
+
 /** What counts in ranking a passage. `npm run test:corpus` shows what a change does. */
 export const WEIGHTS = {
   // A topic, in points.
@@ -14,8 +16,8 @@ export const WEIGHTS = {
   // A subject or noun, in points, times its rarity in the policy, which is at least `commonest`.
   subject: 4.5,
   benefit: 3,
-  setting: 2,
-  noun: 1.5,
+  wording: 2,
+  nounLetter: 0.55,
   commonest: 0.3,
   // Shares of those points: by the term that was found, and by where it was found.
   related: 0.7,
@@ -45,10 +47,12 @@ export const WEIGHTS = {
   summary: 0.9,
   stockTable: 2.5,
   offMatter: 1.2,
-  // Points taken off a passage, by its standing.
-  opening: 0,
-  later: 0.3,
-  dependent: 0.6,
-  note: 0.9,
-  fragment: 4,
 };
+
+/** Points taken off a passage. */
+export const STANDING_HANDICAPS = new Map<Entry['standing'], number>([
+  ['later', 0.3],
+  ['dependent', 0.6],
+  ['note', 0.9],
+  ['fragment', 4],
+]);

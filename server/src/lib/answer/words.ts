@@ -10,5 +10,7 @@ export function splitWords(text: string): string[] {
 }
 
 export function bigrams(squeezed: string): string[] {
-  return Array.from({ length: squeezed.length - 1 }, (_, at) => squeezed.slice(at, at + 2));
+  const pairs: string[] = [];
+  for (let at = 2; at <= squeezed.length; at++) pairs.push(squeezed.slice(at - 2, at));
+  return pairs;
 }

@@ -31,15 +31,17 @@ export interface Topic {
 }
 
 /**
- * - `loss`: a policy that neither names it nor has a cover that takes it in has no answer.
- * - `benefit`: the same, but too common (수술, 입원) to show by itself that a policy has one.
+ * - `cause`: a disease or accident. A policy answers if it names it or has a cover that takes it in.
+ * - `cost`: a treatment, thing or expense. The same holds, even where its cause is covered.
+ * - `benefit`: a word as common as 수술 or 입원, which counts only where a benefit is granted.
  * - `outcome`: death or disability, which a policy covers without naming each cause.
  * - `insured`: an animal. A policy that never mentions it has no answer, whatever else is asked.
  * - `circumstance`: where or how it happened. A policy need not mention it, but may exclude it.
  * - `wording`: only the policy's word for an everyday one.
  * - `outside`: asked of insurers, and rarely in a policy.
  */
-type Role = 'loss' | 'benefit' | 'outcome' | 'insured' | 'circumstance' | 'wording' | 'outside';
+type Role =
+  'cause' | 'cost' | 'benefit' | 'outcome' | 'insured' | 'circumstance' | 'wording' | 'outside';
 
 /** A disease, treatment, accident or thing. */
 export interface Subject {
@@ -51,6 +53,10 @@ export interface Subject {
   /** Kinds of cover that take it in without naming it. */
   covers: string[];
   role: Role;
+}
+
+export function isLoss({ role }: Subject): boolean {
+  return role === 'cause' || role === 'cost';
 }
 
 export function list(text: string): string[] {

@@ -37,7 +37,7 @@ const CAUSES = `
 
 const EXCLUDED_CAUSES = `
   자살, 자신을 해친 | 자해, 극단적 선택, 극단적인 선택, 스스로 + 목숨/죽-/생을, suicide, self harm, self inflicted, kill myself, own life | 고의
-  고의 | 일부러, 작정하고, on purpose, intentional, deliberate
+  고의로, 의 고의 | 고의, 일부러, 작정하고, on purpose, intentional, deliberate
   고의로 피보험자를 해친 | 살해, 살인, 죽이-, 해치-, 보험금 + 노리-, murder, kills | 수익자의 고의
   전쟁, 내란, 폭동 | 테러, 시위, 내전, 쿠데타, war, terror, riot, civil unrest | 무력행사
   지진, 천재지변, 해일, 분화 | 자연재해, 쓰나미, 화산, earthquake, natural disaster, tsunami, volcan | 자연의 힘
@@ -45,10 +45,10 @@ const EXCLUDED_CAUSES = `
   핵연료, 방사능 | 원전, 피폭, nuclear, radioactiv`;
 
 const DRIVING = `
-  교통사고, 교통상해, 교통재해, 자동차사고 | 차 사고, 차에 치이-, 사람 + 쳤/치면/쳐서, 운전 + 사고, 접촉사고, 추돌, car accident, traffic accident, car crash, hit by a car | 운수사고
-  음주운전, 음주 | 술, 술 마시-, 술 먹-, 술 취하-, 술김, 만취, 취해서, 숙취, 한잔, drunk, dui, alcohol, drinking, intoxicat
+  교통사고, 교통상해, 교통재해, 자동차사고 | 차 사고, 차에 치이-, 사람 + 쳤/치면/쳐서, 운전 + 사고, 접촉사고, 추돌, 차/뒤에서/운전 + 박-/박히-/들이받-/받히-, car accident, traffic accident, car crash, hit by a car | 운수사고
+  음주운전, 음주 | 술, 술 마시-, 술 먹-, 술 취하-, 술김, 소주, 맥주, 반주, 만취, 취해서, 숙취, 한잔, drunk, dui, alcohol, drinking, intoxicat
   무면허 | 면허 + 없-/안 따-, unlicensed, without a license, without a licence, no license
-  도주, 뺑소니 | 도망, 달아나-, hit and run, flee, fled
+  도주, 뺑소니 | 도망, 달아나-, 튀었, 그냥 가-, 현장 + 떠나-/이탈/벗어나-, hit and run, flee, fled
   이륜자동차, 이륜차, 오토바이 | 바이크, 스쿠터, motorcycle, motorbike, scooter | 원동기장치
   전동킥보드, 개인형 이동장치 | 킥보드, 전동휠, 전기자전거, e scooter, electric scooter | 원동기장치, 이륜자동차
   대중교통 | 버스, 지하철, 택시, 기차, 전철, ktx, public transport, bus, subway, taxi, train
@@ -85,17 +85,18 @@ const DRIVERS_COSTS = `
   비탑승, 하차 | 차에서 내리-, 내리다가, 주차해 놓-/주차해 둔/세워 둔/세워 놓- + 차, 문콕, 개문, parked
   민사소송 | 민사, civil suit, civil lawsuit
   경찰조사, 불송치, 불기소 | 경찰서, 경찰 + 조사/부르-, 무혐의, police investigation
+  6주, 42일 | 육 주, six weeks, 6 weeks
   공탁 | court deposit
   중상해 | 크게 다치게, 중태, serious injury, seriously injure
   보험료 할증 | 할증, surcharge`;
 
 export const ACCIDENTS: Subject[] = [
-  ...subjects('loss', `${MEDICAL_BILLS}, 상해수술, 재해수술, 상해입원, 재해입원`, INJURIES),
+  ...subjects('cause', `${MEDICAL_BILLS}, 상해수술, 재해수술, 상해입원, 재해입원`, INJURIES),
   ...subjects('outcome', '장해', LASTING_HARM),
   ...subjects('benefit', '사망보험금', INJURY),
-  ...subjects('loss', ANY_INJURY, CAUSES),
-  ...subjects('loss', '', CRIMES),
-  ...subjects('loss', `${ANY_INJURY}, 사망보험금`, EXCLUDED_CAUSES),
-  ...subjects('loss', `${TRAFFIC}, ${ANY_INJURY}, 사망보험금`, DRIVING),
-  ...subjects('loss', '', DRIVERS_COSTS),
+  ...subjects('cause', ANY_INJURY, CAUSES),
+  ...subjects('cost', '', CRIMES),
+  ...subjects('cause', `${ANY_INJURY}, 사망보험금`, EXCLUDED_CAUSES),
+  ...subjects('cause', `${TRAFFIC}, ${ANY_INJURY}, 사망보험금`, DRIVING),
+  ...subjects('cost', '', DRIVERS_COSTS),
 ];

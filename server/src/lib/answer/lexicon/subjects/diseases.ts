@@ -2,12 +2,12 @@ import { subjects, type Subject } from '../notation';
 import { ANY_ILLNESS, CANCER, MEDICAL_BILLS } from './covers';
 
 const CANCERS = `
-  일반암, 암으로, 암진단, 암보장, 암이란, 암이라 함, 암의 정의, 악성신생물 | 암, 암치료, 암수술, 암입원, 암환자, 암걸, 암같, 암이래, 암이라, 암판정, 암때문, 암생기-, 악성종양, cancer, malignan, carcinoma
+  일반암, 암으로, 암진단, 암보장, 암이란, 암이라 함, 암의 정의, 악성신생물 | 암, 암치료, 암수술, 암입원, 암환자, 암걸, 암같, 암세포, 암이래, 암이라, 암판정, 암때문, 암생기-, 악성종양, cancer, malignan, carcinoma
   갑상선암, 갑상샘암, 갑상선의 악성신생물 | 갑상선 + 암, 갑성선암, thyroid cancer | 유사암, 소액암
   기타피부암, 피부암 | 흑색종, 기저세포암, skin cancer, melanoma | 유사암
   제자리암, 상피내암 | 0기암, 0기, 영기암, in situ, stage 0 | 유사암
   경계성종양 | 경계성, borderline | 유사암, 행동양식 불명
-  대장점막내암, 점막내암 | intramucosal | 유사암, 제자리암
+  대장점막내암, 점막내암 | 점막 + 암/대장, intramucosal | 유사암, 제자리암
   유사암, 소액암 | 작은 암, 가벼운 암, 초기암, minor cancer, early stage cancer | 갑상선암, 제자리암, 기타피부암
   고액암, 고액치료비암 | 비싼 암, high cost cancer | 특정암
   유방암, 유방의 악성신생물 | breast cancer | 여성특정암
@@ -71,6 +71,8 @@ const ILLNESSES = `
   갑상선질환, 갑상선기능 | 갑상선염, hypothyroid, hyperthyroid
   추간판탈출증, 추간판, 디스크 | 허리 + 아프-, 협착증, herniated, slipped disc, back pain | 척추
   관절염 | 류마티스, 오십견, 퇴행성, arthritis | 관절
+  질병으로 인하여, 질병 또는 | 토하-, 기침, 쓰러지-, 절뚝, 가렵, 가려워, 염증, 통증, 발작, 혈변, 어지럽, 몸이 안 좋, vomit, cough, pain, collapse
+  췌장염, 쿠싱 | pancreatitis, cushing
   통풍 | gout
   하지정맥류, 정맥류 | varicose
   이명, 어지럼증, 편두통 | 이석증, 두통, tinnitus, vertigo, migraine, headache
@@ -115,9 +117,9 @@ const BIRTH = `
   유전성, 유전적 | 유전병, 유전 질환, hereditary, genetic disease | 선천`;
 
 export const DISEASES: Subject[] = [
-  ...subjects('loss', `${CANCER}, ${MEDICAL_BILLS}`, CANCERS),
-  ...subjects('loss', `암치료, 암주요치료, ${MEDICAL_BILLS}`, CANCER_CARE),
-  ...subjects('loss', ANY_ILLNESS, ILLNESSES),
-  ...subjects('loss', '', OLD_AGE),
-  ...subjects('loss', '', BIRTH),
+  ...subjects('cause', `${CANCER}, ${MEDICAL_BILLS}`, CANCERS),
+  ...subjects('cost', `암치료, 암주요치료, ${MEDICAL_BILLS}`, CANCER_CARE),
+  ...subjects('cause', ANY_ILLNESS, ILLNESSES),
+  ...subjects('cost', '', OLD_AGE),
+  ...subjects('cause', '', BIRTH),
 ];

@@ -32,6 +32,8 @@ const WORDINGS = `
   연간 | 1년에, 일 년에, 한 해, per year, a year, annual
   보너스 | 오래 유지, bonus
   체증 | 늘어나-, 불어나-, increase over time
+  직접 지급 | 피해자/상대방/변호사/병원 + 바로 주-/직접 주-/바로 보내-/바로 입금, pay + directly
+  안전운전 | 티맵, 운전 점수, safe driving, driving score
   보증 | guarantee
   동반인, 동반자 | 일행, 같이 가-, companion
   보상비율 | 몇 프로, 몇 퍼센트, percent
@@ -53,11 +55,13 @@ const OUTSIDE = `
   사은품, 경품 | 이벤트, 캐시백, 쿠폰, 포인트, 마일리지, 기프티콘, 프로모션, 제휴, 라운지, gift, promotion, cashback, coupon, mileage, lounge, loyalty
   영업시간, 운영시간 | 상담 시간, 지점/본사/센터/창구 + 어디/위치/주소/몇 시/주차/가까운/주말, opening hours, office hours, branch, headquarters
   로그인, 비밀번호 | 앱/어플 + 설치/다운/오류/안 되-, 아이디, password, log in, login
+  주택담보대출, 신용대출 | 집 담보, 주담대, 전세 대출, mortgage
   날씨 | 오늘/내일/today + 환율/exchange rate, 맛집, 로또, 운세, 레시피, 점심 메뉴, 관광지, 환전, weather, restaurant, recipe, lottery
   비자 발급 | 비자, visa
   면세점 | duty free
   비흡연, 건강체, 우량체 | 담배/금연/운동/걸음 + 할인/깎아/싸-, non smoker, nonsmoker
-  블랙박스 할인, 무사고 할인, 안전운전 할인 | 블랙박스/안전운전/티맵/주행거리 + 할인, dashcam, safe driving
+  블랙박스 할인, 주행거리 할인 | 블랙박스/주행거리 + 할인, dashcam
+  주유 할인, 세차 | 기름값, 주유, fuel, car wash
   제휴병원, 협력병원 | 병원/의사 + 잘하는/유명한/가까운/근처/예약/소개, 명의 + 병원, nearest + hospital/vet/clinic
   보험료 예시 | 세/살/남자/여자/남성/여성/한 달/월/매달 + 보험료가 얼마/보험료는 얼마/보험료 얼마, 견적, how much is the premium, how much is the monthly premium, premium for a, quote
   상속세, 증여세 | inheritance tax, gift tax, estate tax

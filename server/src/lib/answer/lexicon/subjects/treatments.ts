@@ -2,7 +2,7 @@ import { subjects, type Subject } from '../notation';
 import { ANY_SURGERY, DENTAL, MEDICAL_BILLS } from './covers';
 
 const OUTCOMES = `
-  사망 | 죽-, 돌아가시-, 숨지-, 세상을 떠나-, 목숨, 유족, 사망보험금, die, dying, death, pass away, killed
+  사망 | 죽-, 돌아가시-, 숨지-, 세상을 떠나-, 세상 떠나-, 하늘나라, 무지개다리, 목숨, 유족, 사망보험금, die, dying, death, pass away, killed
   후유장해, 장해 | 후유장애, 후유증, 장애, 불구, 못 쓰게, 못 움직이-, 못 걷-, disabilit, disabled, impairment`;
 
 const BENEFITS = `
@@ -15,14 +15,16 @@ const BENEFITS = `
 const OTHER_BENEFITS = `
   헬스케어, 건강관리서비스 | 진료예약, 검진 + 무료/공짜/할인/혜택, 건강상담, 간호사 동행, health care service
   홀인원, 알바트로스 | hole in one
-  골프용품 | 골프채, golf club
+  골프용품 | 골프채, golf club | 휴대품
   결혼자금, 결혼축하금 | 결혼 + 축하/비용, wedding
   출산축하금, 출산지원금 | 출산/아기/아이 + 축하금, baby bonus
   펀드, 특별계정 | 투자, fund switch, invest
+  통역, 번역 | interpreter, translat
+  격리, 검역 | quarantine | 전염병
   가사도우미, 가사지원 | housekeep
   생활자금, 생활비 | 생계비, living expenses, living benefit | 연금전환
   선지급 | 시한부, 여명, 사망보험금 + 미리/먼저/당기-, terminal, accelerated
-  장례, 장제비 | 상조, 화장 비용, funeral, cremation, burial | 신속지급
+  장례, 장제비 | 상조, 화장 비용, 화장비, 납골, funeral, cremation, burial | 신속지급
   실종 | 행방불명, 생사, goes missing, go missing, missing person, disappear | 실종선고
   교육자금, 학자금 | 등록금, 입학, 학비, 학원비, tuition, school fee
   실업, 실직, 구직급여 | 해고, 권고사직, 잘리- + 회사/직장, unemploy, lose my job, laid off
@@ -89,9 +91,9 @@ const TEETH = `
 export const TREATMENTS: Subject[] = [
   ...subjects('outcome', '', OUTCOMES),
   ...subjects('benefit', '', BENEFITS),
-  ...subjects('loss', '', OTHER_BENEFITS),
-  ...subjects('loss', MEDICAL_BILLS, CARE),
-  ...subjects('loss', ANY_SURGERY, OPERATIONS),
-  ...subjects('loss', '', ELECTIVE),
-  ...subjects('loss', DENTAL, TEETH),
+  ...subjects('cost', '', OTHER_BENEFITS),
+  ...subjects('cost', MEDICAL_BILLS, CARE),
+  ...subjects('cost', ANY_SURGERY, OPERATIONS),
+  ...subjects('cost', '', ELECTIVE),
+  ...subjects('cost', DENTAL, TEETH),
 ];

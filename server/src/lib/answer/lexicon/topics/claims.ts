@@ -7,18 +7,22 @@ export const CLAIM_TOPICS: Topic[] = [
     heading: /보험금(등)?의?청구(시|절차|$)|구비서류|청구서류/,
     terms: '구비서류, 청구서류, 사고증명서, 청구서',
     cues: `서류, 준비물, 증빙, 청구/신청/받으려면/타려면 + 어떻게/방법/절차/뭐/뭘/무엇/필요/준비/제출/챙기-/내야
-      document, paperwork, how + claim, file/submit/make + claim`,
-    hints: '영수증, receipt',
+      document, paperwork, how + claim, file/submit/make + claim
+      뭐/뭘/뭐뭐/무엇/어떤 거 + 떼-/내야/제출/챙기-/보내-/받아 오-/가져가-/준비, what + submit/send/need to provide`,
+    hints: `영수증, receipt
+      진단서, 증명서, 확인서, 신고서, certificate, police report`,
     phrases: '서류를 제출하고, 청구서, 사고증명서, 신분증',
   },
   {
     name: 'time to pay',
     heading: /보험금(등)?의?지급(등의)?(절차|기일|시기)|^보험금의지급$/,
-    terms: '지급절차, 지급기일, 가지급',
+    terms: '지급절차',
     cues: `청구/접수/신청/서류/입금 + 며칠/몇 일/얼마 만에/얼마나 걸리-/언제 나오-/언제 들어오-/언제 받/언제 주-/입금/언제쯤
       보험금/돈 + 며칠 만에/며칠 안에/며칠 걸리-/며칠이나 걸리-/얼마나 걸리-/언제 들어오-/언제쯤/입금/지급 기한
-      조사/심사 + 먼저/일부/길어지-
-      how long/how soon/how fast/how quickly/how many days/when will i/when do i + paid/payout/pay out/pay a claim/pay the claim/get the money/process`,
+      지급기일, 가지급, 조사/심사 + 먼저/일부/길어지-
+      how long/how soon/how fast/how quickly/how many days/when will i/when do i + paid/payout/pay out/pay a claim/pay the claim/get the money/process
+      언제 + 들어오-/입금/꽂히-`,
+    hints: '입금',
     phrases: '3영업일, 서류를 접수한 날부터, 10영업일',
   },
   {

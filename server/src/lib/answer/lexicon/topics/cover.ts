@@ -17,7 +17,7 @@ export const EXCLUSION = topic({
   name: 'what is not paid',
   heading: /(지급|보상|보장)하지(않|아니)|면책사[유항]/,
   terms: '지급하지 않는 사유, 보상하지 않는, 면책사유, 면책사항, 부지급',
-  cues: `안 나오는, 받지 못하는, 받을 수 없는, 안 주는, 못 받는, 안 되는, 안 해 주는, 지급하지 않, 지급되지 않, 보장하지 않, 보장되지 않, 제외, 예외
+  cues: `안 나오는, 받지 못하는, 받을 수 없는, 안 주는, 못 받는, 안 되는 + 경우/게/건/거/것/항목, 안 해 주는, 지급하지 않, 지급되지 않, 보장하지 않, 보장되지 않, 제외, 예외
     exclu, not covered, not cover, not pay, not paid, isnt covered, wont + pay/cover, doesnt + cover/pay`,
   hints: '면책, 못 받-, 안 나오-',
   phrases: '지급하지 않습니다, 보상하지 않습니다, 드리지 않습니다, 아니합니다',
@@ -30,7 +30,8 @@ export const WAITING = topic({
   cues: `가입하자마자, 들자마자, 90일, 기다려야, ${JOINED} + 만에/직후/얼마 안/지나야/바로/다음 날/한 달/두 달/며칠/일주일/열흘/보름/주 됐/일 됐/주밖에
     언제부터 + 보장/보상/받-/나오-, when + cover + start/begin, waiting period, wait, right after, soon after, immediately
     month/week/days + after + signing/joining/buying/enrol`,
-  phrases: '날의 다음 날, 이내에 발생한, 90일, 보장개시일 전, 시작되기 전, 보장개시일은',
+  phrases:
+    '날의 다음 날, 이내에 발생한 질병, 이내에 발생한, 90일, 보장개시일 전, 시작되기 전, 보장개시일은',
 });
 
 export const REDUCTION = topic({
@@ -94,7 +95,8 @@ export const COVER_TOPICS: Topic[] = [
     heading: /진단확정/,
     terms: '진단확정',
     cues: `확진, 진단 + 어떻게/누가/어디서/어떤 검사/무슨 검사/인정/기준/방법, 조직검사 + 꼭/없이/해야/필요
-      diagnos + confirm/how is/how must/how does/proof/who can/who must/test`,
+      diagnos + confirm/how is/how must/how does/proof/who can/who must/test
+      조직검사 + 안 하-/못 하-, 의사 + 소견만/말만`,
     phrases: '진단확정은, 진단은, 전문의, 내려져야, 내려야, 현미경 소견',
   }),
   topic({

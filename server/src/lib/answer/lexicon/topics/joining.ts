@@ -19,7 +19,8 @@ export const JOINING_TOPICS: Topic[] = [
       가입/계약/청약/신청 + 취소/후회/환불/되돌리-, 잘못 가입, 괜히 + 가입/들었, 충동적, 쿨링오프
       어제/방금/엊그제/그저께/지난주/저번 주/며칠 전/일주일/열흘/보름 + 취소/환불/그만두-
       cooling off, cool off, free look, change/changed + mind, withdraw + application/offer
-      cancel + just/full refund/after signing/after buying/after purchase/yesterday/days, back out`,
+      cancel + just/full refund/after signing/after buying/after purchase/yesterday/days, back out
+      cancel/refund + within/weeks, 보험 + 취소/무르-`,
     hints: '취소, 환불, cancel, refund',
     phrases: '15일 이내, 철회할 수 있, 30일, 3영업일, 보험증권을 받은 날',
   },
@@ -30,7 +31,8 @@ export const JOINING_TOPICS: Topic[] = [
     cues: `약관/청약서/부본/설명/설명서 + 못 받/안 주-/안 받/받지 못/받은 적/못 듣/못 들/안 하-/듣지 못/없이/제대로
       서명/사인/싸인 + 안 하-/대신/한 적/없이/않, 설계사 + 설명/속이-/속아/거짓말/다르-
       never/not/didnt + explain/explained/signed/sign, mis sold, missold, misled
-      never/not/didnt + receive/got/given + terms/policy document/copy`,
+      never/not/didnt + receive/got/given + terms/policy document/copy
+      설명 + 하나도/대충/다르-, 도장만, 속아서, 들은 거랑/말한 거랑/말이랑 + 다르-`,
     phrases: '3개월 이내, 계약을 취소할 수, 중요한 내용을 설명하지, 자필서명, 전달하지',
   },
   {
@@ -59,7 +61,9 @@ export const JOINING_TOPICS: Topic[] = [
     cues: `숨기-, 감추-, 말 안 하-, 말을 안 하-, 얘기 안 하-, 안 알리-, 알리지 않, 알리지 못, 말하지 않, 말 못 하-
       고지 + 안 하-/않/누락/빠뜨리-/깜빡/빼먹, 병력/지병/질문 + 빠뜨리-/깜빡/빼먹/속이-/거짓/누락, 사실과 다르-
       hide, hid, hiding, conceal, lie/lied/lying + application/health/history/smoking, non disclosure
-      forgot/forget/fail/didnt/not/dont + disclose/mention/tell/declare/report, misrepresent`,
+      forgot/forget/fail/didnt/not/dont + disclose/mention/tell/declare/report, misrepresent
+      거짓말 + 가입/들었/청약/건강, 안 적-/안 쓰-/체크 안 + 가입/청약서/병`,
+    hints: '들키-, 걸리면 잘리-',
     phrases:
       '해지하거나 보장을 제한, 해지할 수 있, 사실과 다르게, 고의 또는 중대한 과실, 2년이 지났',
   },
@@ -86,7 +90,8 @@ export const JOINING_TOPICS: Topic[] = [
     heading: /보장의?개시|책임의?(시기|개시)/,
     terms: '보장개시, 책임개시, 제1회 보험료, 초회보험료',
     cues: `언제부터/바로/즉시/당일/첫날/오늘부터/몇 시부터 + 보장/효력/적용/보상/혜택, 보장/효력 + 시작, 첫 보험료
-      첫 달 보험료, cover/policy/insurance + start/begin/effective/take effect/kick in, first premium`,
+      첫 달 보험료, cover/policy/insurance + start/begin/effective/take effect/kick in, first premium
+      결제/입금/돈 내- + 바로/즉시/하자마자 + 보장/사고/효력, 승인/승낙/증권 + 전에 + 사고/다치-`,
     phrases: '제1회 보험료를 받은 때부터, 보장개시일, 보장을 합니다',
   },
   {
@@ -94,7 +99,9 @@ export const JOINING_TOPICS: Topic[] = [
     heading: /보험나이|(나이|연령)의?(계산|착오)/,
     terms: '보험나이, 보험연령, 상령일',
     cues: `나이/연령 + 계산/기준/따지-/세나/잘못/틀리-/다르-/착오/정정, 만 나이, 생년월일/생일/성별 + 잘못/틀리-/다르-
-      insurance age, age + calculate/count/wrong/determine/incorrect/misstate, date of birth`,
+      insurance age, age + calculate/count/wrong/determine/incorrect/misstate, date of birth
+      나이/살 + 세요/세는/먹-/올라가-/많게/많이 나오-/더 많`,
+    hints: '생일, birthday',
     phrases: '6개월 미만의 끝수, 실제 만 나이, 정정된 나이',
   },
   {

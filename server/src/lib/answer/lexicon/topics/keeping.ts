@@ -1,5 +1,5 @@
 import { topic, type Topic } from '../notation';
-import { CANCEL, GET_BACK, PAID_IN, PREMIUM } from '../wordings';
+import { CANCEL, GET_BACK, INSURER, PAID_IN, PREMIUM } from '../wordings';
 
 /** Changing, renewing and ending a contract, and disputes over it. */
 export const KEEPING_TOPICS: Topic[] = [
@@ -63,7 +63,8 @@ export const KEEPING_TOPICS: Topic[] = [
     terms: '해약환급금, 해지환급금',
     cues: `${CANCEL} + ${GET_BACK}/${PAID_IN}/손해/얼마/한 푼, 무해지, 저해지, 남은/안 쓴/일찍 + ${GET_BACK}
       surrender, cash value, cancel/terminate + money back/refund/get back/early`,
-    hints: '환급금, 원금',
+    hints: `환급금, 원금
+      손해 보-, 본전`,
     phrases: '산출방법서에 따라 계산, 환급금, 경과하지 않은 기간, 적거나 없, 단기요율',
   },
   {
@@ -96,6 +97,7 @@ export const KEEPING_TOPICS: Topic[] = [
     terms: '갱신, 재가입, 비갱신',
     cues: `${PREMIUM} + 오르-/인상/비싸지-/바뀌-/변동/그대로, 만기/끝나- + 연장/다시 가입/이어, 자동 연장
       renew, premium + go up/increase/rise/change`,
+    hints: '연장, 오르-',
     phrases: '자동으로 갱신, 갱신되, 15일 전, 갱신일 현재, 보험요율, 인상, 재가입',
   },
   {
@@ -118,7 +120,8 @@ export const KEEPING_TOPICS: Topic[] = [
     heading: /예금보험|예금자보호|파산/,
     terms: '예금자보호, 예금보험, 파산',
     cues: `망하-, 부도, 도산, 문 닫-, 문을 닫-, 보험사/회사 + 없어지-/폐업
-      bankrupt, insolven, goes under, go under, out of business, goes bust, deposit + protect/insurance`,
+      bankrupt, insolven, goes under, go under, out of business, goes bust, deposit + protect/insurance
+      ${INSURER} + 잘못되-/넘어가-/사라지-`,
     phrases: '예금자보호법, 지급을 보장, 파산, 1인당',
   },
   {
@@ -126,7 +129,9 @@ export const KEEPING_TOPICS: Topic[] = [
     heading: /분쟁의?조정/,
     terms: '분쟁조정, 분쟁, 금융감독원',
     cues: `민원, 금감원, 이의, 억울, 항의, 불만, 따지- + 어디, 보험사/회사 + 다투-/다툼/싸우-/갈등, 안 주-/거절/거부 + 어디/어떡
-      dispute, complain, appeal, ombudsman, disagree, claim + denied/rejected/refused`,
+      dispute, complain, appeal, ombudsman, disagree, claim + denied/rejected/refused
+      보험금/돈/지급 + 안 주-/거절/거부 + 신고/도움/구제/방법/하면`,
+    hints: '신고',
     phrases: '금융감독원장에게 조정을 신청, 분쟁이 있는 경우',
   },
   {

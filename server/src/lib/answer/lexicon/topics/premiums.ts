@@ -19,7 +19,9 @@ export const PREMIUM_TOPICS: Topic[] = [
       ${PREMIUM} + 늦-/깜빡/놓치-/거르-/빼먹/못 하-, 잔고, 잔액 부족
       이체/통장 + 안 되-/실패/안 빠지-/안 나가-/부족, 유예기간, 못 내면, 안 내면, 밀리면
       miss/late/skip/stop/forget/forgot/behind/dont/cant/fail + payment/premium/paying/pay, grace period
-      overdue, unpaid, lapse, arrears`,
+      overdue, unpaid, lapse, arrears
+      카드/보험료/돈 + 안 빠져나가-/안 나갔/못 빠지-/결제 실패/한도 초과/정지, 체납, 보험 + 살아 있/끊기-/정지되-`,
+    hints: '못 내-',
     phrases: '14일, 납입최고, 연체 중인, 끝나는 날의 다음 날, 해지',
   },
   {
@@ -27,7 +29,8 @@ export const PREMIUM_TOPICS: Topic[] = [
     heading: /(?<!특별)부활/,
     terms: '부활, 효력회복',
     cues: `살리-, 되살리-, 복구 + 보험/계약, 복원, 해지/실효/끊기-/끊어지-/짤리-/잘리- + 다시/되돌리-/회복
-      reinstate, revive, reactivate, restore + policy/cover/contract, lapsed + back/again`,
+      reinstate, revive, reactivate, restore + policy/cover/contract, lapsed + back/again
+      해지/실효/끊기- + 이어 가-/이을/살아나-`,
     phrases: '3년 이내, 부활 효력회복 을 청약, 해지된 날부터, 연체된 보험료',
   },
   {
@@ -98,7 +101,8 @@ export const PREMIUM_TOPICS: Topic[] = [
     heading: /(계약|약관)대출/,
     terms: '보험계약대출, 약관대출',
     cues: '대출, 돈/급전/담보 + 빌리-/땡기-/당기-/융통, 급전, loan, borrow + money/against',
-    hints: '급하게 + 돈, 돈이 필요',
+    hints: `급하게 + 돈, 돈이 필요
+      빌리-`,
     phrases: '환급금 범위 내, 대출을 받을 수, 상환할 수, 제한될 수',
   },
   {
@@ -106,7 +110,8 @@ export const PREMIUM_TOPICS: Topic[] = [
     heading: /인출/,
     terms: '중도인출, 인출',
     cues: `돈/일부/적립금/중간에/조금 + 빼 쓰-/빼서/뺄 수/빼도/꺼내-/찾아 쓰-/찾을 수/출금
-      withdraw/take out + money/part/some/cash/fund, withdrawal`,
+      withdraw/take out + money/part/some/cash/fund, withdrawal
+      일부만/일부/목돈 + 찾-/빼-`,
     hints: '급하게 + 돈, 돈이 필요',
     phrases: '인출할 수 있, 회에 한하여, 환급금의 50, 인출금액',
   },
@@ -114,7 +119,9 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'interest rate',
     heading: /이율의?(적용|공시)|공시이율/,
     terms: '공시이율, 최저보증이율, 적용이율, 예정이율',
-    cues: '금리, 이율, 이자율, 수익률, 최저보증, interest rate, crediting rate, guaranteed + rate/interest',
+    cues: `금리, 이율, 이자율, 수익률, 최저보증, interest rate, crediting rate, guaranteed + rate/interest
+      이자 + 몇/얼마나/붙-/어떻게, interest + earn/how much`,
+    hints: '이자',
     phrases: '공시이율, 최저보증이율, 연복리, 매월 1일',
   },
   {
@@ -151,7 +158,9 @@ export const PREMIUM_TOPICS: Topic[] = [
     heading: /연금(의?지급|개시)|보험금의지급사유|지급기준표/,
     terms: '연금개시, 연금지급, 연금수령, 종신연금, 확정연금, 상속연금, 보증지급',
     cues: `연금 + 언제/몇 살/몇 세/받-/나오-/타-/방식/형태/평생
-      annuity/pension + start/receive/paid/payout/begin/option`,
+      annuity/pension + start/receive/paid/payout/begin/option
+      몇 살부터/몇 세부터/언제부터 + 타-/수령, 연금 + 얼마/계산`,
+    hints: '연금, 노후, annuity, pension, retire',
     phrases: '연금개시, 연금지급, 살아있을 때, 보증지급기간, 연금액',
   },
   {

@@ -1,0 +1,39 @@
+import type { Entry } from './entries';
+import { EXCLUSION } from './lexicon/topics/cover';
+import { holding, type PolicyIndex } from './policyIndex';
+import type { Reading } from './question';
+import { particulars } from './ranking';
+import { squeeze } from './words';
+
+/** The words by which a waiting period refers to a grant: 암보장개시일, 일반암 진단비. */
+const BENEFIT_OR_START =
+  /[가-힣]{1,15}(보장개시일| ?(진단비|치료비|수술비|입원비|일당|자금|급여금))/g;
+
+/** What most restricts a grant: a rule that names the subject, its delay, or else its exclusions. */
+export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading): Entry | undefined {
+  const { part } = grant.clause;
+  const all = index.restrictions.get(part)?.filter(({ standing }) => standing !== 'fragment') ?? [];
+
+  // A rider repeats its own name in every clause, so that singles out nothing.
+  const names = particulars(reading)
+    .map(({ terms }) => terms)
+    .filter((terms) => !terms.some((term) => part.key.includes(term)));
+  const naming = new Set(holding(index.entries, names.flat()));
+  const links = (grant.passage.text.match(BENEFIT_OR_START) ?? []).map(squeeze);
+
+  // Being paid nothing at first matters more than being paid half.
+  const delays = all
+    .filter(({ effect }) => effect === 'delays')
+    .sort((a, b) => Number(a.key.includes('50')) - Number(b.key.includes('50')));
+  const exclusions = all.filter(({ clause }) => clause.topics.includes(EXCLUSION));
+
+  return (
+    [...delays, ...exclusions].find((entry) => naming.has(entry)) ??
+    delays.find(
+      ({ key, clause }) =>
+        part.isRider || clause === grant.clause || links.some((link) => key.includes(link)),
+    ) ??
+    exclusions.find(({ id, standing }) => standing === 'opening' && id > grant.id) ??
+    exclusions.find(({ standing }) => standing === 'opening')
+  );
+}
