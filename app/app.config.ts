@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   name: NAMES.en,
   slug: 'naranhi',
   version,
-  scheme: isRelease ? 'naranhi' : 'naranhi-dev',
+  scheme: 'naranhi',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
