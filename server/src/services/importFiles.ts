@@ -1,4 +1,5 @@
-import { CatalogCollector, type ListedProduct } from '../lib/import/catalog/collector';
+import { CatalogCollector } from '../lib/import/catalog/collector';
+import type { ListedProduct } from '../lib/import/catalog/tableSet';
 import { dateInFileName } from '../lib/import/date';
 import type { DatedDownload } from '../lib/import/refresh/slices';
 import { counted, firstFew, type Findings } from '../lib/import/report';

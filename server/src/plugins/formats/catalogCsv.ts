@@ -4,7 +4,7 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { findHeader, HEADER_SEARCH_ROWS, type Header } from '../../lib/import/catalog/header';
-import { openSheet } from '../../lib/import/catalog/sheet';
+import { FORMULA_ERROR, openSheet } from '../../lib/import/catalog/sheet';
 import { FileError } from '../../lib/import/fileError';
 import { inMegabytes, MAX_ROW_BYTES } from '../../lib/import/limits';
 import type { CatalogFormat } from '../../lib/ports/catalogFormat';
@@ -52,8 +52,9 @@ function isGarbled(text: string): boolean {
   return text.includes('\ufffd');
 }
 
-/** `="00123"` is how exports keep a spreadsheet from taking text for a number. */
-function withoutTextGuard(cell: string): string {
+function cellValue(cell: string): unknown {
+  if (/^#(N\/A|DIV\/0!|VALUE!|REF!|NAME\?|NUM!|NULL!|#{3,})$/.test(cell)) return FORMULA_ERROR;
+  // `="00123"` is how exports keep a spreadsheet from taking text for a number.
   return cell.startsWith('="') ? cell.replace(/^="([^"]*)"$/, '$1') : cell;
 }
 
@@ -88,7 +89,7 @@ export const catalogCsv: CatalogFormat = {
         throw new FileError(file.label, problem, row);
       }
       lastRowIsShort = isData && cells.length > 1 && cells.length < width;
-      takeRow(cells.map(withoutTextGuard));
+      takeRow(cells.map(cellValue));
       return null;
     };
 

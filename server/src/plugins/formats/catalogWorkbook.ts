@@ -1,39 +1,55 @@
 import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { findHeader, tableCalled } from '../../lib/import/catalog/header';
 import { labelOf } from '../../lib/import/catalog/rowProblems';
-import { openSheet } from '../../lib/import/catalog/sheet';
+import { FORMULA_ERROR, openSheet } from '../../lib/import/catalog/sheet';
 import { FileError } from '../../lib/import/fileError';
 import type { CatalogFormat } from '../../lib/ports/catalogFormat';
 import type { InputFile } from '../../lib/ports/inputFiles';
 
+/** As many as Excel has. */
+const MAX_ROWS = 2 ** 20;
 const MAX_COLUMNS = 200;
-/** Number formats that change what a number says: 3,000만원, 80세납, $12, 98%, 00123. */
-const MEANINGFUL_FORMAT = /[천만억세%€£¥]|달러|USD|(?<!\[)\$|^00[-0\\]*$/;
+/** A number format that makes 3000 say 3,000만원. With a comma before the unit it would divide. */
+const SCALE_FORMAT = /^(?:[#0,.]*[#0]|General) ?([천백만억]+) ?원?(?:_.)?(?:;|$)/;
+/** Others that change what a number says: 80세납, $12, 98%, 00123. */
+const MEANINGFUL_FORMAT = /[세%€£¥]|달러|USD|(?<!\[)\$|^00[-0]*$/;
 
 async function openWorkbook(file: InputFile): Promise<WorkBook> {
   const bytes = await file.bytes();
   try {
-    return read(bytes, { dense: true, cellNF: true, cellText: false, cellHTML: false });
+    return read(bytes, {
+      dense: true,
+      sheetRows: MAX_ROWS,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+    });
   } catch {
     throw new FileError(file.label, 'the workbook is cut off, damaged or locked');
   }
 }
 
 function cellValue(cell: CellObject | undefined, date1904: boolean | undefined): unknown {
+  if (cell?.t === 'e') return FORMULA_ERROR;
   if (typeof cell?.v !== 'number' || typeof cell.z !== 'string') return cell?.v;
   // Straight from the serial number, so that no time zone can move the day.
   if (SSF.is_date(cell.z)) return SSF.format('yyyy-mm-dd', cell.v, { date1904 });
-  if (!MEANINGFUL_FORMAT.test(cell.z)) return cell.v;
-  // The format may round: 1.5 under 0"억원" is shown as 2억원.
-  const scale = /[천백만억]+/.exec(cell.z.replace(/["\\]/g, ''));
-  return scale ? `${cell.v}${scale[0]}원` : SSF.format(cell.z, cell.v);
+  const format = cell.z.replace(/["\\]/g, '');
+  const [, scale] = SCALE_FORMAT.exec(format) ?? [];
+  if (scale) return `${cell.v}${scale}원`;
+  return MEANINGFUL_FORMAT.test(format) ? SSF.format(cell.z, cell.v) : cell.v;
 }
 
 /** A cell merged down a column speaks for each of its rows. */
 function fillMerges(sheet: WorkSheet, rows: unknown[][], headerIndex: number): void {
   for (const { s: from, e: to } of sheet['!merges'] ?? []) {
-    if (from.r <= headerIndex || from.c >= MAX_COLUMNS) continue;
-    for (const cells of rows.slice(from.r + 1, to.r + 1)) cells[from.c] ??= rows[from.r]?.[from.c];
+    const value = rows[from.r]?.[from.c];
+    if (from.r <= headerIndex || value === undefined) continue;
+    for (let row = from.r + 1; row <= to.r; row++) {
+      const cells = rows[row];
+      if (!cells || cells[from.c] !== undefined) break;
+      cells[from.c] = value;
+    }
   }
 }
 
@@ -62,14 +78,7 @@ export const catalogWorkbook: CatalogFormat = {
       }
       found = true;
       fillMerges(sheet, rows, header.rowIndex);
-      const takeRow = openSheet(header, sink, file, name);
-      rows.forEach((cells, rowIndex) => {
-        const broken = header.columns.find(
-          ({ index, field }) => field && data[rowIndex]?.[index]?.t === 'e',
-        );
-        if (broken) throw new FileError(label, `${broken.key} holds a formula error`, rowIndex + 1);
-        takeRow(cells);
-      });
+      rows.forEach(openSheet(header, sink, file, name));
     }
     return found;
   },

@@ -61,7 +61,11 @@ async function writeBatch(
   await insertRows(Coverage, coverages, transaction);
 }
 
-function openCatalog(models: CatalogModels, transaction: Transaction): CatalogTransaction {
+function openCatalog(
+  sequelize: Sequelize,
+  models: CatalogModels,
+  transaction: Transaction,
+): CatalogTransaction {
   return {
     readEntries: () => readEntries(models, transaction),
     readSlices: () => models.Slice.findAll({ raw: true, transaction }),
@@ -73,6 +77,13 @@ function openCatalog(models: CatalogModels, transaction: Transaction): CatalogTr
         await writeBatch(models, batch, updatedAt, transaction);
         done += batch.length;
         onProgress(done);
+      }
+      // Servers reload at once, and without statistics PostgreSQL scans whole tables for them.
+      if (changes.length > PRODUCTS_PER_BATCH) {
+        await sequelize.query(
+          'ANALYZE products (id), premiums (product_id), coverages (product_id)',
+          { transaction },
+        );
       }
       if (changes.some(({ kind }) => kind !== 'origin')) {
         const state = { id: CATALOG_STATE_ID, version: randomUUID(), updatedAt };
@@ -97,7 +108,7 @@ export function createCatalogWriter(sequelize: Sequelize): CatalogWriter {
           progress.say('Another import is running. Waiting for it to finish…');
           await sequelize.query(`SELECT pg_advisory_xact_lock(${IMPORT_LOCK})`, { transaction });
         }
-        return work(openCatalog(models, transaction));
+        return work(openCatalog(sequelize, models, transaction));
       }),
   };
 }

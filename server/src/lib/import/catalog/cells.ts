@@ -32,13 +32,23 @@ function asLine(value: unknown): string {
   return cleanLine(asText(value));
 }
 
-export function line(maxLength: number): CellReader<string | null> {
-  return (value) => asText(asLine(value), maxLength) || null;
+/** Text with the other ways in which programs write a whole number made plain. */
+function asNumeral(value: unknown): string {
+  if (typeof value === 'string' && /^\d+$/.test(value)) return value;
+  const text = asLine(value).normalize('NFKC');
+  if (/^\d{1,3}(( \d{3})+|(\.\d{3}){2,})$/.test(text)) return text.replace(/\D/g, '');
+  // With more digits than this, a spreadsheet has probably rounded it to fit its column.
+  if (/^\d(\.\d{1,4}0*)?e\+?\d\d?$/i.test(text)) return String(Number(text));
+  return text.replace(/^(\d+)\.00?$/, '$1');
 }
 
-export function paragraphs(value: unknown): string | null {
+export function line(maxLength: number): CellReader<string> {
+  return (value) => asText(asLine(value), maxLength);
+}
+
+export function paragraphs(value: unknown): string {
   const lines = asText(value).split(/\r\n|[\r\n]/);
-  return lines.map(cleanLine).join('\n').trim() || null;
+  return lines.map(cleanLine).join('\n').trim();
 }
 
 /** `unit` matches what may stand around the number, as in `만 15세`. */
@@ -46,8 +56,8 @@ export function wholeNumber(min: number, max: number, unit: RegExp): CellReader<
   return (value) => {
     let number = value;
     if (typeof value !== 'number') {
-      const digits = asLine(value).normalize('NFKC').replace(unit, '').trim();
-      number = /^\d+([.,]0{1,2})?$/.test(digits) ? parseInt(digits) : NaN;
+      const digits = asNumeral(value).replace(unit, '').trim();
+      number = /^\d+$/.test(digits) ? Number(digits) : NaN;
     }
     return typeof number === 'number' && Number.isInteger(number) && number >= min && number <= max
       ? number
@@ -66,10 +76,11 @@ export function positiveNumber(value: unknown): number {
 
 function sumInWon(value: unknown): number | null {
   if (typeof value === 'number') return Number.isSafeInteger(value) && value >= 0 ? value : null;
-  const text = asLine(value);
+  const text = asNumeral(value);
   // Where a dot groups thousands, 12.000 is not twelve won.
   if (/\d\.\d{3} ?원?$/.test(text)) refuse('is unclear; group thousands with commas or not at all');
-  return parseWon(text);
+  // Korean Windows writes ₩ as a backslash.
+  return /^\d{1,15}$/.test(text) ? Number(text) : parseWon(text.replace(/^\\/, '₩'));
 }
 
 export function won(value: unknown): number {
@@ -84,11 +95,16 @@ export function wonOrWording(value: unknown): number | string | null {
   return amount || null;
 }
 
+const DAY_MS = 86_400_000;
+/** What Excel counts days from. A date that has lost its format shows that count: 46082. */
+const EXCEL_EPOCH = Date.parse('1899-12-30T00:00+09:00');
 const instantSchema = z.iso.datetime({ offset: true });
 
 export function date(value: unknown): string {
   const text = asLine(value).normalize('NFKC');
   if (instantSchema.safeParse(text).success) return kstDate(new Date(text));
+  if (/^[3-6]\d{4}(\.\d+)?$/.test(text))
+    return kstDate(new Date(EXCEL_EPOCH + Number(text) * DAY_MS));
   return parseDate(text) ?? refuse('must be a date with the year first, such as 2026-03-01');
 }
 
@@ -109,11 +125,7 @@ export function period(value: unknown): Period {
   const read =
     typeof value === 'object'
       ? periodSchema.safeParse(value).data
-      : parsePeriod(
-          asLine(value)
-            .normalize('NFKC')
-            .replace(/[.,]0{1,2}$| ?years?$/i, ''),
-        );
+      : parsePeriod(asNumeral(value).replace(/ ?years?$/i, ''));
   return read ?? refuse('must be a period, such as 20, 20년, 80세, 종신 or 전기납');
 }
 

@@ -34,6 +34,12 @@ function oneOrBothGenders(value: unknown): Gender | Gender[] {
     : gender(value);
 }
 
+function entryAges(value: unknown): { minAge: number; maxAge: number } {
+  const [from, to, extra] = name(value).split(/[~∼～–-]/);
+  if (!from || !to || extra) cell.refuse('must be a range, such as 19~60');
+  return { minAge: entryAge(from), maxAge: entryAge(to) };
+}
+
 const coverageList = cell.listOf(
   (item) =>
     findCoverageType(item) ??
@@ -140,6 +146,7 @@ export const PRODUCTS = defineTable({
   paymentPeriods: column(cell.listOf<number>(paymentYears), '납입기간'),
   minAge: column(entryAge, '최소가입나이', '최저가입나이', '최소가입연령', '최소나이', '최소연령'),
   maxAge: column(entryAge, '최대가입나이', '최고가입나이', '최대가입연령', '최대나이', '최대연령'),
+  entryAges: column(entryAges, '가입나이', '가입연령'),
   genders: column(cell.listOf<Gender>(oneOrBothGenders), '가입성별', '성별'),
   disclosedAt: column(cell.date, '공시일', '공시일자', '기준일', 'disclosureDate'),
   refundType: column(cell.oneOf(words.REFUND_WORDS), '환급유형', '해약환급금'),
@@ -173,6 +180,8 @@ export const PREMIUMS = defineTable({
     'monthlyPremium',
     'premium',
   ),
+  cycle: column(REFERENCE.columns.cycle.read, '납입주기'),
+  currency: column(REFERENCE.columns.currency.read, '통화'),
   basis: column(basis, '산출 기준'),
   ...BASIS.columns,
 });

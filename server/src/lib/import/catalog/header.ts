@@ -30,9 +30,8 @@ export interface Header {
 
 const MAX_HEADER_LENGTH = 100;
 const BRACKETED = /^(.*?)\s*[([]\s*(?:단위\s*:?\s*)?(.*?)\s*[)\]]$/s;
-const SCALE = /^(천|만|백만|천만|억) ?원$/;
-const HARMLESS =
-  /^(원|₩|KRW|won|세|년|years?|%|필수|선택|required|optional|남\/여|M\/F|Y+.?MM.?DD)$/i;
+const UNIT = /^(천|만|백만|천만|억)? ?원$/;
+const HARMLESS = /^(₩|KRW|won|세|년|years?|%|필수|선택|required|optional|남\/여|M\/F|Y+.?MM.?DD)$/i;
 
 function readColumn(table: TableName, cell: unknown, index: number): HeaderColumn {
   const { fieldOf } = TABLES[table];
@@ -42,7 +41,7 @@ function readColumn(table: TableName, cell: unknown, index: number): HeaderColum
     .normalize('NFKC');
   const [, key = '', remark = ''] = BRACKETED.exec(text) ?? [];
   const field = fieldOf(key);
-  if (field && SCALE.test(remark)) return { index, key, field, unit: remark };
+  if (field && UNIT.test(remark)) return { index, key, field, unit: remark };
   // Any other remark may change the meaning: 보험료(연납) is not a monthly premium.
   if (field && (HARMLESS.test(remark) || fieldOf(remark) === field)) return { index, key, field };
   return { index, key: text, field: fieldOf(text) };

@@ -1,7 +1,7 @@
 import { MAX_PAYMENT_YEARS, UNKNOWN_BASIS, type PremiumBasis } from '@naranhi/core/lib/catalog';
 import { resolveInsurer } from '@naranhi/core/lib/insurers';
 import type { Quote } from '@naranhi/core/lib/price';
-import type { Benefit, ProductFields } from '../batch';
+import type { Benefit, LeftOutReason, ProductFields } from '../batch';
 import { tagBenefit } from '../disclosure/benefitTags';
 import { deriveProductId } from '../productId';
 import { refuse } from './cells';
@@ -98,6 +98,15 @@ export function ownBasis(cells: PremiumCells): Partial<PremiumBasis> | undefined
   const period = cells.paymentPeriodYears;
   if (period && period.kind !== 'years') basis.payment = period;
   return Object.keys(basis).length > 0 ? basis : undefined;
+}
+
+/** Why a row's figure is not a monthly premium in won, or null if it is one. */
+export function reasonToLeaveOut(cells: PremiumCells): LeftOutReason | null {
+  if (!cells.monthlyPremiumKrw) return 'zero';
+  if (cells.currency === 'USD') return 'notWon';
+  if (cells.cycle && cells.cycle !== 'monthly') return cells.cycle;
+  const period = cells.paymentPeriodYears ?? cells.payment ?? cells.basis?.payment;
+  return period?.kind === 'single' ? 'single' : null;
 }
 
 export function toBenefit(cells: CoverageCells): Benefit {

@@ -12,7 +12,26 @@ const REQUIRED: Record<TableName, string[]> = {
 };
 
 const TOTAL = /^(합 ?계|총 ?계|소 ?계|총합계?|(sub|grand )?total|sum):?$/i;
-const FOOTNOTE = /^([※*#]|주\d?\)|(출처|자료|참고|비고|단위|작성\S*|source|notes?) ?:)/i;
+const FOOTNOTE = /^([※*#]|주\d?\)|\(?(출처|자료|참고|비고|단위|작성\S*|source|notes?) ?:)/i;
+
+const UNITS = /^([([][^\d]{1,10}[)\]]|[천백만억]*원|세|년|)$/;
+const SCALE_REMARK = /(단위 ?:?|^[([]?) ?[천백만억]+ ?원 ?([,)\]]|$)/;
+const SUMS = ['monthlyPremiumKrw', 'amountKrw', 'sumInsuredKrw'];
+
+/** Stands for a cell that shows #N/A, #REF! or their like. */
+export const FORMULA_ERROR = Symbol('formula error');
+
+/** `(단위: 만원)` near a table changes its sums, but does not say which. */
+function checkScale({ columns }: Header, cells: unknown[], label: string, row: number): void {
+  const remark = cells.find(
+    (cell) => typeof cell === 'string' && SCALE_REMARK.test(cell.normalize('NFKC')),
+  );
+  const sum = columns.find(({ field = '', unit }) => !unit && SUMS.includes(field));
+  if (remark && sum) {
+    const problem = `${JSON.stringify(remark)} leaves the unit of ${sum.key} unclear. Put it in the header, as in ${sum.key}(원) or ${sum.key}(만원)`;
+    throw new FileError(label, problem, row);
+  }
+}
 
 function checkColumns({ table, columns, rowIndex }: Header, label: string): void {
   const fields = columns.flatMap(({ field }) => field ?? []);
@@ -28,6 +47,13 @@ function checkColumns({ table, columns, rowIndex }: Header, label: string): void
     const problem = `the ${table} table lacks the column ${absent.map(describe).join(', ')}`;
     throw new FileError(label, problem, rowIndex + 1);
   }
+}
+
+/** A total, a footnote, or the units under a header. */
+function isRemark(texts: string[]): boolean {
+  const [first = '', second] = texts.filter(Boolean);
+  if (TOTAL.test(first)) return texts.includes('');
+  return (!second && FOOTNOTE.test(first)) || texts.every((text) => UNITS.test(text));
 }
 
 function withUnit(cell: unknown, unit: string | undefined): unknown {
@@ -50,19 +76,25 @@ export function openSheet(
   return (cells) => {
     if (row++ <= header.rowIndex) {
       headerCells = cells;
+      checkScale(header, cells, label, row);
       return;
     }
     const texts = header.columns.map(({ index }) => String(cells[index] ?? '').trim());
-    const [first, second] = texts.filter(Boolean);
+    if (!texts.some(Boolean)) return;
     // Tables that were pasted together repeat their header.
-    if (!first || header.columns.every(({ index }) => cells[index] === headerCells[index])) return;
-    if (TOTAL.test(first) ? texts.includes('') : !second && FOOTNOTE.test(first)) {
-      sink.note(`${label}, row ${row}: passed over as a total or footnote.`);
+    if (header.columns.every(({ index }) => cells[index] === headerCells[index])) return;
+    if (isRemark(texts)) {
+      checkScale(header, cells, label, row);
+      sink.note(`${label}, row ${row}: passed over as a total or remark.`);
       return;
     }
 
     const record: Record<string, unknown> = {};
-    for (const { index, key, unit } of header.columns) record[key] = withUnit(cells[index], unit);
+    for (const { index, key, field, unit } of header.columns) {
+      if (field && cells[index] === FORMULA_ERROR)
+        throw new FileError(label, `${key} holds a formula error`, row);
+      record[key] = withUnit(cells[index], unit);
+    }
     table.add(record, row);
   };
 }

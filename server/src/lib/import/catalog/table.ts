@@ -31,10 +31,15 @@ export function column<T>(read: CellReader<T>, ...headers: string[]): Column<T> 
   return { read, headers };
 }
 
+function isBlank(value: unknown): boolean {
+  return value == null || (typeof value === 'string' && BLANK.test(value));
+}
+
 function readCell(key: string, { read }: Column, value: unknown): unknown {
-  if (value == null || (typeof value === 'string' && BLANK.test(value))) return null;
+  if (isBlank(value)) return null;
   try {
-    return read(value);
+    const cleaned = read(value);
+    return isBlank(cleaned) ? null : cleaned;
   } catch (error) {
     if (!(error instanceof CellError)) throw error;
     if (typeof value === 'string' && NOT_STATED.test(value.trim())) return null;

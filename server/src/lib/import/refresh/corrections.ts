@@ -4,7 +4,7 @@ import { CellError } from '../catalog/cells';
 import { PRODUCTS, type ProductCells } from '../catalog/columns';
 import { PRODUCT_CELLS } from '../catalog/exportRows';
 
-/** A download's insurer, figures and their basis are the source's alone. */
+/** A download's insurer, date, figures and their basis are the source's alone. */
 const CORRECTABLE = new Set<string>([
   'name',
   'productCode',
@@ -19,7 +19,6 @@ const CORRECTABLE = new Set<string>([
   'minAge',
   'maxAge',
   'genders',
-  'disclosedAt',
   'refundType',
   'underwritingType',
   'salesChannels',

@@ -1,5 +1,5 @@
 import { groupBy } from '../../../utils/maps';
-import type { ListedProduct } from '../catalog/collector';
+import type { ListedProduct } from '../catalog/tableSet';
 import { counted, firstFew, type Findings } from '../report';
 import type { Entry, Revision } from './entry';
 

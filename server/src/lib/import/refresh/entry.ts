@@ -52,6 +52,10 @@ export function hashPremiums(quotes: Quote[]): string {
   return digest(lines.sort().join());
 }
 
+export function hasPremiums(entry: Entry | undefined): boolean {
+  return entry !== undefined && entry.origin.premiumsHash !== NO_ORIGIN.premiumsHash;
+}
+
 function hashContent({ product, policy, origin }: Entry): string {
   return digest([product, policy, origin.premiumsHash, origin.coveragesHash]);
 }

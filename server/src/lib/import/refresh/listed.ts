@@ -1,12 +1,13 @@
 import { digest } from '../../../utils/digest';
 import type { InputFiles } from '../../ports/inputFiles';
 import type { ProductDraft } from '../batch';
-import type { ListedProduct } from '../catalog/collector';
+import { refuse } from '../catalog/cells';
+import type { ListedProduct } from '../catalog/tableSet';
 import { RowProblems } from '../catalog/rowProblems';
 import { checkEntryAges, toProduct } from '../catalog/rows';
-import { firstFew, type Findings } from '../report';
+import { counted, firstFew, type Findings } from '../report';
 import { reviseCorrections, withCorrections } from './corrections';
-import { hashPremiums, type Origin, type Revision } from './entry';
+import { hashPremiums, hasPremiums, type Origin, type Revision } from './entry';
 
 function policyFileOf(
   { cells, file }: ListedProduct,
@@ -40,6 +41,18 @@ function correct(
   return fixed;
 }
 
+/** A premiums table that ends early looks whole, so the report tells what it took away. */
+function noteLostPremiums(revision: Revision, listed: ListedProduct[], findings: Findings): void {
+  const lost = listed
+    .filter(({ id }) => hasPremiums(revision.stored.get(id)) && !hasPremiums(revision.get(id)))
+    .map(({ id, cells }) => cells.name ?? id);
+  if (lost.length > 0) {
+    findings.notes.push(
+      `No premium is left for ${counted(lost.length, 'product')} that had some: ${firstFew(lost)}.`,
+    );
+  }
+}
+
 /** A row with a downloaded product's id corrects it. Any other states a whole product. */
 export function applyListed(
   revision: Revision,
@@ -58,6 +71,11 @@ export function applyListed(
         if (fixed.length > 0) unused.push(`${row.label} row ${row.row} (${fixed.join(', ')})`);
         return;
       }
+      if (row.cells.insurerName === undefined && row.cells.name === undefined) {
+        refuse(
+          `no downloaded product has the id "${row.id}", and any other needs insurerName, name, coverageTypes and disclosureUrl`,
+        );
+      }
       const product = toProduct(row.cells);
       const { premiums, coverages } = row;
       revision.put(
@@ -68,9 +86,10 @@ export function applyListed(
     });
   }
   problems.throwIfAny();
+  noteLostPremiums(revision, listed, findings);
   if (unused.length > 0) {
     findings.notes.push(
-      `A downloaded product's insurer, figures and benefits cannot be corrected, so the download's were kept over ${firstFew(unused)}.`,
+      `A downloaded product's insurer, date, figures and benefits cannot be corrected, so the download's were kept over ${firstFew(unused)}.`,
     );
   }
 }
