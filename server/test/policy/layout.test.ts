@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { chunkPolicy } from '../../src/lib/policy/chunkPolicy';
 import { assembleLines, type PageText } from '../../src/lib/policy/pageText';
-import { column, line, page, RIDER_SENTENCE, SENTENCE, sheet } from './pages';
+import { column, line, RIDER_SENTENCE, SENTENCE, sheet } from './pages';
 
 const texts = (...pages: PageText[]) => chunkPolicy(pages).map(({ text }) => text);
 
@@ -103,6 +103,17 @@ test('a table row stays one line, with its wrapped cells whole', () => {
   expect(texts(sheet(row(200, '헬기구조', '300만원'), row(250, '도보구조', '50만원')))).toEqual([
     '헬기구조 | 산행 중에 다쳐 구조된 때 | 300만원\n도보구조 | 산행 중에 다쳐 구조된 때 | 50만원',
   ]);
+});
+
+test('figures drawn as one cell go to the rows they stand beside', () => {
+  const names = ['1) 발목을 삔 때', '2) 무릎을 다친 때', '3) 동상에 걸린 때'];
+  const drawn = [column(names), column(['5', '40', '15'], { left: 450 })];
+  expect(texts(sheet(...drawn))).toEqual([`${names[0]} | 5\n${names[1]} | 40\n${names[2]} | 15`]);
+});
+
+test('two figures on two lines never become one', () => {
+  const drawn = [line('지급률', 50, 138), column(['80', '45'], { left: 450 })];
+  expect(texts(sheet(...drawn))).toEqual(['지급률 | 80 45']);
 });
 
 test('no sentence is lost or moved to another page, however the pages are laid out', () => {

@@ -130,6 +130,11 @@ describe('other sections', () => {
     );
   });
 
+  test("tables that close the booklet are not the last rider's", () => {
+    const pages = [page('제1조(목적)', SENTENCE), rider, page('[별표1] 지급기준표', SENTENCE)];
+    expect(outline(...pages).at(-1)).toBe('3 appendix 공통 별표 / 별표1(지급기준표)');
+  });
+
   test('a summary is divided by its titles and topics', () => {
     expect(
       outline(page({ title: '요약서' }, SENTENCE, '1. 청약철회', SENTENCE), main).slice(0, 2),

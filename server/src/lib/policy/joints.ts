@@ -41,7 +41,7 @@ export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] 
       if (isCutShort && continuesTitle(upper, line, body)) return 'space';
       if (wraps(upper, line, edge))
         return isCell && upper.text.length < SHORT_LINE ? 'cellWrap' : 'wrap';
-      return rowGoesOn ? 'space' : 'break';
+      return rowGoesOn || completesItem(upper, line) ? 'space' : 'break';
     });
   });
 }
@@ -54,7 +54,8 @@ export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
   if (/[니한된있없같는본]$/.test(upper.text) && /^다[.)\]]/.test(lower.text)) return true;
   if (startsItem(lower.text))
     return isFull && hasOpenBracket(upper.text) && /^\d+\)/.test(lower.text);
-  if (!fills(lower, edge) && isWholeHeading(lower.text)) return false;
+  if (isWholeHeading(lower.text) && (!fills(lower, edge) || isWholeHeading(upper.text)))
+    return false;
   if (endsSentence(upper.text)) {
     const isOutdented = lower.left < upper.left - upper.size / 2;
     return isFull && !isOutdented && !MAY_START_PARAGRAPH.test(lower.text);
@@ -65,6 +66,13 @@ export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
   const firstWord = lower.text.split(' ', 1)[0]!;
   const firstWordWidth = ((lower.right - lower.left) * firstWord.length) / lower.text.length;
   return edge - upper.right < 1.25 * firstWordWidth + 2.5 * upper.size;
+}
+
+/** An item's condition in brackets, and its benefit after a colon, can have lines of their own. */
+function completesItem(upper: TextLine, lower: TextLine): boolean {
+  if (endsSentence(upper.text) || isWholeHeading(upper.text) || !isSameSize(upper, lower))
+    return false;
+  return /^:|^\([^(]*\)$/.test(lower.text) && !startsItem(lower.text);
 }
 
 function fills(line: TextLine, edge: number): boolean {

@@ -59,7 +59,10 @@ function articlesOf({ name, articles }: Part, paragraphs: Paragraph[]): Section[
   });
 }
 
-/** Tables that follow a rider serve all parts, from the first that the main contract cites and lacks. */
+/**
+ * Tables that follow a rider serve all parts if the main contract cites and lacks them, or if they
+ * close a booklet in which it has none.
+ */
 function shareAppendices(sections: Section[], paragraphs: Paragraph[]): Section[] {
   const labelOf = ({ heading }: Section): string => heading.split('(', 1)[0]!;
   const ownLabels = new Set(sections.filter(({ part }) => part === MAIN_CONTRACT).map(labelOf));
@@ -71,14 +74,14 @@ function shareAppendices(sections: Section[], paragraphs: Paragraph[]): Section[
       .map(({ text }) => text)
       .join(''),
   );
-  const first = sections.findIndex((section) => {
+  const mainHasNone = !sections.some(
+    ({ kind, part }) => kind === 'appendix' && part === MAIN_CONTRACT,
+  );
+  const lastArticle = sections.findLastIndex(({ kind }) => kind === 'article');
+  const first = sections.findIndex((section, at) => {
     const label = labelOf(section);
-    return (
-      section.kind === 'appendix' &&
-      /\d/.test(label) &&
-      !ownLabels.has(label) &&
-      mainText.includes(label)
-    );
+    if (section.kind !== 'appendix' || !/\d/.test(label) || ownLabels.has(label)) return false;
+    return mainText.includes(label) || (mainHasNone && at > lastArticle && label.endsWith('표1'));
   });
   let shared = false;
   return sections.map((section, at) => {

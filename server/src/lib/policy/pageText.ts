@@ -37,6 +37,7 @@ export interface PageText {
 export const SPACE = 0x20;
 const NEW_ROW_SHIFT = 4;
 const EVEN_GAPS = 0.5;
+const SMALLER = 0.8;
 // These gaps are measured in font sizes.
 const OVERPRINT = 0.1;
 const WORD_GAP = 0.14;
@@ -86,9 +87,16 @@ function splitRows(glyphs: Glyph[]): Glyph[][] {
 /** A footnote mark such as 주1). */
 function isSuperscript({ left, baseline, size }: Glyph, row: Glyph[]): boolean {
   const first = row[0];
-  if (!first || size > first.size * 0.8 || baseline > first.baseline) return false;
+  if (!first || size > first.size * SMALLER || baseline > first.baseline) return false;
   return (
     first.baseline - baseline < first.size * 0.7 && Math.abs(left - row.at(-1)!.right) < first.size
+  );
+}
+
+/** A small 1) after 500 must not read as 5001). */
+function isNoteOnFigure(figure: Glyph, note: Glyph): boolean {
+  return (
+    note.size < figure.size * SMALLER && /^\d\d$/.test(String.fromCodePoint(figure.code, note.code))
   );
 }
 
@@ -116,7 +124,7 @@ function readRow(row: Glyph[]): TextLine[] {
       // Word sets digits a little apart from Hangul, which is no space: 제 3 조, 180 일.
       const betweenScripts = drawsSpaces && isHangul(code) !== isHangul(last!.code);
       const least = line.endsWithSpace ? 0 : betweenScripts ? SCRIPT_GAP : WORD_GAP;
-      if (gap > least) line.text += ' ';
+      if (gap > least || isNoteOnFigure(last!, glyph)) line.text += ' ';
     }
     line.text += String.fromCodePoint(code);
     line.right = Math.max(line.right, right);

@@ -1,5 +1,6 @@
 import { isNextLine, rightEdge, type BodyStyle } from './geometry';
 import type { PageText, TextLine } from './pageText';
+import { withValuesBesideNames } from './valueColumns';
 import { endsSentence } from './wording';
 
 /** A page, or one half of a page set in two columns. */
@@ -38,11 +39,11 @@ export function inReadingOrder(pages: PageText[], body: BodyStyle): Column[] {
   return halves
     .flatMap((sides, index) =>
       sides.map((lines, side) => {
-        // A page of short lines does not show its margin. The nearest pages on its side do.
+        // A page of short lines does not show its margin. The pages around it do.
         const edgeAt = (step: number): number => rightEdge(halves[index + step]?.[side] ?? []);
         const isShort = !lines.some((line) => endsSentence(line.text));
-        const margin = isShort ? Math.max(...[-4, -2, 0, 2, 4].map(edgeAt)) : edgeAt(0);
-        return { page: index + 1, lines: topToBottom(lines, body), margin };
+        const margin = isShort ? Math.max(...[-4, -2, -1, 0, 1, 2, 4].map(edgeAt)) : edgeAt(0);
+        return { page: index + 1, lines: topToBottom(withValuesBesideNames(lines), body), margin };
       }),
     )
     .filter(({ lines }) => lines.length);

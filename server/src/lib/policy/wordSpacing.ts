@@ -75,6 +75,8 @@ export class WordSpacing {
 
   /** Each longer context that was seen refines the estimate from the shorter ones. */
   private chanceOfSpace(before: string, after: string): number {
+    // Writers do not break a number, and two joined would be a figure that the policy never gave.
+    if (/[\d%]$/.test(before) && /^[\dA-Z]/.test(after)) return 1;
     if (NO_SPACE_AFTER.test(before) || NO_SPACE_BEFORE.test(after)) return 0;
     if (NEVER_A_WORD.test(after)) return 0;
     if (SPACE_AFTER.test(before)) return 1;

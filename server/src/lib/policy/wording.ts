@@ -1,6 +1,6 @@
 // What a piece of text's own characters say about its role.
 
-const NUMBERING = String.raw`(?:\d{1,3}(?:-\d{1,3})?|[가나다라마바사아자차카타파하]|[Ⅰ-Ⅻⅰ-ⅹ])`;
+const NUMBERING = String.raw`(?:\d{1,3}(?:[-의]\d{1,3})?|[가나다라마바사아자차카타파하]|[Ⅰ-Ⅻⅰ-ⅹ])`;
 const BULLET = '[①-⓿㉑-㉟㉠-㉻㈀-㈜❶-➓※■-◿☞★☆•∙√✓✔⦁]';
 const MARKER = String.raw`(?:${BULLET}|${NUMBERING}(?:\.(?!\d)|\))|\(${NUMBERING}\)|\(?주 ?\d*\)|[-*](?= |$))`;
 const STARTS_ITEM = new RegExp(`^${MARKER}`);
@@ -50,9 +50,9 @@ export function endsWithLeader(text: string): boolean {
 /** Some writers set every figure apart from its unit: 제 3 조, 180 일, 2 억원. */
 export function closeUpFigures(text: string): string {
   return text
-    .replace(/제 ?(\d+) ?([조항호])/g, '제$1$2')
+    .replace(/제 ?(\d+) ?([조항호회])/g, '제$1$2')
     .replace(
-      /(\d) (?=(?:[천백]?[만억]?원|억|개월|영업일|[년월일회세급종])(?:[^가-힣]|$|[이을를은는의에간당]|부터|까지|미만))/g,
+      /(\d) (?=(?:[천백]?[만억]?원|억|개월|영업일|[년월일회세급종명인])(?:[^가-힣]|$|[이을를은는의에간당]|부터|까지|미만))/g,
       '$1',
     );
 }
