@@ -1,10 +1,10 @@
 import type { Answer } from '@naranhi/core/lib/contract/qa';
 import { LRUCache } from 'lru-cache';
 import { answerWithQuotations, declineAdvice, lookUp, type Finding } from '../lib/answer/answers';
-import { acceptDraft } from '../lib/answer/draft';
-import { indexPolicy, type PolicyIndex } from '../lib/answer/policyIndex';
-import { draftingPrompt, restatingPrompt } from '../lib/answer/prompts';
-import { readQuestion } from '../lib/answer/question';
+import { indexPolicy, type PolicyIndex } from '../lib/answer/document/policyIndex';
+import { acceptDraft } from '../lib/answer/model/draft';
+import { draftingPrompt, restatingPrompt } from '../lib/answer/model/prompts';
+import { readQuestion } from '../lib/answer/question/reading';
 import type { Answerer, Question } from '../lib/ports/answerer';
 import type { LanguageModel } from '../lib/ports/languageModel';
 import type { PolicyReader } from '../lib/ports/policyReader';

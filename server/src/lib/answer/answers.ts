@@ -1,13 +1,13 @@
 import { NOT_FOUND_ANSWER, type Answer } from '@naranhi/core/lib/contract/qa';
 import type { Language } from '@naranhi/core/lib/language';
-import { findHighlights } from './highlights';
+import type { PolicyIndex } from './document/policyIndex';
 import { isLoss } from './lexicon/notation';
-import type { PolicyIndex } from './policyIndex';
-import type { Reading } from './question';
-import { OMISSION, quote, type Quotation } from './quotation';
-import { rank } from './ranking';
-import { choose } from './selection';
-import { dealsWith } from './support';
+import type { Reading } from './question/reading';
+import { findHighlights } from './quoting/highlights';
+import { quote, UNQUOTED_PROVISO, type Quotation } from './quoting/quotation';
+import { rank } from './retrieval/ranking';
+import { choose } from './retrieval/selection';
+import { dealsWith } from './retrieval/support';
 
 const MAX_SENTENCES = 3;
 
@@ -60,8 +60,8 @@ export function answerWithQuotations(findings: Finding[], { subjects }: Reading)
   let spareSentences = MAX_SENTENCES - quoted.length;
   const paragraphs = quoted.map(({ statement, proviso }) => {
     if (!proviso) return statement;
-    // Where there is no room for a proviso, the reader still learns that there is one.
-    return `${statement}${statement.includes('\n') ? '\n' : ' '}${spareSentences-- > 0 ? proviso : `다만, ${OMISSION}`}`;
+    const gap = statement.includes('\n') ? '\n' : ' ';
+    return statement + gap + (spareSentences-- > 0 ? proviso : UNQUOTED_PROVISO);
   });
   const labelled = quoted.map(({ label, citation }, at) =>
     label === (quoted[at - 1]?.label ?? '')

@@ -14,3 +14,8 @@ export function bigrams(squeezed: string): string[] {
   for (let at = 2; at <= squeezed.length; at++) pairs.push(squeezed.slice(at - 2, at));
   return pairs;
 }
+
+/** 보험금 등의 청구 and 보험금 청구 are one heading. */
+export function headingKeyOf(text: string): string {
+  return squeeze(text.normalize('NFC')).replace(/[의등]/g, '');
+}

@@ -12,10 +12,15 @@ export const FILLERS = new Set(
   거기서, 여기서, 자꾸, 결국, 바로, 잠깐, 한번, 그동안, 아예, 별로, 전혀, 완전, 아무, 아무것, 어제, 오늘, 내일, 작년, 올해
   이틀, 사흘, 일주일, 이번달, 지난달, 사람, 방법, 사유, 요건, 대상, 해당, 기간, 그때, 이럴때, 몇일, 한푼, 똑같이, 그대로, 실수
   다른, 남은, 일찍, 늦게, 얼른, 빨리, 날짜, 전액, 공짜, 무료, 일부, 매년, 매달, 평소, 원래, 하필, 살짝, 심하게, 엄청, 최소, 최대한
+  아침, 점심, 저녁, 새벽, 주말, 어젯밤, 지난주, 다음날, 하룻밤, 한참, 예전, 옛날, 최근, 처음, 첫날, 마지막, 도중, 중간
+  친구, 지인, 동생, 언니, 오빠, 누나, 할머니, 할아버지, 시어머니, 장모님, 동네, 식당, 카페, 마트, 공원, 놀이터, 화장실, 길거리
+  문제, 걱정, 상황, 얘기, 이야기, 생각, 느낌, 이유, 상태, 확인, 필요, 뭐뭐, 얼마씩, 얼마쯤, 얼마정도, 어디까지, 어느정도
   the, an, is, are, was, were, be, been, am, do, does, did, have, has, had, can, could, will, would, may, must
   should, shall, my, me, we, our, you, your, it, its, this, that, these, those, they, them, there, here, if, or
   and, but, not, no, of, to, in, on, at, by, for, from, with, about, as, into, under, after, before, while, during
   what, whats, when, where, which, who, why, how, much, many, any, some, all, get, got, need, want, know, tell
   please, policy, insurance, insurer, plan, product, contract, company, case, cases, happen, happens, still, also
-  money, cost, costs, out, up, so, than, then, dont, doesnt, anything, things, kind, kinds, exactly, main`),
+  money, cost, costs, out, up, so, than, then, dont, doesnt, anything, things, kind, kinds, exactly, main
+  im, ive, his, her, their, just, now, ago, last, next, week, weeks, month, months, year, years, day, days, time, one, two
+  back, own, other, another, someone, something, take, make, give, go, going, buy, bought, use, used, able, possible, within`),
 );

@@ -68,9 +68,9 @@ const DRIVERS_COSTS = `
   면허정지, 면허취소 | 면허 + 정지/취소, license/licence + suspen/revo/cancel
   어린이보호구역, 스쿨존 | 민식이, 학교 앞, school zone | 제5조의13
   중대법규위반, 중과실 | 신호위반, 중앙선, 과속, 12대, speeding, red light
-  자동차사고부상, 부상등급, 부상치료 | 자부상, 자부치, 상해등급, 상해급수, injury grade
+  자동차사고부상, 부상등급, 부상치료 | 자부상, 자부치, 전치, 주 진단, 상해등급, 상해급수, injury grade
   과태료, 범칙금 | 딱지, 주차위반, 주정차, 단속 카메라, parking ticket, speeding ticket, traffic ticket
-  자기차량손해, 차량손해, 차량수리 | 자차, 내 차/제 차/자동차/차량/범퍼/차 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen | 수리비용
+  자기차량손해, 차량손해, 차량수리 | 자차, 내 차/제 차/자동차/차량/범퍼/차 + 수리/고치-/긁-/찌그러/파손/침수/도난, car/vehicle + repair/damage/stolen | 차량사고수리, 수리비용지원금
   긴급출동, 견인 | 렉카, 레커, 방전, 펑크, 타이어, towing, tow, roadside, flat tire
   렌터카, 렌트카, 대차료 | 렌트비, 렌트, rental car, rent a car, car rental | 차량 원동력
   보복운전 | 난폭운전, 위협운전, 차/뒤차/앞차/운전 + 위협/협박/보복/급정거, road rage

@@ -2,7 +2,7 @@ import { subjects, type Subject } from '../notation';
 import { ANY_ILLNESS, CANCER, MEDICAL_BILLS } from './covers';
 
 const CANCERS = `
-  일반암, 암으로, 암진단, 암보장, 암이란, 암이라 함, 암의 정의, 악성신생물 | 암, 암치료, 암수술, 암입원, 암환자, 암걸, 암같, 암세포, 암이래, 암이라, 암판정, 암때문, 암생기-, 악성종양, cancer, malignan, carcinoma
+  암, 일반암, 암진단, 암보장, 악성신생물 | 암치료, 암수술, 암입원, 암환자, 암걸, 암같, 암세포, 암이래, 암이라, 암판정, 암때문, 암생기-, 악성종양, cancer, malignan, carcinoma
   갑상선암, 갑상샘암, 갑상선의 악성신생물 | 갑상선 + 암, 갑성선암, thyroid cancer | 유사암, 소액암
   기타피부암, 피부암 | 흑색종, 기저세포암, skin cancer, melanoma | 유사암
   제자리암, 상피내암 | 0기암, 0기, 영기암, in situ, stage 0 | 유사암

@@ -26,14 +26,30 @@ const WORDINGS = `
   교통비, 운임 | 차비, 택시비, 비행기표, 비행기값, 항공료, 항공권, fare, airfare
   의복, 필수품 | 옷, 속옷, 세면도구, 생필품, clothes, toiletries
   재발급 | 다시 만들-, 새로 만들-, 새로 발급, reissue, replace
-  보험기간이 끝, 보험기간 종료, 보험기간이 만료 | 보험/기간 + 끝나-/지나고/만료/만기, after + expire/ends
+  보험기간이 끝, 보험기간 종료, 보험기간이 만료, 받던 중 | 치료 중/입원 중/받는 중/받다가 + 끝나-/만기/만료, 보험/기간 + 끝나-/지나고/만료/만기, after + expire/ends
   1개 또는 1조, 1개당 | 하나당, 한 개당, 개당, 물건당, per item, each item, single item
   1일당, 1일 | 하루, 일당, per day, a day, daily
   연간 | 1년에, 일 년에, 한 해, per year, a year, annual
-  보너스 | 오래 유지, bonus
+  보너스, 장기유지 | 오래/년 + 유지 + 더/혜택/얹어, 얹어 주-, bonus
   체증 | 늘어나-, 불어나-, increase over time
   직접 지급 | 피해자/상대방/변호사/병원 + 바로 주-/직접 주-/바로 보내-/바로 입금, pay + directly
   안전운전 | 티맵, 운전 점수, safe driving, driving score
+  외관상 | 기스, 흠집, 스크래치, 긁히-, scratch
+  수선, 수리 | 고치-, repair, fix
+  자연소모 | 낡-, 닳-, 곰팡이, 변색, wear and tear
+  직무, 업무 | 알바, 아르바이트, business, job
+  연결항공편 | 환승, 경유, connecting, connection, layover
+  초과, 이상 계속 | 이틀, 사흘, 하루만, 며칠째부터, 며칠 이상, 첫날부터
+  의사의 지시 | 무단 외출, 무단 퇴원, 마음대로 퇴원, against medical advice
+  한시적, 한시장해 | 일시적, temporary
+  눈, 시력 | eye, vision
+  귀 | ear
+  척추 | 허리, 목, spine, neck
+  팔, 손목, 어깨 | arm, wrist, shoulder
+  다리, 무릎, 발목 | leg, knee, ankle
+  손가락 | finger, thumb
+  발가락 | toe
+  안면, 얼굴, 외모 | 이마, face
   보증 | guarantee
   동반인, 동반자 | 일행, 같이 가-, companion
   보상비율 | 몇 프로, 몇 퍼센트, percent

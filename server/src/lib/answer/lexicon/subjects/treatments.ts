@@ -21,6 +21,9 @@ const OTHER_BENEFITS = `
   펀드, 특별계정 | 투자, fund switch, invest
   통역, 번역 | interpreter, translat
   격리, 검역 | quarantine | 전염병
+  대리운전 비용, 대리운전비 | 대리운전/대리기사 + 부르-/비용/요금
+  다자녀 | 둘째/셋째/형제 + 할인/깎아, sibling discount
+  방역, 소독 | 빈대, bedbug
   가사도우미, 가사지원 | housekeep
   생활자금, 생활비 | 생계비, living expenses, living benefit | 연금전환
   선지급 | 시한부, 여명, 사망보험금 + 미리/먼저/당기-, terminal, accelerated
@@ -28,7 +31,7 @@ const OTHER_BENEFITS = `
   실종 | 행방불명, 생사, goes missing, go missing, missing person, disappear | 실종선고
   교육자금, 학자금 | 등록금, 입학, 학비, 학원비, tuition, school fee
   실업, 실직, 구직급여 | 해고, 권고사직, 잘리- + 회사/직장, unemploy, lose my job, laid off
-  휴업손해, 소득보상 | 일 못 하-, 일을 못 하-, 월급, 휴업, lost income, lost wages, loss of income`;
+  휴업, 소득보상 | 일 못 하-, 일을 못 하-, 영업 못 하-, 월급, lost income, lost wages, loss of income`;
 
 const CARE = `
   처방조제, 약제비, 처방 | 약값, 약국, 약 타-, 약 짓-, 약제, prescription, pharmacy, medicine, medication, drug
@@ -45,8 +48,8 @@ const CARE = `
   물리치료, 재활 | physiotherapy, physical therapy, rehab
   자기공명영상, mri, mra | 엠알아이, 엠아르아이
   ct, 초음파, 내시경, 엑스레이 | 씨티, 피검사, 혈액검사, 검사비, x ray, ultrasound, endoscop, colonoscop, blood test | 검사료
-  건강검진, 건강진단 | 종합검진, 정기검진, 검진, checkup, check up, screening
-  예방접종, 백신 | 예방주사, 독감 주사, 접종, vaccin, immuniz, flu shot | 예방
+  건강검진, 정기검진, 검진, 수반하지 않는 건강진단 | 종합검진, checkup, check up, screening
+  예방접종, 백신 | 예방주사, 독감 주사, 접종, vaccin, immuniz, flu shot
   영양제, 비타민 | 수액, 링거, 링겔, 영양주사, 마늘주사, 건강기능식품, 유산균, supplement, vitamin, iv drip | 보신용, 건강보조
   주사료, 주사 | injection
   한방치료, 한방, 한약, 첩약 | 한의원, 보약, 한의사, herbal, oriental medicine, korean medicine, traditional medicine

@@ -22,7 +22,7 @@ export const CLAIM_TOPICS: Topic[] = [
       지급기일, 가지급, 조사/심사 + 먼저/일부/길어지-
       how long/how soon/how fast/how quickly/how many days/when will i/when do i + paid/payout/pay out/pay a claim/pay the claim/get the money/process
       언제 + 들어오-/입금/꽂히-`,
-    hints: '입금',
+
     phrases: '3영업일, 서류를 접수한 날부터, 10영업일',
   },
   {
@@ -45,12 +45,13 @@ export const CLAIM_TOPICS: Topic[] = [
     terms: '소멸시효, 시효, 청구기한, 청구기간',
     cues: `청구/신청 + 언제까지/기한/몇 년/년 전/년 지나-/년이 지나-/년 넘/오래/뒤늦/늦게 하-/깜빡/잊-/지금이라도/이제라도/작년/예전/까먹
       년 전/년 됐/년 지나-/년 넘/년이나/재작년/한참 + 지금/아직/이제, 늦게 청구, deadline/time limit/too late/years ago/how long do i have/expire + claim
-      limitation period, statute of limitations`,
+      limitation period, statute of limitations
+      년 + 지났는데/됐는데/넘었는데 + 청구/신청/받을 수`,
     phrases: '3년간 행사하지, 2년간 행사하지, 소멸시효가 완성',
   },
   {
     name: 'notice of loss',
-    heading: /(사유|손해|사고)의?(발생)?의?통지/,
+    heading: /(사유|손해|사고)의?(등)?의?(발생)?의?통지/,
     terms: '사고 통지, 발생 통지, 손해의 통지',
     cues: '사고 + 알리-/연락/접수/통보/신고해야, report/notify + accident/loss/incident',
     phrases: '지체없이, 회사에 알려야',
@@ -75,7 +76,8 @@ export const CLAIM_TOPICS: Topic[] = [
     heading: /다수보험|보험금의?분담|비례(보상|분담)|연대책임|중복/,
     terms: '다수보험, 비례보상, 비례분담, 중복보험, 중복가입, 중복보상',
     cues: `다른 보험, 다른 회사 + 보험/가입, 타사, 보험/실비/실손 + 두 개/2개/여러 개/두 군데/여러 군데/두 곳/양쪽, 이중으로
-      other/another/two/multiple + insurance/policy/policies/insurer, double + cover/insurance`,
+      other/another/two/multiple + insurance/policy/policies/insurer, double + cover/insurance
+      보험/실비/실손 + 따로 있-/또 있-/이미 있-/하나 더/둘 다 받-/겹치-`,
     hints: '중복',
     phrases: '다른 계약, 비례, 보상책임액, 합계액',
   },

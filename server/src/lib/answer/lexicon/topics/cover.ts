@@ -50,7 +50,7 @@ export const AMOUNT = topic({
   heading: /지급기준표|지급보험금의?계산|지급금액/,
   terms: '지급금액, 지급액, 지급기준',
   cues: '',
-  hints: '얼마, 금액, 몇 프로, 몇 퍼센트, 액수, how much, amount, percent',
+  hints: '얼마, 가입금액, 보험금액, 몇 프로, 몇 퍼센트, 액수, how much, amount, percent',
   phrases: '지급금액, 가입금액의, 만원, 가입금액을',
 });
 
@@ -68,9 +68,19 @@ export const LIMIT = topic({
   name: 'limit',
   heading: /한도/,
   terms: '보상한도, 지급한도, 한도',
-  cues: `최대, 최고, 얼마까지, 며칠까지, 몇 일까지, 며칠 동안, 며칠치, 몇 번까지, 몇 회, 횟수, 1년에 몇, 몇 개까지
+  cues: `최대, 최고, 최장, 얼마까지, 며칠까지, 몇 일까지, 며칠 동안, 며칠치, 몇 번까지, 몇 회, 횟수, 1년에 몇, 몇 개까지
       limit, maximum, cap, up to, how many + days/times/visits/sessions`,
   phrases: '한도로, 한도, 연간, 최고',
+});
+
+export const PROOF = topic({
+  name: 'proof of diagnosis',
+  heading: /진단확정/,
+  terms: '진단확정',
+  cues: `확진, 진단 + 어떻게/누가/어디서/어떤 검사/무슨 검사/인정/기준/방법, 조직검사 + 꼭/없이/해야/필요
+      diagnos + confirm/how is/how must/how does/proof/who can/who must/test
+      조직검사 + 안 하-/못 하-, 의사 + 소견만/말만`,
+  phrases: '진단확정은, 진단은, 전문의, 내려져야, 내려야, 현미경 소견',
 });
 
 /** Sides of a question about cover. They say which clause on a subject is wanted. */
@@ -90,15 +100,7 @@ export const COVER_TOPICS: Topic[] = [
       '해당하-, 해당되-, 인정, 치나요, 쳐 주-, 보나요, 분류, 포함, 범위, count as, considered, qualify, classif',
     phrases: '말합니다, 포함합니다, 제외합니다',
   }),
-  topic({
-    name: 'proof of diagnosis',
-    heading: /진단확정/,
-    terms: '진단확정',
-    cues: `확진, 진단 + 어떻게/누가/어디서/어떤 검사/무슨 검사/인정/기준/방법, 조직검사 + 꼭/없이/해야/필요
-      diagnos + confirm/how is/how must/how does/proof/who can/who must/test
-      조직검사 + 안 하-/못 하-, 의사 + 소견만/말만`,
-    phrases: '진단확정은, 진단은, 전문의, 내려져야, 내려야, 현미경 소견',
-  }),
+  PROOF,
   topic({
     name: 'deductible',
     heading: /자기부담|공제금액|지급보험금의?계산/,
@@ -113,7 +115,8 @@ export const COVER_TOPICS: Topic[] = [
     heading: /지급에관한세부규정|지급기준표/,
     terms: '최초 1회',
     cues: `또 + 받-/나오-/주-/걸리-, 다시 + 받-/나오-/걸리-/입원, 두 번, 여러 번, 한 번만, 몇 번, 매번, 때마다, 반복, 동시에, 둘 다, 각각, 여러 군데
-      again, twice, more than once, only once, second time, each time, every time, both`,
+      again, twice, more than once, only once, second time, each time, every time, both
+      같은 + 부위/병/질병/사고 + 또/다시, 재입원, 재수술, 중복 지급`,
     phrases: '최초 1회, 1회에 한, 1회한, 1회당, 2회 이상, 두 가지 이상, 각각',
   }),
   topic({

@@ -54,7 +54,8 @@ export const PREMIUM_TOPICS: Topic[] = [
     terms: '납입면제, 납입을 면제, 보험료 면제',
     cues: `보험료/납입/보험비 + 면제, 안 내도, 내지 않아도, 그만 내도
       걸리-/진단/장해/장애/아프-/다치- + 계속 내-/계속 부어/계속 납입/계속 납부/보험료 내야/보험료를 내야
-      waive, waiver, keep paying/still pay/still have to pay + diagnosed/disabled/sick/cancer`,
+      waive, waiver, keep paying/still pay/still have to pay + diagnosed/disabled/sick/cancer
+      ${PREMIUM} + 계속 내-/대신 내 주-/안 내도`,
     phrases: '납입을 면제, 차회 이후, 면제하여 드립니다, 면제합니다',
   },
   {
@@ -77,10 +78,11 @@ export const PREMIUM_TOPICS: Topic[] = [
   {
     name: 'top-up',
     heading: /추가납입/,
-    terms: '추가납입',
+    terms: '추가납입, 추가보험료',
     cues: `더 넣-, 더 납입, 더 붓-, 추가로 + 넣-/납입/입금, 여윳돈, 여유 자금
-      top up, extra/additional + premium/payment/contribution/money`,
-    phrases: '추가납입보험료, 한도, 200, 기본보험료',
+      top up, extra/additional + premium/payment/contribution/money
+      더 내- + 싶/도 되-/수 있`,
+    phrases: '추가로 납입, 납입한도, 200, 기본보험료 이외',
   },
   {
     name: 'adjusting the premium',
@@ -150,7 +152,8 @@ export const PREMIUM_TOPICS: Topic[] = [
     name: 'tax relief for disabled people',
     heading: /장애인전용/,
     terms: '장애인전용',
-    cues: '장애인/장애 + 세액공제/연말정산/세금/전환, disab + tax',
+    cues: `장애인/장애 + 세액공제/연말정산/세금/전환, disab + tax
+      전환 취소`,
     phrases: '세액공제, 전환하여 드립니다, 모두 만족',
   },
   {

@@ -1,7 +1,8 @@
+import { EXCLUSION, GRANT } from '../lexicon/topics/cover';
+import { squeeze } from '../words';
 import type { Clause } from './clauses';
-import { EXCLUSION, GRANT } from './lexicon/topics/cover';
 import type { Passage } from './passages';
-import { squeeze } from './words';
+import { withoutCarveOuts, withoutReferences } from './sentences';
 
 /** A passage as the index holds it. */
 export interface Entry {
@@ -10,6 +11,8 @@ export interface Entry {
   passage: Passage;
   /** The text as it is searched. */
   key: string;
+  /** The same without what it sets aside in brackets, if it sets anything aside. */
+  narrowKey: string | null;
   /** What it does to a benefit. To delay one is to set a waiting or reduced period. */
   effect: 'grants' | 'excludes' | 'delays' | null;
   /** How well it stands alone, from a clause's opening rule down to a caption. */
@@ -17,10 +20,6 @@ export interface Entry {
   hasAmount: boolean;
   hasPeriod: boolean;
 }
-
-/** The title in 제7조(보험금의 지급사유) says what another clause is about, not this one. */
-const CROSS_REFERENCE =
-  /제\s?\d+\s?조(\s?의\s?\d+)?\s?(\(([^()]|\([^()]{0,30}\)){1,80}\)|\[[^\]]{1,80}\]|【[^】]{1,80}】)/g;
 
 const PAYS = /(지급|보상)(합니다|하여드립니다|해드립니다)/;
 const EXCLUDES =
@@ -31,12 +30,13 @@ const DEPENDENT = /^\d*(제\d+[항호]|따라서|이경우|위의?제|상기)/;
 const AMOUNT = /\d\s?([억천백]?만?\s?원|%|배)|가입금액|\$/;
 const PERIOD = /\d\s?(영업일|개월|시간|[일년세회])/;
 
-export function withoutReferences(text: string): string {
-  return text.replace(CROSS_REFERENCE, '');
-}
-
 export function keyOf(text: string): string {
   return squeeze(withoutReferences(text));
+}
+
+/** For an entry that holds one of the terms: whether it does so only to set it aside. */
+export function setsAside({ narrowKey }: Entry, terms: string[]): boolean {
+  return narrowKey !== null && !terms.some((term) => narrowKey.includes(term));
 }
 
 export function restricts({ effect }: Entry): boolean {
@@ -56,6 +56,7 @@ export function readEntries(firstId: number, clause: Clause, passages: Passage[]
       clause,
       passage,
       key,
+      narrowKey: passage.text.includes('제외)') ? keyOf(withoutCarveOuts(passage.text)) : null,
       standing,
       effect: effectOf({ clause, passage, key, standing }, lead),
       hasAmount: AMOUNT.test(passage.text),

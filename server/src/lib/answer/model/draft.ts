@@ -1,9 +1,9 @@
 import type { Answer } from '@naranhi/core/lib/contract/qa';
 import type { Language } from '@naranhi/core/lib/language';
 import { cleanLine } from '@naranhi/core/utils/text';
-import type { Finding } from './answers';
+import type { Finding } from '../answers';
+import { findHighlights } from '../quoting/highlights';
 import { figuresOccurIn } from './figures';
-import { findHighlights } from './highlights';
 import { describeFinding, type Draft } from './prompts';
 
 const OPINION =

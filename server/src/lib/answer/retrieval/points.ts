@@ -1,5 +1,5 @@
-import type { Entry } from './entries';
-import type { PolicyIndex } from './policyIndex';
+import type { Entry } from '../document/entries';
+import type { PolicyIndex } from '../document/policyIndex';
 
 /** Points by id. A passage scores its own, its clause's and its part's. */
 export type Points = Record<'entries' | 'clauses' | 'parts', Float32Array>;

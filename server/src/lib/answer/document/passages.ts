@@ -1,4 +1,4 @@
-import { CELL_SEPARATOR, type PolicyChunk } from '../ports/policyReader';
+import { CELL_SEPARATOR, type PolicyChunk } from '../../ports/policyReader';
 import { comesNext, readMarker, type Marker } from './markers';
 import { endsSentence, introducesList, isProviso } from './sentences';
 
@@ -27,6 +27,9 @@ const LAW_TITLE = /법.*제\s?\d+\s?조|법규|법령|규정」/;
 /** Policies speak politely (합니다). The statutes that they quote in boxes do not (한다). */
 const STATUTE_STYLE = /[한된있없같본는]다\s?\.?(\s?<.{0,80}>)?$/;
 
+/** Nothing marks the end of a box but the way in which the policy goes on. */
+const OWN_RULE = /^(. )?(회사는|계약자는|제\s?\d+\s?항).*니다/;
+
 /** Reads the chunks of one clause into passages, leaving out box titles and quoted law. */
 export function readPassages(chunks: PolicyChunk[]): Passage[] {
   const passages: Passage[] = [];
@@ -43,7 +46,8 @@ export function readPassages(chunks: PolicyChunk[]): Passage[] {
       continue;
     }
     if (box && STATUTE_STYLE.test(text)) box = 'law';
-    else if (open.some((outer) => comesNext(marker, outer.marker))) box = null;
+    else if (OWN_RULE.test(text) || open.some((outer) => comesNext(marker, outer.marker)))
+      box = null;
     if (box === 'law' && !text.includes('니다')) continue;
 
     if (passage.form === 'row' && !introducesList(text)) {

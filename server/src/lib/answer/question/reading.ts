@@ -1,17 +1,17 @@
-import { isParticleOrNothing, looksLikeVerb, stripParticle } from '../../utils/korean';
-import { compileCues, type CueMatch } from './cues';
-import { FILLERS } from './lexicon/fillers';
+import { isParticleOrNothing, looksLikeVerb, stripParticle } from '../../../utils/korean';
+import { FILLERS } from '../lexicon/fillers';
 import {
   ADVICE_CUES,
   AMOUNT_CUES,
   INSURANCE_CUES,
   OWN_BENEFIT_CUES,
   PERIOD_CUES,
-} from './lexicon/intents';
-import { SUBJECTS, TOPICS } from './lexicon/lexicon';
-import { isLoss, type Subject, type Topic } from './lexicon/notation';
-import { isAboutCover } from './lexicon/topics/cover';
-import { splitWords } from './words';
+} from '../lexicon/intents';
+import { SUBJECTS, TOPICS } from '../lexicon/lexicon';
+import { isLoss, type Subject, type Topic } from '../lexicon/notation';
+import { isAboutCover } from '../lexicon/topics/cover';
+import { headingKeyOf, splitWords } from '../words';
+import { compileCues, type CueMatch } from './cues';
 
 const findTopics = compileCues(TOPICS, (topic) => topic.cues);
 const findHints = compileCues(TOPICS, (topic) => topic.hints);
@@ -25,6 +25,10 @@ const findIntents = compileCues(
 /** Each costs a pass over the policy, and a real question has far fewer. */
 const MAX_OF_EACH = 8;
 
+/** It would be read as a question on what must be told to the insurer. */
+const CLOSING_REQUEST =
+  /(알려|말해|말씀해|설명해|가르쳐) ?(주세요|주실래요|주라|줘요?|줄래요?)[^가-힣]{0,5}$/;
+
 /** Found by chance inside the English names that a policy gives in brackets. */
 const SHORT_ENGLISH = /^[a-z]{1,5}$/;
 
@@ -37,6 +41,8 @@ export interface Reading {
   /** Topics that it may be about. */
   hints: Topic[];
   subjects: Subject[];
+  /** All of it, in the form of a clause's `shortKey`. */
+  shortKey: string;
   /** Its own words, without particles and fillers. */
   words: string[];
   /** The nouns among them. */
@@ -51,10 +57,13 @@ export interface Reading {
 }
 
 export function readQuestion(text: string): Reading {
-  const typed = splitWords(text);
+  const typed = splitWords(text.normalize('NFC').replace(CLOSING_REQUEST, ''));
   const topics = findTopics(typed);
   const hints = findHints(typed);
-  const subjects = findSubjects(typed);
+  // 비자 inside 소비자 must not get a question refused.
+  const subjects = findSubjects(typed).filter(
+    ({ entry, spans }) => entry.role !== 'outside' || spans[0]?.startsWord,
+  );
   const intents = findIntents(typed);
   const all = [...topics, ...hints, ...subjects];
   const spans = all.flatMap((match) => match.spans);
@@ -81,6 +90,7 @@ export function readQuestion(text: string): Reading {
     topics: asked,
     hints: [...hinted].filter((hint) => !asked.includes(hint)),
     subjects: named,
+    shortKey: headingKeyOf(text),
     words: stemsOf(words).filter((word) => /[가-힣]/.test(word)),
     nouns: stemsOf(nouns)
       .filter((noun) => !SHORT_ENGLISH.test(noun))

@@ -1,9 +1,10 @@
-import { groupBy } from '../../utils/maps';
-import type { PolicyChunk } from '../ports/policyReader';
+import { groupBy } from '../../../utils/maps';
+import type { PolicyChunk } from '../../ports/policyReader';
 import { indexBigrams, type BigramIndex } from './bigramIndex';
 import { readClause, readPart, type Clause, type Part } from './clauses';
-import { readEntries, restricts, withoutReferences, type Entry } from './entries';
+import { readEntries, restricts, type Entry } from './entries';
 import { readPassages } from './passages';
+import { withoutReferences } from './sentences';
 import { createTermFinder, remembering, type TermFinder } from './termFinder';
 
 /** Parts, clauses or passages. An item's id is its position. */

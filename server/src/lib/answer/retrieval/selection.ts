@@ -1,10 +1,12 @@
-import { restricts, type Entry } from './entries';
-import { isAboutCover, REDUCTION, WAITING } from './lexicon/topics/cover';
-import type { PolicyIndex } from './policyIndex';
+import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
+import type { Entry } from '../document/entries';
+import type { PolicyIndex } from '../document/policyIndex';
+import { isLoss } from '../lexicon/notation';
+import { GRANT, isAboutCover, REDUCTION, WAITING } from '../lexicon/topics/cover';
+import { isAboutContract, type Reading } from '../question/reading';
+import { bigrams } from '../words';
 import { qualifierOf } from './qualifier';
-import { isAboutContract, type Reading } from './question';
 import { asksIfPaid, type Hit } from './ranking';
-import { bigrams } from './words';
 
 export const MAX_CITATIONS = 3;
 
@@ -27,7 +29,7 @@ const SAME_WORDING = 0.75;
  * grant behind an exclusion or a table, and the exclusion or waiting period on a grant.
  */
 export function choose(index: PolicyIndex, reading: Reading, hits: Hit[]): Choice[] {
-  const [best] = hits;
+  const best = bestOf(hits, reading);
   if (!best) return [];
   const chosen: Choice[] = [{ entry: best.entry, isQuoted: true }];
   const rivals = scoringAtLeast(hits, best.score * RIVAL_SHARE);
@@ -48,7 +50,7 @@ export function choose(index: PolicyIndex, reading: Reading, hits: Hit[]): Choic
 
   const grant = isAboutContract(reading) ? undefined : grantBehind(best, hits);
   if (grant) {
-    const isPaid = asksIfPaid(reading) && !restricts(best.entry);
+    const isPaid = asksIfPaid(reading) && (grant === best.entry || needsGrant(best.entry));
     // Where the best passage is the grant itself, there is room for another that nearly won.
     if (!addFirstNew(chosen, [grant], isPaid) && chosen.length === 1)
       addFirstNew(chosen, rivals, false);
@@ -63,15 +65,40 @@ export function choose(index: PolicyIndex, reading: Reading, hits: Hit[]): Choic
   return chosen.sort((a, b) => Number(b.isQuoted) - Number(a.isQuoted));
 }
 
+/** The exclusion of a rider that was not asked about gives way to the main contract's copy. */
+function bestOf(hits: Hit[], { subjects }: Reading): Hit | undefined {
+  const [first] = hits;
+  const part = first?.entry.clause.part;
+  if (!first || !part?.isRider || first.entry.effect !== 'excludes') return first;
+  if (part.subjects.some((subject) => isLoss(subject) && subjects.includes(subject))) return first;
+  return (
+    hits.find(
+      ({ entry }) => entry.clause.part.name === MAIN_CONTRACT && repeats(first.entry, entry),
+    ) ?? first
+  );
+}
+
 function scoringAtLeast(hits: Hit[], least: number): Entry[] {
   return hits.filter(({ score }) => score >= least).map(({ entry }) => entry);
 }
 
 function grantBehind(best: Hit, hits: Hit[]): Entry | undefined {
-  if (best.entry.clause.matter === 'procedure') return undefined;
+  const { clause } = best.entry;
+  if (clause.matter === 'procedure') return undefined;
   const least = best.onSubject * GRANT_SHARE;
-  return hits.find(({ entry, onSubject }) => entry.effect === 'grants' && onSubject >= least)
-    ?.entry;
+  const grants = hits
+    .filter(({ entry, onSubject }) => entry.effect === 'grants' && onSubject >= least)
+    .map(({ entry }) => entry);
+  return (
+    grants.find((grant) => grant.clause === clause) ??
+    grants.find((grant) => grant.clause.part === clause.part) ??
+    grants[0]
+  );
+}
+
+/** A definition, table or delay doesn't say what is paid. An exclusion or a grant's detail is an answer. */
+function needsGrant({ effect, clause }: Entry): boolean {
+  return effect !== 'excludes' && !clause.topics.includes(GRANT);
 }
 
 /** A passage that is only cited is new if it also leads to another page. */

@@ -1,10 +1,11 @@
 import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
-import type { PolicyChunk } from '../ports/policyReader';
-import type { Subject, Topic } from './lexicon/notation';
-import { TOPICS } from './lexicon/lexicon';
-import { isAboutCover } from './lexicon/topics/cover';
-import { readQuestion } from './question';
-import { squeeze } from './words';
+import type { PolicyChunk } from '../../ports/policyReader';
+import { TOPICS } from '../lexicon/lexicon';
+import type { Subject, Topic } from '../lexicon/notation';
+import { isAboutCover } from '../lexicon/topics/cover';
+import { readQuestion } from '../question/reading';
+import { headingKeyOf, squeeze } from '../words';
+import { withoutCarveOuts } from './sentences';
 
 /** The main contract, a rider, or a section such as the front summaries. */
 export interface Part {
@@ -27,6 +28,8 @@ export interface Clause {
   heading: string;
   /** The heading as it is searched. */
   key: string;
+  /** The heading as a question may repeat it. */
+  shortKey: string;
   topics: Topic[];
   /**
    * A word is a sign of cover only in a clause on `cover`. One on `procedure` mentions 휴대전화 in
@@ -35,9 +38,7 @@ export interface Clause {
   matter: 'cover' | 'procedure' | 'stock';
 }
 
-/** 골절 진단비(치아파절 제외) is no cover for 치아파절. */
-const CARVE_OUT = /\(([^()]|\([^()]{0,30}\)){0,60}제외\s?\)/g;
-const CLAUSE_NUMBER = /^(제\d+조(의\d+)?|(별표|부표|붙임|별첨)[^(]*)/;
+const CLAUSE_NUMBER = /^(제\d+조(의\d+)?|([별부]?표(?=[\d(-])|붙임|별첨)[^(]*)/;
 /** As in 제3조(보상내용) [질병입원담보]. */
 const COVER_NAME = /\s\[.*\]$/;
 const STOCK_TABLE = /특정(신체)?(부위|질병)분류표|장해(분류|평가)표|장애정도/;
@@ -48,7 +49,7 @@ const SUMMARY_OF_COVER = /보장|보상|지급제한|유의|특징|특성|담보
 
 export function readPart(id: number, name: string): Part {
   const isRider = name !== MAIN_CONTRACT && /특약|특별\s?약관/.test(name);
-  const title = isRider ? name.replace(CARVE_OUT, ' ').replace(/특별\s?약관|특약/g, '') : '';
+  const title = isRider ? withoutCarveOuts(name).replace(/특별\s?약관|특약/g, '') : '';
   const { subjects } = readQuestion(title);
   const key = squeeze(title);
   return { id, name, isRider, isProcedural: PROCEDURAL_RIDER.test(key), title, key, subjects };
@@ -56,10 +57,10 @@ export function readPart(id: number, name: string): Part {
 
 export function readClause(id: number, part: Part, { kind, heading }: PolicyChunk): Clause {
   const title = heading.replace(CLAUSE_NUMBER, '').replace(COVER_NAME, '');
-  const key = squeeze(title.replace(/^\((.*)\)$/, '$1').replace(CARVE_OUT, ''));
+  const key = squeeze(withoutCarveOuts(title.replace(/^\((.*)\)$/, '$1')));
   const topics = BOILERPLATE.test(key) ? [] : TOPICS.filter((topic) => topic.heading.test(key));
   const cover = squeeze(COVER_NAME.exec(heading)?.[0] ?? '');
-  const clause = { id, kind, part, heading, key: key + cover, topics };
+  const clause = { id, kind, part, heading, key: key + cover, shortKey: headingKeyOf(key), topics };
   return { ...clause, matter: matterOf(clause) };
 }
 

@@ -1,4 +1,7 @@
 const PROVISO = /^(다만|단,|그러나)/;
+const CROSS_REFERENCE =
+  /제\s?\d+\s?조(\s?의\s?\d+)?\s?(\(([^()]|\([^()]{0,30}\)){1,80}\)|\[[^\]]{1,80}\]|【[^】]{1,80}】)/g;
+const CARVE_OUT = /\(([^()]|\([^()]{0,30}\)){0,60}제외\s?\)/g;
 
 /** A proviso takes back part of the sentence before it, so the two are read together. */
 export function isProviso(sentence: string): boolean {
@@ -24,4 +27,14 @@ export function endsSentence(text: string): boolean {
 
 export function introducesList(text: string): boolean {
   return /다음(?!\s?(날|달|영업일))|아래|각\s?호|각\s?목/.test(text) && text.includes('니다');
+}
+
+/** The title in 제7조(보험금의 지급사유) says what another clause is about, not this one. */
+export function withoutReferences(text: string): string {
+  return text.replace(CROSS_REFERENCE, '');
+}
+
+/** 골절 진단비(치아파절 제외) is no cover for 치아파절. */
+export function withoutCarveOuts(text: string): string {
+  return text.replace(CARVE_OUT, ' ');
 }

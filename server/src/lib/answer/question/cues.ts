@@ -1,5 +1,6 @@
-import { canFollowStem, conjugate, isParticleOrNothing } from '../../utils/korean';
-import { squeeze } from './words';
+import { canFollowStem, conjugate, isParticleOrNothing } from '../../../utils/korean';
+import { groupBy } from '../../../utils/maps';
+import { squeeze } from '../words';
 
 /** A stretch of the question, counted in its letters without spaces. */
 export interface Span {
@@ -29,19 +30,15 @@ interface Form<Entry> {
 const ENGLISH_ENDING = /^(s|es|d|.?ed|.?ing|[^a-z].*)?$/;
 /** From this length an English cue is a stem: `diagnos` finds `diagnosed` and `diagnosis`. */
 const ENGLISH_STEM_LENGTH = 6;
+const LONG_KOREAN_CUE = 4;
 
 /** Compiles cues in the lexicon's notation into a function that finds them among words. */
 export function compileCues<Entry>(
   entries: Entry[],
   cuesOf: (entry: Entry) => string[],
 ): (words: string[]) => CueMatch<Entry>[] {
-  const formsByInitial = new Map<string, Form<Entry>[]>();
-  for (const entry of entries) {
-    for (const form of cuesOf(entry).flatMap((notation) => readCue(entry, notation))) {
-      const initial = form.letters.charAt(0);
-      if (!formsByInitial.get(initial)?.push(form)) formsByInitial.set(initial, [form]);
-    }
-  }
+  const forms = entries.flatMap((entry) => cuesOf(entry).flatMap((cue) => readCue(entry, cue)));
+  const formsByInitial = groupBy(forms, ({ letters }) => letters.charAt(0));
 
   return (words) => {
     const letters = words.join('');
@@ -54,6 +51,9 @@ export function compileCues<Entry>(
           if (!letters.startsWith(form.letters, start)) continue;
           if (!standsAsWord(form, words.slice(position), offset)) continue;
           const spans = found.get(form.cue) ?? new Map<number, Span>();
+          // One word cannot stand for two groups.
+          if ([...spans].some(([group, span]) => group !== form.group && span.end > start))
+            continue;
           found.set(
             form.cue,
             spans.set(form.group, {
@@ -108,6 +108,6 @@ function standsAsWord(
   }
   if (isVerb && !canFollowStem(ending)) return false;
   if (letters.length === 1) return startsWord && (isVerb || isParticleOrNothing(ending));
-  // Korean compounds freely, so a cue may start inside a word, but must then end in it too.
-  return startsWord || crossed === 0;
+  // Korean compounds freely, so a cue may start inside a word. A short one must then end in it too.
+  return startsWord || crossed === 0 || letters.length >= LONG_KOREAN_CUE;
 }

@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
-import { stripParticle } from '../../utils/korean';
-import { bigrams } from './words';
+import { stripParticle } from '../../../utils/korean';
+import { getOrAdd, groupBy } from '../../../utils/maps';
+import { bigrams } from '../words';
 
 /** Fitted to the heap that real policies take. */
 const BYTES_PER_LETTER = 14;
@@ -14,28 +15,19 @@ export interface BigramIndex {
 
 /** Character-bigram BM25 within Korean words. Riders repeat whole clauses, which are held once. */
 export function indexBigrams(texts: string[]): BigramIndex {
-  const positionsOf = new Map<string, number[]>();
-  texts.forEach((text, position) => {
-    if (!positionsOf.get(text)?.push(position)) positionsOf.set(text, [position]);
-  });
+  const positionsOf = groupBy(texts.keys(), (position) => texts[position] ?? '');
   const distinct = [...positionsOf.keys()];
   const positions = [...positionsOf.values()];
 
   // MiniSearch walks a radix tree one branch at a time. Hangul gives its root a thousand
   // branches, so bigrams go in under short codes of a few letters, which is several times faster.
   const codes = new Map<string, string>();
-  function encode(bigram: string): string {
-    const known = codes.get(bigram);
-    if (known) return known;
-    const code = `${codes.size.toString(8)}.`;
-    codes.set(bigram, code);
-    return code;
-  }
+  const nextCode = (): string => `${codes.size.toString(8)}.`;
 
   const search = new MiniSearch<{ id: number; text: string }>({
     fields: ['text'],
     tokenize: (text) => (text.match(/[0-9가-힣]+/g) ?? []).map(stripParticle).flatMap(bigrams),
-    processTerm: encode,
+    processTerm: (bigram) => getOrAdd(codes, bigram, nextCode),
     searchOptions: {
       tokenize: (query) => [...new Set(query.split(' ').flatMap(bigrams))],
       processTerm: (bigram) => codes.get(bigram),

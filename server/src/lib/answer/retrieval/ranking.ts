@@ -1,11 +1,11 @@
-import { restricts, type Entry } from './entries';
+import { restricts, type Entry } from '../document/entries';
+import { holding, type PolicyIndex } from '../document/policyIndex';
+import { isLoss, type Subject } from '../lexicon/notation';
+import { AMOUNT, DEFINITION, GRANT, isAboutCover, LIMIT } from '../lexicon/topics/cover';
+import { isAboutContract, type Reading } from '../question/reading';
 import { scoreNoun, scoreSubject, scoreTopic } from './evidence';
 import { scoreHandicaps } from './handicaps';
-import { isLoss, type Subject } from './lexicon/notation';
-import { AMOUNT, DEFINITION, GRANT, isAboutCover, LIMIT } from './lexicon/topics/cover';
 import { award, noPoints, pointsOf, type Points } from './points';
-import { holding, type PolicyIndex } from './policyIndex';
-import { isAboutContract, type Reading } from './question';
 import { grants } from './support';
 import { STANDING_HANDICAPS, WEIGHTS } from './weights';
 
@@ -46,8 +46,12 @@ function isOfUse({ effect }: Entry, score: number, best: number): boolean {
 }
 
 /** It asks whether or how much something is paid, as opposed to a detail of the cover. */
-export function asksIfPaid({ topics }: Reading): boolean {
-  return topics.every((topic) => [GRANT, AMOUNT, LIMIT].includes(topic));
+export function asksIfPaid({ topics, hints, subjects }: Reading): boolean {
+  return (
+    subjects.length + topics.length + hints.length > 0 &&
+    !hints.includes(DEFINITION) &&
+    topics.every((topic) => [GRANT, AMOUNT, LIMIT].includes(topic))
+  );
 }
 
 /** The subjects that set a question apart. Where it names no loss, its circumstances do. */
@@ -64,7 +68,7 @@ function scoreTopics(index: PolicyIndex, reading: Reading): Points {
     scoreTopic(points, index, topic, isAboutCover(topic) ? ofCover : 1);
   }
   for (const hint of reading.hints) {
-    // Nearly every question hints at a grant, which `scoreKinds` sees to.
+    // Nearly every question hints at a grant, which `scoreForm` sees to.
     if (hint === GRANT || (onContract && isAboutCover(hint))) continue;
     scoreTopic(points, index, hint, WEIGHTS.hint);
   }
@@ -88,6 +92,16 @@ function scoreOwnWords(points: Points, index: PolicyIndex, reading: Reading): vo
   const { words, nouns, subjects, topics } = reading;
   const counted = [...subjects, ...topics].flatMap(({ terms }) => terms);
   for (const noun of nouns) if (!counted.includes(noun)) scoreNoun(points, index, noun);
+
+  for (const clause of index.clauses.items) {
+    if (
+      clause.shortKey.length > 3 &&
+      reading.shortKey.includes(clause.shortKey) &&
+      !clause.topics.some(isAboutCover)
+    ) {
+      award(points.clauses, clause, WEIGHTS.wholeHeading);
+    }
+  }
 
   const levels = [
     ['entries', WEIGHTS.wordsInText],

@@ -1,9 +1,9 @@
-import type { Clause, Part } from './clauses';
-import type { Entry } from './entries';
-import { isLoss, type Subject, type Topic } from './lexicon/notation';
-import { isAboutCover, REDUCTION, WAITING } from './lexicon/topics/cover';
+import type { Clause, Part } from '../document/clauses';
+import { setsAside, type Entry } from '../document/entries';
+import { holding, type Level, type PolicyIndex } from '../document/policyIndex';
+import { isLoss, type Subject, type Topic } from '../lexicon/notation';
+import { isAboutCover, REDUCTION, WAITING } from '../lexicon/topics/cover';
 import { award, type Points } from './points';
-import { holding, type Level, type PolicyIndex } from './policyIndex';
 import { WEIGHTS } from './weights';
 
 /** What a term is worth, by where it was found. */
@@ -65,14 +65,19 @@ export function scoreSubject(
     { terms: subject.terms, worth: weight * own },
   ];
 
-  function mark<Item>(level: Level<Item>): Marks<Item> {
+  function mark<Item>(
+    level: Level<Item>,
+    isAside?: (item: Item, terms: string[]) => boolean,
+  ): Marks<Item> {
     const marks: Marks<Item> = new Map();
     for (const { terms, worth } of tiers) {
-      for (const item of holding(level, terms)) raise(marks, item, worth);
+      for (const item of holding(level, terms)) {
+        raise(marks, item, isAside?.(item, terms) ? worth * WEIGHTS.setAside : worth);
+      }
     }
     return marks;
   }
-  spread(points, mark(index.entries), mark(index.clauses), mark(index.parts));
+  spread(points, mark(index.entries, setsAside), mark(index.clauses), mark(index.parts));
 }
 
 /** For a noun as the question spells it. A long one is likely the policy's own term. */

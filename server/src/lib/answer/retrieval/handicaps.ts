@@ -1,8 +1,8 @@
-import type { Clause, Part } from './clauses';
-import { isLoss, type Subject } from './lexicon/notation';
+import type { Clause, Part } from '../document/clauses';
+import type { PolicyIndex } from '../document/policyIndex';
+import { isLoss, type Subject } from '../lexicon/notation';
+import type { Reading } from '../question/reading';
 import { award, type Points } from './points';
-import type { PolicyIndex } from './policyIndex';
-import type { Reading } from './question';
 import { WEIGHTS } from './weights';
 
 /** Where several passages say the same, the main contract's own rule is the one to cite. */
@@ -14,7 +14,9 @@ export function scoreHandicaps(points: Points, index: PolicyIndex, reading: Read
       (subject) => isLoss(subject) && !reading.subjects.includes(subject),
     );
     award(points.parts, rider, -WEIGHTS.rider - WEIGHTS.riderForMore * more.length);
-    if (!isNamed(rider, reading)) unnamed.add(rider);
+    if (isNamed(rider, reading)) continue;
+    unnamed.add(rider);
+    if (rider.isProcedural) award(points.parts, rider, -WEIGHTS.offMatter);
   }
 
   const asked = new Set([...reading.topics, ...reading.hints]);

@@ -1,8 +1,18 @@
-import type { Entry } from './entries';
-import type { Subject, Topic } from './lexicon/notation';
-import { AMOUNT, GRANT, isAboutCover } from './lexicon/topics/cover';
-import { holding, type PolicyIndex } from './policyIndex';
-import type { Reading } from './question';
+import type { Entry } from '../document/entries';
+import { holding, type PolicyIndex } from '../document/policyIndex';
+import type { Subject, Topic } from '../lexicon/notation';
+import {
+  AMOUNT,
+  DEFINITION,
+  EXCLUSION,
+  GRANT,
+  isAboutCover,
+  LIMIT,
+  PROOF,
+} from '../lexicon/topics/cover';
+import type { Reading } from '../question/reading';
+
+const LEAST_OWN_LETTERS = 6;
 
 /**
  * Whether the policy has anything to say to a question. Some passage always ranks first, so this
@@ -12,6 +22,7 @@ export function dealsWith(index: PolicyIndex, reading: Reading): boolean {
   const isNamed = (subject: Subject): boolean => names(index, subject);
   const losses = withRole(reading, 'cause', 'cost', 'outcome');
 
+  if (speaksItsWords(index, reading)) return true;
   if (!withRole(reading, 'outside').every(({ terms }) => mentions(index, terms))) return false;
   const isOnTopic =
     reading.soundsLikeInsurance || losses.some((loss) => loss.role === 'cost' || isNamed(loss));
@@ -26,12 +37,23 @@ export function dealsWith(index: PolicyIndex, reading: Reading): boolean {
   if (reading.hints.some((hint) => !isAboutCover(hint) && hasTopic(index, hint))) return true;
   const benefits = withRole(reading, 'benefit');
   if (benefits.length > 0) return benefits.every((benefit) => offers(index, benefit));
-  return holdsOwnNouns(index, reading);
+  return reading.topics.some(needsNoSubject) || holdsOwnNouns(index, reading);
 }
 
 /** Whether a rider's name or a sentence that grants a benefit holds one of the terms. */
 export function grants(index: PolicyIndex, terms: string[]): boolean {
   return mentions(index, terms, ({ effect }) => effect === 'grants');
+}
+
+/** The lexicon can misread, but a question in the words of one passage is about that passage. */
+function speaksItsWords(index: PolicyIndex, { nouns }: Reading): boolean {
+  const [first] = nouns;
+  if (!first || nouns.join('').length < LEAST_OWN_LETTERS) return false;
+  return index.entries
+    .findOnce(first)
+    .some(
+      ({ key, clause }) => clause.kind === 'article' && nouns.every((noun) => key.includes(noun)),
+    );
 }
 
 function dealsWithLosses(index: PolicyIndex, reading: Reading): boolean {
@@ -47,12 +69,18 @@ function dealsWithLosses(index: PolicyIndex, reading: Reading): boolean {
   const isGranted = losses.some(({ terms }) => grants(index, terms));
   return (
     (causes.length === 0 || causes.some(isTakenIn)) &&
-    withRole(reading, 'cost').every(isTakenIn) &&
+    // A scan that proves a diagnosis is not being claimed for.
+    (reading.topics.includes(PROOF) || withRole(reading, 'cost').every(isTakenIn)) &&
     withRole(reading, 'benefit', 'outcome').every(
       // People say 치료비 of any benefit.
       (benefit) => offers(index, benefit) || (isGranted && benefit.terms.includes('치료비')),
     )
   );
+}
+
+/** A waiting period holds for any illness, but an amount or a definition is always of something. */
+function needsNoSubject(topic: Topic): boolean {
+  return ![GRANT, EXCLUSION, AMOUNT, LIMIT, DEFINITION].includes(topic);
 }
 
 /** Where the lexicon knows no subject, half of the question's nouns have to be in the policy. */

@@ -1,9 +1,9 @@
 import type { Citation } from '@naranhi/core/lib/contract/policy';
-import { CELL_SEPARATOR } from '../ports/policyReader';
-import { withoutMarker } from './markers';
-import type { Passage } from './passages';
-import { keyOf, type Entry } from './entries';
-import { endsSentence, introducesList, isProviso, splitSentences } from './sentences';
+import { CELL_SEPARATOR } from '../../ports/policyReader';
+import { keyOf, type Entry } from '../document/entries';
+import { withoutMarker } from '../document/markers';
+import type { Passage } from '../document/passages';
+import { endsSentence, introducesList, isProviso, splitSentences } from '../document/sentences';
 
 export interface Quotation {
   /** One sentence, with the list or table rows that complete it. */
@@ -16,7 +16,10 @@ const LONG_SENTENCE = 140;
 const MAX_SENTENCE = 330;
 const MAX_LIST = 260;
 const MAX_ITEM = 130;
-export const OMISSION = '…';
+const OMISSION = '…';
+/** Where there is no room for a proviso, the reader still learns that there is one. */
+export const UNQUOTED_PROVISO = `다만, ${OMISSION}`;
+const CLOSING_PROVISO = /\.? (다만|단,|그러나).{30,}$/;
 const NAMING_ASIDE = /\s?\((이하[^()]{1,60}(\([^()]{0,20}\)[^()]{0,40})?|[^()]{0,60}참조\s?)\)/g;
 /** Lead-ins that add nothing to an item that is a sentence itself. */
 const IDLE_LEAD = /다음과 같습니다|^.{0,4}$/;
@@ -69,8 +72,8 @@ function leadsOf({ text, form, lead }: Passage): string[] {
 
 /** As many items as fit, from the first one that bears on the question if that comes late. */
 function listItems(items: Passage[], sought: string[]): string[] {
-  const lines = items.map(({ text, form, lead }) =>
-    shorten(form === 'row' ? readRow(text, lead) : withoutMarker(text), [], MAX_ITEM),
+  const lines = items.map(({ text }) =>
+    shorten(withoutMarker(text).replace(CLOSING_PROVISO, ` (${UNQUOTED_PROVISO})`), [], MAX_ITEM),
   );
   const shown = new Set([positionOfBest(lines, sought)]);
   let room = MAX_LIST;

@@ -1,9 +1,9 @@
-import type { Entry } from './entries';
+import type { Entry } from '../document/entries';
 
 /** What counts in ranking a passage. `npm run test:corpus` shows what a change does. */
 export const WEIGHTS = {
   // A topic, in points.
-  heading: 3,
+  heading: 2.6,
   coverHeading: 1.5,
   topicTerm: 1.2,
   topicPhrases: 2.5,
@@ -22,6 +22,7 @@ export const WEIGHTS = {
   // Shares of those points: by the term that was found, and by where it was found.
   related: 0.7,
   wideCover: 0.6,
+  setAside: 0.75,
   inRiderName: 1,
   inHeading: 0.8,
   inClause: 0.35,
@@ -34,19 +35,20 @@ export const WEIGHTS = {
   wordsInHeading: 0.05,
   wordsInRiderName: 0.08,
 
-  // Points for being the kind of passage that was asked for.
+  // Points for being what was asked for.
+  wholeHeading: 3.5,
   grant: 1,
   namedExclusion: 1.8,
   definition: 3,
   figure: 0.8,
 
   // Points taken off a clause.
-  rider: 0.5,
+  rider: 0.4,
   riderForMore: 0.3,
   repeatedInRider: 1.5,
   summary: 0.9,
   stockTable: 2.5,
-  offMatter: 1.2,
+  offMatter: 1,
 };
 
 /** Points taken off a passage. */

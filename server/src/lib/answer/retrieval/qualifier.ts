@@ -1,9 +1,9 @@
-import type { Entry } from './entries';
-import { EXCLUSION } from './lexicon/topics/cover';
-import { holding, type PolicyIndex } from './policyIndex';
-import type { Reading } from './question';
+import { setsAside, type Entry } from '../document/entries';
+import { holding, type PolicyIndex } from '../document/policyIndex';
+import { EXCLUSION } from '../lexicon/topics/cover';
+import type { Reading } from '../question/reading';
+import { squeeze } from '../words';
 import { particulars } from './ranking';
-import { squeeze } from './words';
 
 /** The words by which a waiting period refers to a grant: 암보장개시일, 일반암 진단비. */
 const BENEFIT_OR_START =
@@ -18,7 +18,11 @@ export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading):
   const names = particulars(reading)
     .map(({ terms }) => terms)
     .filter((terms) => !terms.some((term) => part.key.includes(term)));
-  const naming = new Set(holding(index.entries, names.flat()));
+  const naming = new Set(
+    names.flatMap((terms) =>
+      holding(index.entries, terms).filter((entry) => !setsAside(entry, terms)),
+    ),
+  );
   const links = (grant.passage.text.match(BENEFIT_OR_START) ?? []).map(squeeze);
 
   // Being paid nothing at first matters more than being paid half.

@@ -1,4 +1,7 @@
 import { firstPosition } from '@naranhi/core/utils/binarySearch';
+import { isParticleOrNothing } from '../../../utils/korean';
+import { getOrAdd } from '../../../utils/maps';
+import { splitWords } from '../words';
 
 /** Gives the items whose key holds a term, which must not be empty, in order. */
 export type TermFinder<Item> = (term: string) => Item[];
@@ -24,16 +27,15 @@ export function createTermFinder<Item extends { key: string }>(
   };
 }
 
-/** Without spaces, two letters often meet by chance: 사유가 발생 holds 가발. */
+/** One or two letters are often there by chance: 암 in 암벽, and 가발 in 사유가 발생. */
 function standsIn(text: string, term: string): boolean {
+  if (term.length === 1) {
+    return splitWords(text).some((word) => word[0] === term && isParticleOrNothing(word.slice(1)));
+  }
   return text.includes(term.toUpperCase()) || ` ${text}`.includes(` ${[...term].join(' ')}`);
 }
 
 export function remembering<Item>(find: TermFinder<Item>): TermFinder<Item> {
   const known = new Map<string, Item[]>();
-  return (term) => {
-    const found = known.get(term) ?? find(term);
-    known.set(term, found);
-    return found;
-  };
+  return (term) => getOrAdd(known, term, () => find(term));
 }

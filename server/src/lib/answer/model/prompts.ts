@@ -1,8 +1,8 @@
 import type { Language } from '@naranhi/core/lib/language';
 import { z } from 'zod';
-import type { Prompt } from '../ports/languageModel';
-import type { Finding } from './answers';
-import { MAX_CITATIONS } from './selection';
+import type { Prompt } from '../../ports/languageModel';
+import type { Finding } from '../answers';
+import { MAX_CITATIONS } from '../retrieval/selection';
 
 const restatementSchema = z.object({ restated: z.string().max(100) });
 const draftSchema = z.object({
