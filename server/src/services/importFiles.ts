@@ -39,6 +39,7 @@ export async function readFiles(
   const downloads: DatedDownload[] = [];
   for (const file of files) {
     const download = await readFile(file, collector, options);
+    showProgress(file.size);
     done += file.size;
     if (!download) continue;
     const asOf = options.asOf ?? dateInFileName(file.name);

@@ -1,4 +1,5 @@
 import { isAscii, isUtf8 } from 'node:buffer';
+import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
@@ -58,6 +59,21 @@ function cellValue(cell: string): unknown {
   return cell.startsWith('="') ? cell.replace(/^="([^"]*)"$/, '$1') : cell;
 }
 
+/** Not an async function, whose error `pipeline` can replace with its own AbortError. */
+function eachRecord(onRecord: (cells: string[]) => void): Writable {
+  return new Writable({
+    objectMode: true,
+    write(cells: string[], _encoding, done) {
+      try {
+        onRecord(cells);
+        done();
+      } catch (error) {
+        done(error as Error);
+      }
+    },
+  });
+}
+
 /** One of the catalog's tables as delimited text. */
 export const catalogCsv: CatalogFormat = {
   async read(file, sink, { encoding = 'UTF-8' }) {
@@ -67,7 +83,7 @@ export const catalogCsv: CatalogFormat = {
     const bytes = await file.bytes(HEAD_BYTES);
     const wholeLines = bytes.subarray(0, bytes.lastIndexOf('\n') + 1);
     if (!/^utf-?8$/i.test(encoding) && isUtf8(wholeLines) && !isAscii(wholeLines)) {
-      throw new FileError(file.label, 'is UTF-8 text; import it without --encoding');
+      throw new FileError(file.label, 'is UTF-8 text; save the others so too, and drop --encoding');
     }
     const head = iconv.decode(bytes, encoding);
     const layout = findLayout(file, head);
@@ -81,7 +97,7 @@ export const catalogCsv: CatalogFormat = {
     let row = 0;
     let lastRowIsShort = false;
     let endsWithLineBreak = false;
-    const onRecord = (cells: string[]): null => {
+    const onRecord = (cells: string[]): void => {
       const isData = row++ > header.rowIndex && cells.some((cell) => cell !== '');
       if (cells.some(isGarbled)) throw wrongEncoding(file, encoding, row);
       if (isData && cells.length > width) {
@@ -90,7 +106,6 @@ export const catalogCsv: CatalogFormat = {
       }
       lastRowIsShort = isData && cells.length > 1 && cells.length < width;
       takeRow(cells.map(cellValue));
-      return null;
     };
 
     try {
@@ -99,11 +114,16 @@ export const catalogCsv: CatalogFormat = {
         iconv.decodeStream(encoding).on('data', (text: string) => {
           endsWithLineBreak = /[\r\n]/.test(text.slice(-1));
         }),
-        parse({ ...CSV_OPTIONS, delimiter, on_record: onRecord }).resume(),
+        parse({ ...CSV_OPTIONS, delimiter }),
+        eachRecord(onRecord),
       );
     } catch (error) {
       if (!(error instanceof CsvError)) throw error;
-      throw new FileError(file.label, CSV_PROBLEMS[error.code] ?? error.message, row + 1);
+      throw new FileError(
+        file.label,
+        CSV_PROBLEMS[error.code] ?? error.message,
+        Number(error.records) + 1,
+      );
     }
     if (lastRowIsShort && !endsWithLineBreak) {
       throw new FileError(file.label, 'the file is cut off in this row', row);

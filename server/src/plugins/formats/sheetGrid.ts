@@ -48,7 +48,8 @@ export function readSheetGrid(file: string, bytes: Buffer): Grid | null {
 
   const sheet = firstSheet(file, bytes);
   const rows = sheet?.['!data'] ?? [];
-  if (rows.length > MAX_ROWS) throw new FileError(file, `it has over ${MAX_ROWS} rows.`);
+  // No download is this long, but an operator's sheet of premiums can be.
+  if (rows.length > MAX_ROWS) return null;
 
   const grid: Grid = Array.from(rows, (cells = []) =>
     Array.from(cells.slice(0, MAX_COLUMNS), (cell) => cleanCell(cell?.w ?? String(cell?.v ?? ''))),

@@ -64,7 +64,7 @@ export function tableCalled(name: string): TableName | undefined {
   return TABLE_NAMES.find((table) => [table, SHEET_NAMES[table]].includes(wordKey(name)));
 }
 
-/** The row that names most columns of one table. The sheet's or file's `name` settles a tie. */
+/** The row that names most columns of the table that the sheet or file is called, or else of any. */
 export function findHeader(rows: unknown[][], name: string): Header | undefined {
   const called = tableCalled(name);
   return rows
@@ -72,6 +72,6 @@ export function findHeader(rows: unknown[][], name: string): Header | undefined 
     .flatMap((cells, rowIndex) => TABLE_NAMES.map((table) => readHeader(table, cells, rowIndex)))
     .filter(({ known }) => known >= 2)
     .sort(
-      (a, b) => b.known - a.known || Number(b.table === called) - Number(a.table === called),
+      (a, b) => Number(b.table === called) - Number(a.table === called) || b.known - a.known,
     )[0];
 }
