@@ -15,9 +15,9 @@ test('what misleads a buyer is tagged', () => {
   expect(labels(product)).toEqual([
     '판매 중지',
     '10년 갱신 · 오를 수 있어요',
-    '암',
     '무·저해지',
     '간편심사',
+    '암',
   ]);
 });
 

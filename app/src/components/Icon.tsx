@@ -56,7 +56,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useColors, type ColorName } from '../lib/theme';
+import { useColors, useTextScale, type ColorName } from '../lib/theme';
 
 // Each icon is imported by its own path: Metro would bundle the whole set from the package root.
 const ICONS = {
@@ -120,6 +120,8 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
+const FULL_SIZE = 24;
+
 interface IconProps {
   name: IconName;
   size?: number;
@@ -131,9 +133,11 @@ interface IconProps {
 export function Icon({ name, size = 22, color = 'ink', filled }: IconProps): ReactElement {
   const Glyph = ICONS[name];
   const paint = useColors()[color];
+  // A small icon sits in a line of text, so it grows with the text, up to a full-size one.
+  const drawn = Math.max(size, Math.min(size * useTextScale(), FULL_SIZE));
   return (
     <View aria-hidden>
-      <Glyph size={size} color={paint} fill={filled ? paint : 'none'} strokeWidth={1.9} />
+      <Glyph size={drawn} color={paint} fill={filled ? paint : 'none'} strokeWidth={1.9} />
     </View>
   );
 }

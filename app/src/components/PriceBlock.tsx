@@ -2,7 +2,7 @@ import type { RenewalType } from '@naranhi/core/lib/catalog';
 import type { Price } from '@naranhi/core/lib/price';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatBasis, formatReference, formatWon } from '../lib/format';
 import { useLanguage } from '../lib/i18n';
 import { Text } from './Text';
@@ -10,6 +10,8 @@ import { Text } from './Text';
 interface PriceBlockProps {
   price: Price;
   renewalType: RenewalType | null;
+  /** No age and gender were given, so a missing premium is not an undisclosed one. */
+  forNobody?: boolean;
   size?: 'regular' | 'large';
 }
 
@@ -17,6 +19,7 @@ interface PriceBlockProps {
 export function PriceBlock({
   price,
   renewalType,
+  forNobody,
   size = 'regular',
 }: PriceBlockProps): ReactElement {
   const { t } = useTranslation();
@@ -26,12 +29,13 @@ export function PriceBlock({
 
   return (
     <View>
-      {monthlyPremiumKrw === null ? (
+      {monthlyPremiumKrw === null && !(forNobody && reference) && (
         <Text testID="premium" variant={large ? 'heading' : 'body'} weight="semibold" color="muted">
           {t('price.notDisclosed')}
         </Text>
-      ) : (
-        <View style={FIGURE}>
+      )}
+      {monthlyPremiumKrw !== null && (
+        <View style={styles.figure}>
           <Text color="muted">
             {t(renewalType === 'renewable' ? 'price.firstMonthly' : 'price.monthly')}{' '}
           </Text>
@@ -67,4 +71,6 @@ export function PriceBlock({
   );
 }
 
-const FIGURE = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' } as const;
+const styles = StyleSheet.create({
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+});

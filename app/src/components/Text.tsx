@@ -5,7 +5,14 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { useColors, useFont, type ColorName, type TextVariant, type Weight } from '../lib/theme';
+import {
+  TYPE,
+  useColors,
+  useFont,
+  type ColorName,
+  type TextVariant,
+  type Weight,
+} from '../lib/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -32,7 +39,7 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={TYPE[variant].maxScale}
       style={[font, WORD_WRAP, { color: colors[color], textAlign: align }, style]}
       {...rest}
     />

@@ -2,7 +2,7 @@ import { countCharacters } from '@naranhi/core/utils/text';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { makeStyles, radius, space, useColors, useFont } from '../lib/theme';
+import { makeStyles, radius, space, TYPE, useColors, useFont } from '../lib/theme';
 import { Field } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -47,11 +47,9 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const variant = large ? 'display' : 'subheading';
   // A line height would push the text off centre on iOS.
-  const { fontFamily, fontSize } = useFont(
-    large ? 'display' : 'subheading',
-    large ? 'semibold' : 'regular',
-  );
+  const { fontFamily, fontSize } = useFont(variant, large ? 'semibold' : 'regular');
   const [focused, setFocused] = useState(false);
   const counter = maxCharacters
     ? { used: countCharacters(input.value), max: maxCharacters }
@@ -76,7 +74,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color="muted" />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={TYPE[variant].maxScale}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           onFocus={(event) => {

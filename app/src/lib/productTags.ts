@@ -67,11 +67,11 @@ export function productTags(
   if (product.saleStatus === 'discontinued') add(t('terms.saleStatus.discontinued'), 'danger');
   if (product.renewalType === 'renewable') add(t('terms.mayRise', { renewal }), 'caution');
   else add(renewal);
-  for (const label of coverageLabels(product, wanted, language)) add(label);
   if (refundType === 'lowSurrender' || refundType === 'maturity')
     add(t(`terms.refund.${refundType}`));
   if (underwritingType && underwritingType !== 'standard')
     add(t(`terms.underwriting.${underwritingType}`));
+  for (const label of coverageLabels(product, wanted, language)) add(label);
   if (product.minAge === null || product.maxAge === null) add(t('terms.entryAgeUnknown'));
   return tags;
 }

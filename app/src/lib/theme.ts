@@ -61,13 +61,14 @@ export const FONTS = {
 } as const;
 export type Weight = keyof typeof FONTS;
 
-const TYPE = {
-  display: { size: 26, line: 34, weight: 'bold' },
-  title: { size: 20, line: 28, weight: 'bold' },
-  heading: { size: 18, line: 26, weight: 'bold' },
-  subheading: { size: 16, line: 23, weight: 'semibold' },
-  body: { size: 15, line: 22, weight: 'regular' },
-  caption: { size: 13, line: 19, weight: 'regular' },
+// Text grows to 200%. Titles grow less, as the system's own do, and still stay the largest.
+export const TYPE = {
+  display: { size: 26, line: 34, weight: 'bold', maxScale: 1.4 },
+  title: { size: 20, line: 28, weight: 'bold', maxScale: 1.7 },
+  heading: { size: 18, line: 26, weight: 'bold', maxScale: 1.8 },
+  subheading: { size: 16, line: 23, weight: 'semibold', maxScale: 2 },
+  body: { size: 15, line: 22, weight: 'regular', maxScale: 2 },
+  caption: { size: 13, line: 19, weight: 'regular', maxScale: 2 },
 } as const;
 export type TextVariant = keyof typeof TYPE;
 
@@ -75,8 +76,8 @@ export type TextVariant = keyof typeof TYPE;
 export const TextScaleContext = createContext(1);
 
 export function useFont(variant: TextVariant, weight?: Weight): TextStyle {
-  const scale = useContext(TextScaleContext);
   const type = TYPE[variant];
+  const scale = Math.min(useContext(TextScaleContext), type.maxScale);
   return {
     fontFamily: FONTS[weight ?? type.weight],
     fontSize: type.size * scale,
@@ -86,7 +87,8 @@ export function useFont(variant: TextVariant, weight?: Weight): TextStyle {
 
 /** How much larger than designed the text is drawn. */
 export function useTextScale(): number {
-  return useContext(TextScaleContext) * useWindowDimensions().fontScale;
+  const asked = useContext(TextScaleContext) * useWindowDimensions().fontScale;
+  return Math.min(asked, TYPE.body.maxScale);
 }
 
 /** True when things that sit side by side should stack instead. */

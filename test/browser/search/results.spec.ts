@@ -128,7 +128,8 @@ test('a policy one already owns is offered by name, or found by name alone', asy
   const owned = page.getByTestId(`open:${SHOWCASE.discontinued}`);
   await field(page, '검색어').fill(await nameOf(page, SHOWCASE.discontinued));
   await showResults(page);
-  await expect(owned).toBeVisible();
+  await expect(owned).toContainText('기준은 월');
+  await expect(owned).not.toContainText('보험료 미공시');
   await button(page, '뒤로').click();
 
   await search(page, 99);

@@ -3,7 +3,10 @@ import { expect, test, type Page } from '@playwright/test';
 
 /** Saves a screenshot, and checks for text off the edge, small targets and serious axe findings. */
 export async function expectSoundScreen(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));

@@ -25,7 +25,7 @@ export const onboarding = defineCopy({
     start: '시작하기',
   },
   en: {
-    title: 'Every policy that matches, side by side',
+    title: 'Every policy that matches,\nside by side',
     subtitle: 'Korean insurance products, just as insurers disclose them.',
     noRanking: {
       title: 'No ranking or recommendations',

@@ -49,7 +49,7 @@ export const search = defineCopy({
     showCount: '결과 보기 · {{count, number}}개',
   },
   en: {
-    title: 'Search your way',
+    title: 'Find insurance',
     subtitle: 'Every disclosed product that fits your criteria',
     sampleSubtitle: 'Fictional sample products that fit your criteria',
     reset: 'Reset criteria',

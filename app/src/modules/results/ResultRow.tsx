@@ -46,7 +46,7 @@ export function ResultRow({ item, query }: ResultRowProps): ReactElement {
           </Text>
           <Text variant="subheading">{item.name}</Text>
         </View>
-        <PriceBlock price={item} renewalType={item.renewalType} />
+        <PriceBlock price={item} renewalType={item.renewalType} forNobody={!priceFor} />
         <ProductTags product={item} wanted={query.coverageTypes} />
       </Touchable>
       <View style={styles.save}>

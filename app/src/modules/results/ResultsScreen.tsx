@@ -39,8 +39,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
         />
       }
     >
-      <AdSlot />
-      {!online && <OfflineBanner style={styles.offline} />}
+      {online ? <AdSlot /> : <OfflineBanner style={styles.offline} />}
       {query && <ResultList query={query} isLookup={!!lookup} onEdit={edit} />}
     </Screen>
   );

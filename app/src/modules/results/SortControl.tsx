@@ -54,6 +54,12 @@ export function SortControl(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
   label: { flexShrink: 1 },
 });
