@@ -20,7 +20,7 @@ export function NoPolicy({ product, problem, device }: NoPolicyProps): ReactElem
     <EmptyState
       icon="file-text"
       title={t('policy.unavailable')}
-      message={t('policy.questionsOff', { reason: t(`policy.problem.${problem}`) })}
+      message={t(`policy.problem.${problem}`)}
       action={{
         label: t(policyDocUrl ? 'policy.openSite' : 'product.actions.official'),
         icon: 'external-link',

@@ -54,7 +54,7 @@ function coverageCell(entry: CoverageEntry, label: string, language: Language): 
       return [
         {
           text: t('compare.named'),
-          caption: joinFacts([entry.optional && rider, t('product.coverage.noAmount')]),
+          caption: joinFacts([entry.optional && rider, t('compare.noOwnAmount')]),
         },
       ];
     case 'items': {

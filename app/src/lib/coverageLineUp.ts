@@ -1,7 +1,8 @@
 import type { CoverageItem, ProductDetail } from '@naranhi/core/lib/catalog';
 import {
-  COVERAGE_TYPES,
+  CATEGORIES,
   isCategory,
+  specificsOf,
   typesSatisfying,
   type CoverageType,
 } from '@naranhi/core/lib/taxonomy';
@@ -44,7 +45,7 @@ function entryOf(detail: ProductDetail, type: CoverageType | null): CoverageEntr
 
 /** Every coverage that any of the products discloses, in the taxonomy's order. */
 export function lineUpCoverages(details: readonly ProductDetail[]): CoverageLine[] {
-  return [...COVERAGE_TYPES, null]
+  return [...CATEGORIES.flatMap((category) => [...specificsOf(category), category]), null]
     .map((type) => ({ type, entries: details.map((detail) => entryOf(detail, type)) }))
     .filter(({ entries }) => entries.some(({ kind }) => kind === 'items' || kind === 'named'));
 }

@@ -23,6 +23,7 @@ export const compare = defineCopy({
     totalUnknown: '계산할 수 없어요',
     within: '{{coverage}}에 포함',
     named: '보장 항목에 있음',
+    noOwnAmount: '따로 적힌 금액 없음',
     seeSpecifics: '항목별로 공시',
     details: '{{coverage}} 자세히 보기',
     basis: {
@@ -59,10 +60,11 @@ export const compare = defineCopy({
     totalUnknown: "Can't be worked out",
     within: 'Part of: {{coverage}}',
     named: 'Listed',
+    noOwnAmount: 'No separate amount',
     seeSpecifics: 'Disclosed by item',
     details: 'Details: {{coverage}}',
     basis: {
-      differs: "These differ in {{list}}, so premiums alone don't compare.",
+      differs: 'These premiums are not like for like. What differs: {{list}}.',
       unknown: "Not every premium's basis is disclosed, so they may not compare like for like.",
       sumInsured: 'sum insured',
       term: 'term',

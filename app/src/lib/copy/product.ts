@@ -50,8 +50,8 @@ export const product = defineCopy({
     },
     coverage: {
       title: '보장 내용',
-      riders: '특약',
-      rider: '선택 특약',
+      riders: '더할 수 있는 특약',
+      rider: '특약',
       ridersNote: '계약에 넣어야 보장받아요.',
       ridersExtra: '계약에 넣어야 보장받고, 위 보험료에는 들어 있지 않아요.',
       noAmount: '금액 미공시',
@@ -113,7 +113,7 @@ export const product = defineCopy({
       showFor: 'Show for {{person}}',
     },
     premium: {
-      of: 'Example premium · {{person}}',
+      of: '{{person}} · example premium',
       anyone: 'Example premium',
       needsPerson: 'The premium depends on age and gender.',
       total: 'Total over {{count}} years',
@@ -137,8 +137,8 @@ export const product = defineCopy({
     },
     coverage: {
       title: 'Coverage',
-      riders: 'Riders',
-      rider: 'Optional rider',
+      riders: 'Optional riders',
+      rider: 'Rider',
       ridersNote: 'They pay only if added to the contract.',
       ridersExtra: 'They pay only if added to the contract, and are not in the premium above.',
       noAmount: 'Amount not disclosed',

@@ -29,7 +29,7 @@ export function BenefitsSheet({ row, products, onClose }: BenefitsSheetProps): R
             </View>
             <View style={styles.benefits}>
               {items.map((item, index) => (
-                <BenefitRow key={index} item={item} />
+                <BenefitRow key={index} item={item} markRider />
               ))}
               {items.length === 0 && (
                 <Text color="muted" style={styles.none}>

@@ -22,7 +22,7 @@ export function Columns({ children }: { children: ReactNode[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   stack: { gap: 6 },
   fill: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ComparisonRow } from '../../lib/comparison';
 import { makeStyles, space } from '../../lib/theme';
+import { distinctName } from '../../utils/distinctName';
 import { BenefitsSheet } from './BenefitsSheet';
 import { Columns } from './Columns';
 import { ProductName } from './ProductName';
@@ -31,6 +32,7 @@ export function ComparisonTable({
 }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const names = products.map((product) => product.name);
   const namesEnd = useRef(Infinity);
   const [pinned, setPinned] = useState(false);
   const [opened, setOpened] = useState<ComparisonRow | null>(null);
@@ -67,7 +69,12 @@ export function ComparisonTable({
         <View aria-hidden style={styles.pinned}>
           <Columns>
             {products.map((product) => (
-              <ProductName key={product.id} product={product} small shortened />
+              <ProductName
+                key={product.id}
+                product={product}
+                small
+                shortName={distinctName(product.name, names)}
+              />
             ))}
           </Columns>
         </View>

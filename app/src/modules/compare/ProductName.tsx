@@ -10,11 +10,13 @@ import { useLargeText } from '../../lib/theme';
 interface ProductNameProps {
   product: Product;
   small?: boolean;
-  shortened?: boolean;
+  /** Takes the name's place, and is cut to fit. */
+  shortName?: string;
 }
 
-export function ProductName({ product, small, shortened }: ProductNameProps): ReactElement {
+export function ProductName({ product, small, shortName }: ProductNameProps): ReactElement {
   const { t } = useTranslation();
+  const shortened = shortName !== undefined;
   const oneLine = useLargeText() && shortened;
   const nameLines = oneLine ? 1 : 2;
   return (
@@ -29,7 +31,7 @@ export function ProductName({ product, small, shortened }: ProductNameProps): Re
         weight="semibold"
         numberOfLines={shortened ? nameLines : undefined}
       >
-        {product.name}
+        {shortName ?? product.name}
       </Text>
       {product.saleStatus === 'discontinued' && !shortened && (
         <TagRow>

@@ -11,8 +11,8 @@ import { makeStyles, useLargeText } from '../../lib/theme';
 import { Columns } from './Columns';
 
 const SIZES = {
-  wide: { figure: 'title', text: 'body' },
-  narrow: { figure: 'subheading', text: 'caption' },
+  wide: { figure: 'title', text: 'body', weight: 'regular' },
+  narrow: { figure: 'subheading', text: 'caption', weight: 'semibold' },
 } as const;
 
 interface StatementProps {
@@ -22,6 +22,7 @@ interface StatementProps {
 
 function StatementView({ statement: { text, caption, muted }, row }: StatementProps): ReactElement {
   const sizes = SIZES[useLargeText() || row.cells.length < 3 ? 'wide' : 'narrow'];
+  const weight = muted ? 'regular' : sizes.weight;
   const isFigure = row.isPremium && !muted;
   // A benefit's prose is cut short here, and whole in the sheet that its row opens.
   const clamped = row.benefits !== undefined;
@@ -29,7 +30,7 @@ function StatementView({ statement: { text, caption, muted }, row }: StatementPr
     <View>
       <Text
         variant={isFigure ? sizes.figure : sizes.text}
-        weight={isFigure ? 'bold' : 'regular'}
+        weight={isFigure ? 'bold' : weight}
         color={muted ? 'muted' : 'ink'}
         numberOfLines={clamped ? 5 : undefined}
       >

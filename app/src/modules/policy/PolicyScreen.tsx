@@ -1,7 +1,7 @@
 import type { PolicyState, Product } from '@naranhi/core/lib/catalog';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Header } from '../../components/Header';
 import { NoPolicy } from '../../components/NoPolicy';
 import { ProductFailure } from '../../components/ProductFailure';
@@ -17,6 +17,12 @@ import { PolicyDocument } from './PolicyDocument';
 
 const VIEWS = ['document', 'clauses'] as const;
 type PolicyView = (typeof VIEWS)[number];
+
+// In a browser, the Tab key still reaches what is merely transparent.
+const HIDDEN = Platform.select<ViewStyle>({
+  web: { visibility: 'hidden' } as ViewStyle,
+  default: { opacity: 0, pointerEvents: 'none' },
+});
 
 export function PolicyScreen({ route }: RootScreenProps<'Policy'>): ReactElement {
   const { t } = useTranslation();
@@ -109,10 +115,7 @@ function Pane({ active, children }: { active: boolean; children: ReactNode }): R
   if (active && !shown) setShown(true);
   return (
     shown && (
-      <View
-        aria-hidden={!active}
-        style={[StyleSheet.absoluteFill, active ? styles.front : styles.hidden]}
-      >
+      <View aria-hidden={!active} style={[StyleSheet.absoluteFill, !active && HIDDEN]}>
         {children}
       </View>
     )
@@ -122,6 +125,4 @@ function Pane({ active, children }: { active: boolean; children: ReactNode }): R
 const styles = StyleSheet.create({
   switcher: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   fill: { flex: 1 },
-  front: { zIndex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -109,6 +109,6 @@ const useStyles = makeStyles((colors) => ({
   row: { paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: radius.sm },
   inline: { flexDirection: 'row', gap: space.xs },
   own: { backgroundColor: colors.accentFill },
-  age: { flex: 1 },
-  cell: { flex: 1.9 },
+  age: { width: '19%' },
+  cell: { flex: 1 },
 }));

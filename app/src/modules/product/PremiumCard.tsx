@@ -31,6 +31,7 @@ export function PremiumCard(props: PremiumCardProps): ReactElement {
   const [asking, setAsking] = useState(false);
   const person = personOf(request);
   const periods = quotedPeriods(detail, request);
+  const figure = <PriceBlock price={price} renewalType={detail.product.renewalType} size="large" />;
 
   return (
     <View>
@@ -51,7 +52,7 @@ export function PremiumCard(props: PremiumCardProps): ReactElement {
               <Icon name="chevron-down" size={16} color="accent" />
             </Touchable>
           </View>
-          <PriceBlock price={price} renewalType={detail.product.renewalType} size="large" />
+          {figure}
           <Outlook {...props} person={person} />
         </View>
       ) : (
@@ -59,14 +60,20 @@ export function PremiumCard(props: PremiumCardProps): ReactElement {
           <Text variant="caption" color="muted">
             {t('product.premium.anyone')}
           </Text>
-          <Text>{t('product.premium.needsPerson')}</Text>
-          <Button
-            variant="plain"
-            size="small"
-            label={t('product.person.choose')}
-            onPress={() => setAsking(true)}
-            style={styles.button}
-          />
+          {detail.premiums.length === 0 ? (
+            figure
+          ) : (
+            <>
+              <Text>{t('product.premium.needsPerson')}</Text>
+              <Button
+                variant="plain"
+                size="small"
+                label={t('product.person.choose')}
+                onPress={() => setAsking(true)}
+                style={styles.button}
+              />
+            </>
+          )}
         </View>
       )}
       {periods.length > 1 && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { Text } from '../../components/Text';
-import { formatAmount } from '../../lib/format';
+import { formatAmount, formatWon } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import type { Person } from '../../lib/person';
 import { amountTicks, layOutChart } from '../../lib/premiumChart';
@@ -86,9 +86,10 @@ function Plot({
   const { t } = useTranslation();
   const language = useLanguage();
   const colors = useColors();
-  const longestLabel = Math.max(
-    ...amountTicks(points).map((won) => formatAmount(won, language).length),
-  );
+  const ticks = amountTicks(points);
+  // 1만원 beside 15,000원 would read as two units.
+  const formatTick = ticks.every((won) => won % 10_000 === 0) ? formatAmount : formatWon;
+  const longestLabel = Math.max(...ticks.map((won) => formatTick(won, language).length));
   const axis = longestLabel * fontSize * CHARACTER_WIDTH + space.md;
   const area = {
     left: axis + space.sm,
@@ -108,7 +109,7 @@ function Plot({
         <G key={amountKrw}>
           <Line x1={axis} x2={width} y1={y} y2={y} stroke={colors.line} />
           <SvgText x={0} y={y + fontSize / 3} {...label}>
-            {amountKrw === 0 ? '0' : formatAmount(amountKrw, language)}
+            {amountKrw === 0 ? '0' : formatTick(amountKrw, language)}
           </SvgText>
         </G>
       ))}

@@ -17,36 +17,46 @@ export function ProductActions({ product }: { product: Product }): ReactElement 
   const { id: productId, policy } = product;
   const readable = policy.status === 'ready';
 
+  const official = (
+    <Button
+      variant={readable ? 'secondary' : 'primary'}
+      label={t('product.actions.official')}
+      onPress={() => openPage(product.disclosureUrl)}
+      style={styles.button}
+    />
+  );
+  const read = (readable || product.policyDocUrl !== null) && (
+    <Button
+      variant="secondary"
+      label={t('product.actions.policy')}
+      onPress={() => navigation.navigate('Policy', { productId })}
+      style={styles.button}
+    />
+  );
+  const ask = (
+    <Button
+      variant={readable ? 'primary' : 'secondary'}
+      label={t('product.actions.ask')}
+      disabled={!readable}
+      onPress={() => navigation.navigate('Questions', { productId })}
+      style={styles.button}
+    />
+  );
+
+  // The first two buttons always share a line. A third takes its own where the words are long.
   return (
     <View style={styles.group}>
       {policy.status !== 'ready' && (
         <Text variant="caption" color="muted">
-          {t('policy.questionsOff', { reason: t(`policy.problem.${policy.status}`) })}
+          {t(`policy.problem.${policy.status}`)}
         </Text>
       )}
       <View style={[styles.group, !stacked && styles.wrapping]}>
         <View style={[styles.group, !stacked && styles.pair]}>
-          <Button
-            variant={readable ? 'secondary' : 'primary'}
-            label={t('product.actions.official')}
-            onPress={() => openPage(product.disclosureUrl)}
-            style={styles.button}
-          />
-          <Button
-            variant="secondary"
-            label={t('product.actions.policy')}
-            disabled={!readable && !product.policyDocUrl}
-            onPress={() => navigation.navigate('Policy', { productId })}
-            style={styles.button}
-          />
+          {official}
+          {read || ask}
         </View>
-        <Button
-          variant={readable ? 'primary' : 'secondary'}
-          label={t('product.actions.ask')}
-          disabled={!readable}
-          onPress={() => navigation.navigate('Questions', { productId })}
-          style={styles.button}
-        />
+        {read && ask}
       </View>
     </View>
   );

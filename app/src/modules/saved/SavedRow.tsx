@@ -18,20 +18,22 @@ import { useRootNavigation } from '../../lib/routes';
 import type { SavedProduct } from '../../lib/savedProduct';
 import { makeStyles, space } from '../../lib/theme';
 import { useServices } from '../../services/context';
+import type { News } from './useSavedChanges';
 
 /** How far a row must be dragged to be deleted. */
 const SWIPE_DISTANCE = 96;
 
 interface SavedRowProps {
   saved: SavedProduct;
-  changes: string[];
+  news: News | undefined;
   picked: boolean;
   canPick: boolean;
   onPick: () => void;
 }
 
-export function SavedRow({ saved, changes, picked, canPick, onPick }: SavedRowProps): ReactElement {
+export function SavedRow({ saved, news, picked, canPick, onPick }: SavedRowProps): ReactElement {
   const { productId, priceFor, snapshot } = saved;
+  const { changes = [], saleStatus = snapshot.saleStatus } = news ?? {};
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
@@ -75,7 +77,7 @@ export function SavedRow({ saved, changes, picked, canPick, onPick }: SavedRowPr
               <CheckMark role="checkbox" selected={picked} />
             </Touchable>
             <Touchable onPress={open} style={styles.body}>
-              <Snapshot saved={saved} />
+              <Snapshot saved={{ ...saved, snapshot: { ...snapshot, saleStatus } }} />
               {changes.length > 0 && (
                 <Notice
                   tone="caution"

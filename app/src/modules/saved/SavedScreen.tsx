@@ -21,7 +21,7 @@ export function SavedScreen(): ReactElement {
   const navigation = useRootNavigation();
   const online = useOnline();
   const products = useSavedProducts();
-  const { changes, failed, retry } = useSavedChanges(products);
+  const { news, failed, retry } = useSavedChanges(products);
   const [ticked, setTicked] = useState<string[]>([]);
   const picked = ticked.filter((id) => products.some(({ productId }) => productId === id));
 
@@ -80,7 +80,7 @@ export function SavedScreen(): ReactElement {
           return (
             <SavedRow
               saved={item}
-              changes={changes[index] ?? []}
+              news={news[index]}
               picked={isPicked}
               canPick={isPicked || picked.length < MAX_COMPARED}
               onPick={() => setTicked(toggle(picked, item.productId))}

@@ -1,3 +1,4 @@
+import type { SaleStatus } from '@naranhi/core/lib/catalog';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,15 @@ import type { SavedProduct } from '../../lib/savedProduct';
 import { useServices } from '../../services/context';
 import { useProducts } from '../../services/products';
 
+/** What the server says of a saved product today. */
+export interface News {
+  changes: string[];
+  saleStatus?: SaleStatus;
+}
+
 interface SavedChanges {
-  /** For each product in turn, what the server now says differently. */
-  changes: string[][];
+  /** For each product in turn, once it has been checked. */
+  news: (News | undefined)[];
   /** Some could not be checked. */
   failed: boolean;
   retry(): void;
@@ -39,10 +46,12 @@ export function useSavedChanges(entries: readonly SavedProduct[]): SavedChanges 
   );
 
   return {
-    changes: entries.map((entry, index) => {
+    news: entries.map((entry, index) => {
       const { detail, isCurrent, failure } = states[index] ?? {};
-      if (failure === 'notFound') return [t('product.gone.message')];
-      return detail && isCurrent ? changesSinceSaving(entry, detail, language) : [];
+      if (failure === 'notFound') return { changes: [t('product.gone.message')] };
+      if (!detail || !isCurrent) return undefined;
+      const { saleStatus } = detail.product;
+      return { changes: changesSinceSaving(entry, detail, language), saleStatus };
     }),
     failed: unchecked.length > 0,
     retry: () => unchecked.forEach((state) => state.retry()),
