@@ -2,7 +2,7 @@ import { list } from './notation';
 
 /** Cues of a request for an opinion on a product, which the app never gives. */
 export const ADVICE_CUES = list(`
-  보험/상품/특약/가입/이거/플랜/어떤 거/어떤 걸/뭐/하나만 + 추천, 추천하나, 추천하세요, 추천하시, 가성비, 호구, 들 만한, 들 만해, 가입할 만, 살 만한, 너라면, 당신이라면, 어떻게 생각
+  보험/상품/특약/가입/이거/플랜/어떤 거/어떤 걸/뭐/하나만 + 추천해/추천 좀/추천할/추천 부탁, 보험 추천, 상품 추천, 추천해요, 추천하나, 추천하세요, 추천하시, 가성비, 호구, 들 만한, 들 만해, 가입할 만, 살 만한, 너라면, 당신이라면, 어떻게 생각
   가입할까, 들까, 들까요, 살까요, 해지할까, 해약할까, 깰까, 갈아탈까, 유지할까, 말까, 말지
   가입하는 게/드는 게/들어 두는 게/해지하는 게/깨는 게/유지하는 게/갈아타는 게/바꾸는 게/넣는 게/빼는 게 + 좋-/낫-/나을/나은/나아/맞-/유리/이득
   가입하는 것이/해지하는 것이/유지하는 것이 + 좋-/낫-/나을/유리
@@ -13,7 +13,7 @@ export const ADVICE_CUES = list(`
   보험보다/상품보다/거보다/것보다/적금보다/저축보다/실비보다/중에 뭐/중에 어/중 뭐/중 어/어느 게/어떤 게/뭐가/어디가/어느 쪽/어떤 보험/어느 보험/무슨 보험/어떤 상품 + 좋아/좋은가/좋나/좋을까/낫-/나아/나은/나을/유리한가/유리해/이득
   저한테/나한테/저에게/나에게/제게/내게 + 맞는/맞을까/맞나/적합/필요할까/좋을까, 비싼 편, 싼 편, 저렴한 편, 적당한가
   should i + buy/get this/sign up/join/purchase/choose/pick/switch/keep this/keep it/cancel this/cancel it/cancel my/take this/go with/enrol
-  recommend, worth it, worth buying, worth the, good deal, good value, value for money, rip off, overpriced
+  you recommend, recommend me, recommend a, recommend this, it recommended, recommendation, worth it, worth buying, worth the, good deal, good value, value for money, rip off, overpriced
   better than, which is better, which one is better, is it better, the best, right for me, good for me, suit me, suitable for me
   good policy, good insurance, good product, good plan, good choice, good idea, policy good, insurance good, any good, your opinion, do you think, your advice`);
 

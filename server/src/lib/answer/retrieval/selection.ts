@@ -31,7 +31,7 @@ const SAME_WORDING = 0.75;
 export function choose(index: PolicyIndex, reading: Reading, hits: Hit[]): Choice[] {
   const best = bestOf(hits, reading);
   if (!best) return [];
-  const chosen: Choice[] = [{ entry: best.entry, isQuoted: true }];
+  const chosen: Choice[] = [{ entry: wholeListOr(best, hits), isQuoted: true }];
   const rivals = scoringAtLeast(hits, best.score * RIVAL_SHARE);
   const further = scoringAtLeast(hits, best.score * FURTHER_SHARE);
 
@@ -76,6 +76,14 @@ function bestOf(hits: Hit[], { subjects }: Reading): Hit | undefined {
       ({ entry }) => entry.clause.part.name === MAIN_CONTRACT && repeats(first.entry, entry),
     ) ?? first
   );
+}
+
+/** One of a claim's documents is no answer, unless the question singles it out. */
+function wholeListOr({ entry, onSubject }: Hit, hits: Hit[]): Entry {
+  const { form, lead, text, page } = entry.passage;
+  if (form !== 'item' || entry.effect || lead?.page !== page || text.includes('니다')) return entry;
+  const list = hits.find((hit) => hit.entry.passage === lead);
+  return list && list.onSubject >= onSubject ? list.entry : entry;
 }
 
 function scoringAtLeast(hits: Hit[], least: number): Entry[] {

@@ -78,7 +78,7 @@ export const PROOF = topic({
   heading: /진단확정/,
   terms: '진단확정',
   cues: `확진, 진단 + 어떻게/누가/어디서/어떤 검사/무슨 검사/인정/기준/방법, 조직검사 + 꼭/없이/해야/필요
-      diagnos + confirm/how is/how must/how does/proof/who can/who must/test
+      biopsy, diagnos + confirm/how is/how must/how does/proof/who can/who must/test
       조직검사 + 안 하-/못 하-, 의사 + 소견만/말만`,
   phrases: '진단확정은, 진단은, 전문의, 내려져야, 내려야, 현미경 소견',
 });
