@@ -111,6 +111,11 @@ test('figures drawn as one cell go to the rows they stand beside', () => {
   expect(texts(sheet(...drawn))).toEqual([`${names[0]} | 5\n${names[1]} | 40\n${names[2]} | 15`]);
 });
 
+test('row numbers drawn as one cell go to their rows', () => {
+  const drawn = [column(['1', '2', '3']), column(['발목', '무릎', '어깨'], { left: 200 })];
+  expect(texts(sheet(...drawn))).toEqual(['1 | 발목\n2 | 무릎\n3 | 어깨']);
+});
+
 test('two figures on two lines never become one', () => {
   const drawn = [line('지급률', 50, 138), column(['80', '45'], { left: 450 })];
   expect(texts(sheet(...drawn))).toEqual(['지급률 | 80 45']);

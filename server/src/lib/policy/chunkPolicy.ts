@@ -1,5 +1,5 @@
 import type { PolicyChunk } from '../ports/policyReader';
-import { withoutContents } from './contents';
+import { onlyPointsToArticles, withoutContents } from './contents';
 import { measureBody } from './geometry';
 import { isDivisionTitle } from './headings';
 import { outline } from './outline';
@@ -21,6 +21,7 @@ export function chunkPolicy(pages: PageText[]): PolicyChunk[] {
     if (lead) own.unshift({ ...paragraphs[start]!, text: lead });
     // 제2관 and the like head the articles that follow.
     while (own.length && isDivisionTitle(own.at(-1)!.text)) own.pop();
+    if (kind === 'summary' && onlyPointsToArticles(own)) return;
     const clause = (chunks.at(-1)?.clause ?? 0) + 1;
     for (const piece of splitByPage(own)) chunks.push({ clause, kind, part, heading, ...piece });
   });

@@ -37,6 +37,17 @@ export function withoutContents(paragraphs: Paragraph[]): Paragraph[] {
   });
 }
 
+/** A guide's topic that says nothing but which articles to read is an index entry too. */
+export function onlyPointsToArticles(paragraphs: Paragraph[]): boolean {
+  return (
+    paragraphs.some(({ text }) => /제\d+조/.test(text)) &&
+    paragraphs.every(
+      ({ text }) => !holdsSentence(text) && (text.length < 12 || /제\d+조|····/.test(text)),
+    ) &&
+    !paragraphs.some(({ text }) => /\d만?원|%/.test(text))
+  );
+}
+
 function isContents(entries: string[], lineCount: number): boolean {
   if (entries.length * 2 <= lineCount) return false;
   if (entries.some((text) => CONTENTS_TITLE.test(text)))

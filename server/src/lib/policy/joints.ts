@@ -51,6 +51,7 @@ export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
   if (lower.bulleted || !isSameSize(upper, lower) || endsWithLeader(upper.text)) return false;
   const isFull = fills(upper, edge);
   // The last syllable of 합니다. looks like the third item of a list.
+  if (lower.text === '다.') return true;
   if (/[니한된있없같는본]$/.test(upper.text) && /^다[.)\]]/.test(lower.text)) return true;
   if (startsItem(lower.text))
     return isFull && hasOpenBracket(upper.text) && /^\d+\)/.test(lower.text);

@@ -19,7 +19,8 @@ export type Pdfium = Functions & { heap: Heap };
 
 export async function loadPdfium(): Promise<Pdfium> {
   const path = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
-  const library = await init({ wasmBinary: await readFile(path) });
+  // Its own messages would not name the document, and the import reports the same faults.
+  const library = await init({ wasmBinary: await readFile(path), printErr: () => {} });
   library.PDFiumExt_Init();
   const runtime = library.pdfium as unknown as Heap & { wasmExports: Functions };
   return { ...runtime.wasmExports, heap: runtime };

@@ -19,6 +19,9 @@ export default async function extractPolicy(pdf: Uint8Array): Promise<WorkerRepl
     if (error instanceof PolicyError) return { problem: error.problem, reason: error.message };
     // After a crash its memory cannot be trusted, so the next document gets a new instance.
     pdfium = undefined;
-    return { problem: 'damaged', reason: `reading it failed (${String(error)})` };
+    return {
+      problem: 'damaged',
+      reason: `it is damaged or too complex to read (${String(error)})`,
+    };
   }
 }
