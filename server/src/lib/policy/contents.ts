@@ -5,6 +5,8 @@ import { endsWithLeader, holdsSentence } from './wording';
 
 const CONTENTS_TITLE = /(?:목 ?차|차 ?례|색 ?인|contents|index)[\])>】 ]*$/i;
 const PAGE_NUMBER = /[ |]+(?:p\.? ?)?\d{1,4}(?: ?(?:p|쪽|페이지))?$/i;
+const POINTER = /^.{0,10}제\d+조 ?[([【]|····/;
+const MAX_LABEL_LENGTH = 11;
 const MIN_ENTRIES = 5;
 const MIN_ENTRIES_UNDER_TITLE = 3;
 /** How many lines that are no entries, such as group titles, may stand between two that are. */
@@ -39,12 +41,11 @@ export function withoutContents(paragraphs: Paragraph[]): Paragraph[] {
 
 /** A guide's topic that says nothing but which articles to read is an index entry too. */
 export function onlyPointsToArticles(paragraphs: Paragraph[]): boolean {
+  const others = paragraphs.filter(({ text }) => !POINTER.test(text));
   return (
-    paragraphs.some(({ text }) => /제\d+조/.test(text)) &&
-    paragraphs.every(
-      ({ text }) => !holdsSentence(text) && (text.length < 12 || /제\d+조|····/.test(text)),
-    ) &&
-    !paragraphs.some(({ text }) => /\d만?원|%/.test(text))
+    others.length < paragraphs.length &&
+    others.every(({ text }) => text.length <= MAX_LABEL_LENGTH) &&
+    !paragraphs.some(({ text }) => holdsSentence(text))
   );
 }
 
