@@ -75,8 +75,11 @@ function nest(open: Opening[], item: Opening): Opening[] {
   const lead = outer.at(-1)?.passage;
   if (!lead || (item.marker?.style === 'paragraph' && !introducesList(lead.text))) return [item];
 
-  Object.assign(item.passage, { form: 'item', lead });
-  lead.items.push(item.passage);
+  // Two whole sentences need each other only if the first says so.
+  if (introducesList(lead.text) || !endsSentence(lead.text) || !endsSentence(item.passage.text)) {
+    Object.assign(item.passage, { form: 'item', lead });
+    lead.items.push(item.passage);
+  }
   return [...outer, item];
 }
 

@@ -37,7 +37,10 @@ export function quote({ clause, passage: found }: Entry, sought: string[]): Quot
   const next = sentences[at + 1] ?? '';
   const proviso = !isWholeRow && isProviso(next) ? next : null;
 
-  const leads = leadsOf(passage).map((lead) => shorten(lead, sought));
+  // The lists of a stock table nest too irregularly to trust.
+  const leads = (clause.matter === 'stock' ? [] : leadsOf(passage)).map((lead) =>
+    shorten(lead, sought),
+  );
   const own = passage.form === 'row' ? readRow(sentence, passage.lead) : sentence;
   const listed = introducesList(sentence) || passage.form === 'item' ? passage.items : [];
   const [first, ...rest] = [...leads, shorten(own, sought), ...listItems(listed, sought)];

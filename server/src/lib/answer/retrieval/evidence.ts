@@ -58,8 +58,11 @@ export function scoreSubject(
     terms,
     worth: weight * share * Math.min(own, worthOfTerms(terms)),
   });
+  const isGrantedByName = holding(index.entries, [...subject.terms, ...subject.related]).some(
+    ({ effect }) => effect === 'grants',
+  );
   const tiers = [
-    tier(subject.covers, WEIGHTS.wideCover),
+    tier(isGrantedByName ? [] : subject.covers, WEIGHTS.wideCover),
     tier(classesOf(index, subject), WEIGHTS.related),
     tier(subject.related, WEIGHTS.related),
     { terms: subject.terms, worth: weight * own },

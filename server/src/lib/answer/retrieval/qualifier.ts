@@ -1,3 +1,5 @@
+import { MAIN_CONTRACT } from '@naranhi/core/lib/contract/policy';
+import type { Part } from '../document/clauses';
 import { setsAside, type Entry } from '../document/entries';
 import { holding, type PolicyIndex } from '../document/policyIndex';
 import { EXCLUSION } from '../lexicon/topics/cover';
@@ -11,7 +13,7 @@ const BENEFIT_OR_START =
 
 /** What most restricts a grant: a rule that names the subject, its delay, or else its exclusions. */
 export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading): Entry | undefined {
-  const { part } = grant.clause;
+  const part = partOf(grant, index);
   const all = index.restrictions.get(part)?.filter(({ standing }) => standing !== 'fragment') ?? [];
 
   // A rider repeats its own name in every clause, so that singles out nothing.
@@ -39,5 +41,15 @@ export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading):
     ) ??
     exclusions.find(({ id, standing }) => standing === 'opening' && id > grant.id) ??
     exclusions.find(({ standing }) => standing === 'opening')
+  );
+}
+
+/** A row of a table that all parts share belongs to the rider it names, or else the main contract. */
+function partOf({ clause, key }: Entry, { parts }: PolicyIndex): Part {
+  if (clause.part.isRider || clause.part.name === MAIN_CONTRACT) return clause.part;
+  return (
+    parts.items.find((part) => part.key && key.startsWith(part.key)) ??
+    parts.items.find(({ name }) => name === MAIN_CONTRACT) ??
+    clause.part
   );
 }

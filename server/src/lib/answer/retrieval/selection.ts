@@ -34,21 +34,30 @@ export function choose(index: PolicyIndex, reading: Reading, hits: Hit[]): Choic
   const chosen: Choice[] = [{ entry: wholeListOr(best, hits), isQuoted: true }];
   const rivals = scoringAtLeast(hits, best.score * RIVAL_SHARE);
   const further = scoringAtLeast(hits, best.score * FURTHER_SHARE);
+  const { clause } = best.entry;
+  const isOnCover = !isAboutContract(reading);
 
   for (const topic of reading.topics.filter((asked) => !isAboutCover(asked))) {
-    const isOnTopic = ({ clause }: Entry): boolean => clause.topics.includes(topic);
+    const isOnTopic = (entry: Entry): boolean => entry.clause.topics.includes(topic);
     const entry = chosen.some((choice) => isOnTopic(choice.entry)) ? null : further.find(isOnTopic);
-    if (entry) addFirstNew(chosen, [entry], rivals.includes(entry));
+    if (entry)
+      addFirstNew(chosen, [entry], rivals.includes(entry) && entry.clause.part === clause.part);
   }
 
-  if (reading.topics.includes(WAITING) || reading.topics.includes(REDUCTION)) {
+  const asksFromWhen = reading.topics.includes(WAITING) || reading.topics.includes(REDUCTION);
+  if (asksFromWhen && (isOnCover || clause.topics.includes(WAITING))) {
     const delays = scoringAtLeast(hits, 0).filter(
-      ({ effect, clause }) => effect === 'delays' && clause.part === best.entry.clause.part,
+      (entry) => entry.effect === 'delays' && entry.clause.part === clause.part,
     );
     addFirstNew(chosen, delays, true);
   }
 
-  const grant = isAboutContract(reading) ? undefined : grantBehind(best, hits);
+  if (reading.wantsAmount && best.entry.effect === 'grants' && !best.entry.hasAmount) {
+    const amounts = further.filter((entry) => entry.hasAmount && entry.clause.part === clause.part);
+    addFirstNew(chosen, amounts.slice(0, 1), true);
+  }
+
+  const grant = isOnCover ? grantBehind(best, hits) : undefined;
   if (grant) {
     const isPaid = asksIfPaid(reading) && (grant === best.entry || needsGrant(best.entry));
     // Where the best passage is the grant itself, there is room for another that nearly won.

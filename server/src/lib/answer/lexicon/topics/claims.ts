@@ -5,8 +5,8 @@ export const CLAIM_TOPICS: Topic[] = [
   {
     name: 'claim documents',
     heading: /보험금(등)?의?청구(시|절차|$)|구비서류|청구서류/,
-    terms: '구비서류, 청구서류, 사고증명서, 청구서',
-    cues: `서류, 준비물, 증빙, 청구/신청/받으려면/타려면 + 어떻게/방법/절차/뭐/뭘/무엇/필요/준비/제출/챙기-/내야
+    terms: '구비서류, 청구서류, 사고증명서',
+    cues: `청구서 양식, 서류, 준비물, 증빙, 청구/신청/받으려면/타려면 + 어떻게/방법/절차/뭐/뭘/무엇/필요/준비/제출/챙기-/내야
       document, paperwork, how + claim, file/submit/make + claim
       뭐/뭘/뭐뭐/무엇/어떤 거 + 떼-/내야/제출/챙기-/보내-/받아 오-/가져가-/준비, what + submit/send/need to provide`,
     hints: `영수증, receipt

@@ -111,9 +111,9 @@ export const KEEPING_TOPICS: Topic[] = [
   {
     name: 'maturity',
     heading: /만기(환급금|보험금|지급금)/,
-    terms: '만기환급금, 만기보험금, 만기축하금, 순수보장',
+    terms: '만기환급금, 만기보험금, 만기축하금, 순수보장형',
     cues: `만기/끝나- + ${GET_BACK}/${PAID_IN}/받는 돈, maturity, mature, back + the end/expire`,
-    phrases: '만기환급금, 보험기간이 끝, 순수보장',
+    phrases: '만기환급금, 보험기간이 끝, 순수보장형',
   },
   {
     name: 'insolvency',
