@@ -22,6 +22,9 @@ interface Opening {
   marker: Marker | null;
 }
 
+/** No real paragraph is longer, and the limit bounds what each pattern can cost. */
+const MAX_LENGTH = 3000;
+const LINE = new RegExp(`.{1,${MAX_LENGTH}}`, 'g');
 const BOX_TITLE = /(^|\| )(【.{0,80}】|\[.{0,80}[\]}]|<.{0,80}>|〔.{0,80}〕)$/;
 const LAW_TITLE = /법.*제\s?\d+\s?조|법규|법령|규정」/;
 /** Policies speak politely (합니다). The statutes that they quote in boxes do not (한다). */
@@ -54,7 +57,12 @@ export function readPassages(chunks: PolicyChunk[]): Passage[] {
       passage.lead = previous?.form === 'row' ? (previous.lead ?? previous) : null;
     } else if (box === 'note') {
       passage.isNote = true;
-    } else if (isProviso(text) && previous?.page === passage.page && !previous.isNote) {
+    } else if (
+      isProviso(text) &&
+      previous?.page === passage.page &&
+      !previous.isNote &&
+      previous.text.length < MAX_LENGTH
+    ) {
       previous.text += ` ${text}`;
       continue;
     } else if (marker && passage.form !== 'row') {
@@ -87,7 +95,7 @@ function nest(open: Opening[], item: Opening): Opening[] {
 function readLines(chunks: PolicyChunk[]): Passage[] {
   const lines: Passage[] = [];
   for (const { text: body, page, continued } of chunks) {
-    body.split('\n').forEach((line, position) => {
+    (body.match(LINE) ?? []).forEach((line, position) => {
       const text = line.trim();
       const form = text.includes(CELL_SEPARATOR) ? 'row' : 'paragraph';
       const previous = lines.at(-1);

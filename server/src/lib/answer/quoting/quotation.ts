@@ -60,7 +60,7 @@ function positionOfBest(texts: string[], sought: string[]): number {
   const counts = texts
     .map(keyOf)
     .map((key) => sought.filter((term) => key.includes(term)).join('').length);
-  return counts.indexOf(Math.max(...counts));
+  return counts.indexOf(counts.reduce((most, count) => Math.max(most, count), 0));
 }
 
 /** The sentences that lead down to a list item, outermost first. */

@@ -7,7 +7,7 @@ import type { Reading } from '../question/reading';
 import { squeeze } from '../words';
 import { particulars } from './ranking';
 
-/** The words by which a waiting period refers to a grant: 암보장개시일, 일반암 진단비. */
+/** The words by which another passage refers to a grant: 암보장개시일, 일반암 진단비. */
 const BENEFIT_OR_START =
   /[가-힣]{1,15}(보장개시일| ?(진단비|치료비|수술비|입원비|일당|자금|급여금))/g;
 
@@ -25,7 +25,6 @@ export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading):
       holding(index.entries, terms).filter((entry) => !setsAside(entry, terms)),
     ),
   );
-  const links = (grant.passage.text.match(BENEFIT_OR_START) ?? []).map(squeeze);
 
   // Being paid nothing at first matters more than being paid half.
   const delays = all
@@ -35,13 +34,15 @@ export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading):
 
   return (
     [...delays, ...exclusions].find((entry) => naming.has(entry)) ??
-    delays.find(
-      ({ key, clause }) =>
-        part.isRider || clause === grant.clause || links.some((link) => key.includes(link)),
-    ) ??
+    delays.find((delay) => part.isRider || refersTo(delay, grant)) ??
     exclusions.find(({ id, standing }) => standing === 'opening' && id > grant.id) ??
     exclusions.find(({ standing }) => standing === 'opening')
   );
+}
+
+export function refersTo({ clause, key }: Entry, grant: Entry): boolean {
+  const names = grant.passage.text.match(BENEFIT_OR_START) ?? [];
+  return clause === grant.clause || names.some((name) => key.includes(squeeze(name)));
 }
 
 /** A row of a table that all parts share belongs to the rider it names, or else the main contract. */

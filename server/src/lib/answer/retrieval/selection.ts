@@ -5,7 +5,7 @@ import { isLoss } from '../lexicon/notation';
 import { GRANT, isAboutCover, REDUCTION, WAITING } from '../lexicon/topics/cover';
 import { isAboutContract, type Reading } from '../question/reading';
 import { bigrams } from '../words';
-import { qualifierOf } from './qualifier';
+import { qualifierOf, refersTo } from './qualifier';
 import { asksIfPaid, type Hit } from './ranking';
 
 export const MAX_CITATIONS = 3;
@@ -53,7 +53,10 @@ export function choose(index: PolicyIndex, reading: Reading, hits: Hit[]): Choic
   }
 
   if (reading.wantsAmount && best.entry.effect === 'grants' && !best.entry.hasAmount) {
-    const amounts = further.filter((entry) => entry.hasAmount && entry.clause.part === clause.part);
+    const amounts = further.filter(
+      (entry) =>
+        entry.hasAmount && entry.clause.part === clause.part && refersTo(entry, best.entry),
+    );
     addFirstNew(chosen, amounts.slice(0, 1), true);
   }
 
