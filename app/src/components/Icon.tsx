@@ -4,9 +4,7 @@ import Bed from 'lucide-react-native/icons/bed';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Car from 'lucide-react-native/icons/car';
 import Check from 'lucide-react-native/icons/check';
@@ -31,7 +29,6 @@ import Languages from 'lucide-react-native/icons/languages';
 import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -49,7 +46,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -66,9 +62,7 @@ const ICONS = {
   bell: Bell,
   'bell-off': BellOff,
   'bell-plus': BellPlus,
-  'bell-ring': BellRing,
   bookmark: Bookmark,
-  'building-2': Building2,
   calendar: Calendar,
   car: Car,
   check: Check,
@@ -93,7 +87,6 @@ const ICONS = {
   list: List,
   'list-checks': ListChecks,
   lock: Lock,
-  pencil: Pencil,
   'phone-off': PhoneOff,
   plus: Plus,
   'receipt-text': ReceiptText,
@@ -111,7 +104,6 @@ const ICONS = {
   square: Square,
   'square-check': SquareCheck,
   'trash-2': Trash2,
-  'triangle-alert': TriangleAlert,
   user: User,
   users: Users,
   'wifi-off': WifiOff,

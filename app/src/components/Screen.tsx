@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../lib/theme';
+import { useToastFloor } from './Toast';
 
 interface ScreenProps {
   /** Stays above the content. */
@@ -20,6 +21,23 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [height, setHeight] = useState(0);
+  useToastFloor(height + (tabBarHeight ?? bottom));
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.footer, tabBarHeight === undefined && styles.ruled]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** Keeps a screen clear of the status bar, the home bar and the keyboard. */
@@ -57,7 +75,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, !aboveTabs && styles.ruled]}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

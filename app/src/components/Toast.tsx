@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useState,
@@ -20,10 +22,22 @@ interface Toast {
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 7000;
-/** Clears a tab bar or a footer. */
-const LIFT = 88;
+/** Clears the tab bar, on a screen that has no footer. */
+const USUAL_FLOOR = 60;
 
 const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const FloorContext = createContext<(floor: number | null) => void>(() => undefined);
+
+/** Keeps toasts this far from the bottom edge while the screen is in front. */
+export function useToastFloor(floor: number): void {
+  const setFloor = useContext(FloorContext);
+  useFocusEffect(
+    useCallback(() => {
+      setFloor(floor);
+      return () => setFloor(null);
+    }, [floor, setFloor]),
+  );
+}
 
 /** Returns the function that shows a toast, in place of any that is showing. */
 export function useToast(): (toast: Toast) => void {
@@ -34,6 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [floor, setFloor] = useState<number | null>(null);
 
   useEffect(() => {
     if (!toast) return;
@@ -49,9 +64,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <FloorContext value={setFloor}>{children}</FloorContext>
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: bottom + LIFT }]}>
+        <View role="status" style={[styles.toast, { bottom: floor ?? bottom + USUAL_FLOOR }]}>
           <Text color="background" style={styles.message}>
             {toast.message}
           </Text>
@@ -73,6 +88,7 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     left: space.gutter,
     right: space.gutter,
+    marginBottom: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,

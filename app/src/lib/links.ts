@@ -1,5 +1,6 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { parseWholeNumber } from '../utils/wholeNumber';
+import { MAX_COMPARED } from './comparison';
 import type { RootRoutes } from './routes';
 
 function withoutQuery(path: string): string {
@@ -29,7 +30,7 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       Questions: 'products/:productId/questions',
       Compare: {
         path: 'compare/:productIds',
-        parse: { productIds: (ids) => [...new Set(ids.split(','))].slice(0, 3) },
+        parse: { productIds: (ids) => [...new Set(ids.split(','))].slice(0, MAX_COMPARED) },
         stringify: { productIds: (ids: string[]) => ids.join(',') },
       },
       ReminderForm: 'reminder/:reminderId?',

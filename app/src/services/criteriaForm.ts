@@ -35,6 +35,13 @@ export function useCriteriaForm(): CriteriaDraft {
   const draft = readForm(typed);
   const ownAge = ageOf(useProfile(), new Date());
 
+  // The form rechecks only the field that changed, yet typing a name can excuse a missing age.
+  const invalid = invalidFields(typed);
+  const valid = invalid.length === 0;
+  useEffect(() => {
+    if (valid) form.clearErrors();
+  }, [valid, form]);
+
   const navigation = useNavigation();
   const { change } = useServices().criteria;
   const share = useCallback(() => change(readForm(form.getValues())), [change, form]);
@@ -45,7 +52,7 @@ export function useCriteriaForm(): CriteriaDraft {
     share,
     form,
     draft,
-    invalid: invalidFields(typed),
+    invalid,
     isInsuranceAge: ownAge?.kind === 'insurance' && ownAge.years === draft.age,
   };
 }

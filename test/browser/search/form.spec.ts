@@ -110,6 +110,8 @@ test('every condition reaches the server, and the button counts as they change',
   await button(page, '조건 초기화').click();
   await expect(checkbox(page, '암')).not.toBeChecked();
   await expect(field(page, '나이')).toHaveValue('35');
+  const undo = (await button(page, '되돌리기').boundingBox())!;
+  expect(undo.y + undo.height).toBeLessThan((await button(page, /^결과 보기/).boundingBox())!.y);
   await button(page, '되돌리기').click();
   await expect(field(page, '월 보험료 한도')).toHaveValue('70,000');
 });

@@ -126,7 +126,10 @@ test('an empty list says which filter to loosen and what that gives', async ({ p
 test('a policy one already owns is offered by name, or found by name alone', async ({ page }) => {
   await openApp(page);
   const owned = page.getByTestId(`open:${SHOWCASE.discontinued}`);
+  await showResults(page);
+  await expect(page.getByRole('alert')).toHaveCount(2);
   await field(page, '검색어').fill(await nameOf(page, SHOWCASE.discontinued));
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await showResults(page);
   await expect(owned).toContainText('기준은 월');
   await expect(owned).not.toContainText('보험료 미공시');

@@ -82,7 +82,7 @@ export function rows(page: Page) {
 }
 
 export async function expectCount(page: Page, count: number) {
-  await expect(list(page).getByRole('status')).toHaveText(`${count}개 상품`);
+  await expect(list(page).getByRole('status')).toHaveText(`${count.toLocaleString('en')}개 상품`);
 }
 
 export function scrollToEnd(page: Page) {

@@ -17,7 +17,7 @@ export const results = defineCopy({
       premiumDesc: '보험료 높은순',
       disclosedDesc: '최근 공시순',
     },
-    basesDiffer: '상품마다 가입금액과 기간이 달라요. 보험료 아래의 기준을 함께 보세요.',
+    basesDiffer: '가입금액과 기간이 상품마다 다를 수 있으니 함께 보세요.',
     undisclosed: {
       message: '미공시 항목 때문에 빠진 상품 {{count, number}}개',
       action: '포함해서 보기',
@@ -72,7 +72,7 @@ export const results = defineCopy({
       premiumDesc: 'Premium descending',
       disclosedDesc: 'Latest disclosure date',
     },
-    basesDiffer: 'Sums insured and terms differ. Read each premium with the basis under it.',
+    basesDiffer: 'Sums insured and terms may differ, so read them with each premium.',
     undisclosed: {
       message: '{{count, number}} products are hidden only because a field is not disclosed',
       message_one: '1 product is hidden only because a field is not disclosed',
