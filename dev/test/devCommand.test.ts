@@ -118,7 +118,7 @@ describe('npm run dev', { timeout: 600_000 }, () => {
 
   it('leaves nothing when stopped while it starts', async () => {
     const dev = npmRun('dev');
-    await dev.printed(/Importing the catalog/);
+    await dev.printed(/Writing the samples/);
     await dev.interrupt();
     expect(dev.output()).not.toContain('ready at');
     await dev.expectNothingLeft();
