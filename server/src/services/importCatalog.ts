@@ -14,7 +14,7 @@ export interface ImportOptions extends FileOptions {
   dryRun?: boolean;
 }
 
-export interface ImportPlugins extends FilePlugins {
+interface ImportPlugins extends FilePlugins {
   catalog: CatalogWriter;
   policies: PolicyPlugins;
 }

@@ -17,7 +17,7 @@ export interface FilePlugins {
   progress: Progress;
 }
 
-export interface FileContents {
+interface FileContents {
   fileCount: number;
   downloads: DatedDownload[];
   listed: ListedProduct[];

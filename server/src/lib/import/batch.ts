@@ -16,7 +16,7 @@ export type LeftOutReason =
   'zero' | 'notWon' | 'yearly' | 'single' | 'unknownCycle' | 'unknownAge' | 'conflicting';
 
 /** What a download speaks for, and so all that it may replace. */
-export type DownloadScope =
+type DownloadScope =
   /** One of the association's categories, for the insurers in the file. */
   | { source: 'klia'; listing: string; insurerIds: string[] }
   /** One query: `listing` is its conditions other than age and gender. */

@@ -3,7 +3,7 @@ import { parseDate } from '../../lib/import/date';
 import { CATEGORY_CHOICES, findListing } from '../../lib/import/disclosure/listings';
 import type { ImportOptions } from '../../services/importCatalog';
 
-export interface IngestArguments extends ImportOptions {
+interface IngestArguments extends ImportOptions {
   paths: string[];
   allowPrivateHosts?: boolean;
 }

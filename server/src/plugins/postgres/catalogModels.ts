@@ -8,24 +8,24 @@ const { ARRAY, BIGINT, BOOLEAN, DATE, DATEONLY, INTEGER, JSONB, SMALLINT, TEXT }
 /** The id of the only row in `catalog_state`, which is absent before the first import. */
 export const CATALOG_STATE_ID = 1;
 
-export interface CatalogStateRecord {
+interface CatalogStateRecord {
   id: number;
   version: string;
   updatedAt: Date;
 }
 
-export interface ProductRecord extends Omit<Product, 'updatedAt'> {
+interface ProductRecord extends Omit<Product, 'updatedAt'> {
   contentHash: string;
   updatedAt: Date;
 }
 
-export interface PremiumRecord extends Omit<PremiumRow, 'monthlyPremiumKrw' | 'basis'> {
+interface PremiumRecord extends Omit<PremiumRow, 'monthlyPremiumKrw' | 'basis'> {
   /** PostgreSQL's BIGINT arrives as text. */
   monthlyPremiumKrw: string;
   basis: PremiumBasis | null;
 }
 
-export interface CoverageRecord extends Omit<CoverageItem, 'amountKrw'> {
+interface CoverageRecord extends Omit<CoverageItem, 'amountKrw'> {
   /** The source's order, from 0. */
   position: number;
   /** PostgreSQL's BIGINT arrives as text. */

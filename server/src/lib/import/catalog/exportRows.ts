@@ -10,7 +10,7 @@ type CellWriters<Item, Cells> = {
   [Field in keyof Cells]?: (item: Item) => ExportCell;
 };
 
-export interface ExportedProduct extends ProductFields {
+interface ExportedProduct extends ProductFields {
   policyFile?: string;
   exportStamp?: string;
 }

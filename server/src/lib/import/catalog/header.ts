@@ -10,7 +10,7 @@ export const SHEET_NAMES: Record<TableName, string> = {
   coverages: '보장',
 };
 
-export interface HeaderColumn {
+interface HeaderColumn {
   index: number;
   /** The header without its unit. */
   key: string;

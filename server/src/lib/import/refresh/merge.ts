@@ -6,7 +6,7 @@ import type { ProductDraft, ProductFields } from '../batch';
 import { newestFirst, otherGendersKey, type Slice } from './slices';
 
 /** One slice's account of a product. */
-export interface Sighting {
+interface Sighting {
   key: string;
   asOf: string | null;
   draft: ProductDraft;
