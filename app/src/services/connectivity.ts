@@ -69,11 +69,14 @@ export function createConnectivity(
 
   function start(): () => void {
     let timer: ReturnType<typeof setInterval> | undefined;
+    function probeWhileUnreachable(): void {
+      clearInterval(timer);
+      if (!store.getState().reachable) timer = setInterval(probe, PROBE_EVERY_MS);
+    }
+
+    probeWhileUnreachable();
     const stopReacting = store.subscribe((now, before) => {
-      if (now.reachable !== before.reachable) {
-        clearInterval(timer);
-        if (!now.reachable) timer = setInterval(probe, PROBE_EVERY_MS);
-      }
+      if (now.reachable !== before.reachable) probeWhileUnreachable();
       if (isOnline(now) && !isOnline(before)) {
         void queryClient.refetchQueries({
           type: 'active',
