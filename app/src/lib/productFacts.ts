@@ -64,7 +64,7 @@ export function productFacts(product: Product, language: Language): Record<FactN
     renewal: {
       label: t('product.facts.renewal'),
       value: renewalType && t(`terms.renewal.${renewalType}`),
-      term: renewalType ?? undefined,
+      term: renewalType ?? 'renewable',
     },
     renewalCycle: {
       label: t('product.facts.renewalCycle'),
