@@ -1,4 +1,4 @@
-import { genderSchema, MAX_AGE } from '@naranhi/core/lib/catalog';
+import { genderSchema } from '@naranhi/core/lib/catalog';
 import { z } from 'zod';
 import { daysInMonth } from '../utils/calendar';
 import { parseWholeNumber } from '../utils/wholeNumber';

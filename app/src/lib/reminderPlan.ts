@@ -4,7 +4,7 @@ import { nextOccurrence, type StoredReminder } from './reminders';
 // so each occurrence is scheduled by its date.
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 
 export interface Occurrence {
   id: string;

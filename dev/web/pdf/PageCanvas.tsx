@@ -1,8 +1,8 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 
-/** Sharp in the phone-width column on a dense screen. */
-const WIDTH_PX = 1200;
+/** Twice the phone-width column. Shrinking a canvas further than that drops thin strokes. */
+const WIDTH_PX = 860;
 
 interface PageCanvasProps {
   document: PDFDocumentProxy;

@@ -33,7 +33,7 @@ export const settings = defineCopy({
     },
     deleteAll: {
       title: '모든 로컬 데이터 삭제',
-      question: '나란히에 저장한 데이터를 모두 삭제할까요?',
+      question: '앱 데이터를 모두 삭제할까요?',
       message:
         '프로필, 저장한 상품, 알림, 질문 기록, 내려받은 약관이 지워지고 처음 화면으로 돌아가요. 되돌릴 수 없어요.',
       confirm: '모두 삭제',
@@ -82,9 +82,8 @@ export const settings = defineCopy({
     },
     deleteAll: {
       title: 'Delete all local data',
-      question: 'Delete all Naranhi data on this phone?',
-      message:
-        "Your profile, saved products, reminders, questions and downloaded policies are erased, and the app starts over. This can't be undone.",
+      question: 'Delete everything?',
+      message: 'Your profile, saved products, reminders and questions are erased for good.',
       confirm: 'Delete all',
       done: 'All local data deleted',
       failed: "Couldn't delete everything. Please try again.",
