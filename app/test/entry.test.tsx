@@ -49,3 +49,16 @@ it('opens the product whose notification launched it', async () => {
   render(<Root />);
   expect(await screen.findByRole('heading', { name: '가온 암보험' })).toBeOnTheScreen();
 });
+
+it('offers Retry when storage cannot be read, and cancels no notification meanwhile', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  expoNotifications.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'r@1' }]);
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('database is locked'));
+  render(<Root />);
+
+  const retry = await screen.findByRole('button', { name: '다시 시도' });
+  expect(expoNotifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+  fireEvent.press(retry);
+  expect(await screen.findByText('알림')).toBeOnTheScreen();
+  logged.mockRestore();
+});
