@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -23,13 +24,15 @@ interface OverlayProps {
 export function Overlay({ visible, label, onClose, style, children }: OverlayProps): ReactElement {
   const { scrim } = useColors();
   const { top } = useSafeAreaInsets();
+  // A modal floats above every screen, so it must step aside when a notification opens another.
+  const inFront = useIsFocused();
   const animation = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={visible}
+      visible={visible && inFront}
       aria-label={label}
       animationType={animation}
       onRequestClose={onClose}
