@@ -1,4 +1,10 @@
-import { genderSchema, MAX_AGE, type Gender, type ProductDetail } from '@naranhi/core/lib/catalog';
+import {
+  genderSchema,
+  MAX_AGE,
+  type Gender,
+  type Product,
+  type ProductDetail,
+} from '@naranhi/core/lib/catalog';
 import type { PriceRequest } from '@naranhi/core/lib/price';
 import { z } from 'zod';
 import { parseWholeNumber } from '../utils/wholeNumber';
@@ -19,6 +25,14 @@ export const personFormSchema = z.object({
 
 export function personOf({ age, gender }: PriceRequest): Person | null {
   return age != null && gender ? { age, gender } : null;
+}
+
+/** An unknown limit excludes nobody. */
+export function isOutsideEntry(
+  { minAge, maxAge, genders }: Product,
+  { age, gender }: Person,
+): boolean {
+  return age < (minAge ?? 0) || age > (maxAge ?? MAX_AGE) || !genders.includes(gender);
 }
 
 /** The nearest age at which every product discloses a premium, when this person's is not one. */

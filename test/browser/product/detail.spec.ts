@@ -50,6 +50,8 @@ test('refuses an age outside 0 to 100, and takes 0 as an age', async ({ page }) 
 
   await choosePerson(page, 0, '남성');
   await expect(card(page).getByTestId('premium')).toHaveText(won(premiumOf(detail, 0, 'M')));
+  await choosePerson(page, 100, '남성');
+  await expect(card(page)).toContainText('가입 나이나 성별에 해당하지 않아요');
 });
 
 test('a renewable premium is the first one, and has no total', async ({ page }) => {

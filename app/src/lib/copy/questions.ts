@@ -56,7 +56,7 @@ export const questions = defineCopy({
     failure: {
       title: '답을 받지 못했어요',
       free: '질문 횟수는 줄지 않았어요.',
-      interrupted: '연결이 끊겼거나 너무 오래 걸렸어요. 다시 시도해도 두 번 세지 않아요.',
+      interrupted: '답이 오기 전에 끊겼어요. 다시 시도해도 오늘 횟수는 한 번만 줄어요.',
       rateLimited: '요청이 몰리고 있어요. 질문 횟수는 그대로이니 잠시 뒤에 다시 시도해 주세요.',
       quotaSpent: '그날의 질문을 모두 쓴 뒤에 보낸 질문이에요.',
       noPolicy: '이 상품의 약관을 지금은 읽을 수 없어요. 질문 횟수는 줄지 않았어요.',
@@ -119,7 +119,8 @@ export const questions = defineCopy({
     failure: {
       title: "Couldn't get an answer",
       free: 'This did not use up a question.',
-      interrupted: 'The connection dropped or took too long. A retry is never counted twice.',
+      interrupted:
+        'It was cut off before the answer came. With retries, it still counts once today.',
       rateLimited: 'Too many requests just now. No question was used, so try again in a moment.',
       quotaSpent: "It was sent after that day's questions were used up.",
       noPolicy: "This product's policy can't be read right now. No question was used.",

@@ -8,7 +8,7 @@ import type { ComparisonRow } from '../../lib/comparison';
 import { makeStyles, space } from '../../lib/theme';
 import { distinctName } from '../../utils/distinctName';
 import { BenefitsSheet } from './BenefitsSheet';
-import { Columns } from './Columns';
+import { Columns, useStacked } from './Columns';
 import { ProductName } from './ProductName';
 import { TableRow } from './TableRow';
 
@@ -32,6 +32,7 @@ export function ComparisonTable({
 }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const stacked = useStacked(products.length);
   const names = products.map((product) => product.name);
   const namesEnd = useRef(Infinity);
   const [pinned, setPinned] = useState(false);
@@ -73,6 +74,7 @@ export function ComparisonTable({
                 key={product.id}
                 product={product}
                 small
+                oneLine={stacked}
                 shortName={distinctName(product.name, names)}
               />
             ))}

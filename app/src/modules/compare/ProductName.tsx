@@ -5,19 +5,23 @@ import { View } from 'react-native';
 import { Tag, TagRow } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { joinFacts } from '../../lib/format';
-import { useLargeText } from '../../lib/theme';
 
 interface ProductNameProps {
   product: Product;
   small?: boolean;
   /** Takes the name's place, and is cut to fit. */
   shortName?: string;
+  oneLine?: boolean;
 }
 
-export function ProductName({ product, small, shortName }: ProductNameProps): ReactElement {
+export function ProductName({
+  product,
+  small,
+  shortName,
+  oneLine,
+}: ProductNameProps): ReactElement {
   const { t } = useTranslation();
   const shortened = shortName !== undefined;
-  const oneLine = useLargeText() && shortened;
   const nameLines = oneLine ? 1 : 2;
   return (
     <View>

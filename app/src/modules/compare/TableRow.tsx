@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ComparisonRow, Statement } from '../../lib/comparison';
 import { rowText } from '../../lib/comparisonText';
-import { makeStyles, useLargeText } from '../../lib/theme';
-import { Columns } from './Columns';
+import { makeStyles } from '../../lib/theme';
+import { Columns, useStacked } from './Columns';
 
 const SIZES = {
   wide: { figure: 'title', text: 'body', weight: 'regular' },
@@ -21,7 +21,7 @@ interface StatementProps {
 }
 
 function StatementView({ statement: { text, caption, muted }, row }: StatementProps): ReactElement {
-  const sizes = SIZES[useLargeText() || row.cells.length < 3 ? 'wide' : 'narrow'];
+  const sizes = SIZES[useStacked(row.cells.length) || row.cells.length < 3 ? 'wide' : 'narrow'];
   const weight = muted ? 'regular' : sizes.weight;
   const isFigure = row.isPremium && !muted;
   // A benefit's prose is cut short here, and whole in the sheet that its row opens.

@@ -36,7 +36,10 @@ export function Coverages({
           <Benefits items={main} after={5} />
         </Section>
       ) : (
-        <Section title={t('product.coverage.title')} note={t('product.coverage.none')}>
+        <Section
+          title={t('product.coverage.title')}
+          note={riders.length === 0 ? t('product.coverage.none') : undefined}
+        >
           <TagRow>
             {product.coverageTypes
               .filter((type) => !product.optionalCoverageTypes.includes(type))

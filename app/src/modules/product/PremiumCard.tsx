@@ -12,9 +12,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatPayment, formatPerson, formatWon } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
-import { nearestQuoted, personOf, type Person } from '../../lib/person';
+import { isOutsideEntry, nearestQuoted, personOf, type Person } from '../../lib/person';
 import { quotedPeriods } from '../../lib/premiumTable';
-import { makeStyles, radius, space } from '../../lib/theme';
+import { makeStyles, radius, space, useLargeText } from '../../lib/theme';
 
 interface PremiumCardProps {
   detail: ProductDetail;
@@ -28,6 +28,7 @@ export function PremiumCard(props: PremiumCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const inline = !useLargeText();
   const [asking, setAsking] = useState(false);
   const person = personOf(request);
   const periods = quotedPeriods(detail, request);
@@ -37,14 +38,14 @@ export function PremiumCard(props: PremiumCardProps): ReactElement {
     <View>
       {person ? (
         <View testID="premium-card" style={styles.card}>
-          <View style={styles.whose}>
-            <Text variant="caption" color="muted" style={styles.fill}>
+          <View style={inline && styles.whose}>
+            <Text variant="caption" color="muted" style={inline && styles.fill}>
               {t('product.premium.of', { person: formatPerson(person, language) })}
             </Text>
             <Touchable
               aria-label={t('product.person.change')}
               onPress={() => setAsking(true)}
-              style={styles.change}
+              style={[styles.change, inline && styles.tucked]}
             >
               <Text variant="caption" weight="semibold" color="accent">
                 {t('product.person.changeShort')}
@@ -53,6 +54,11 @@ export function PremiumCard(props: PremiumCardProps): ReactElement {
             </Touchable>
           </View>
           {figure}
+          {price.monthlyPremiumKrw === null && isOutsideEntry(detail.product, person) && (
+            <Text variant="caption" color="caution" style={styles.below}>
+              {t('product.premium.outside')}
+            </Text>
+          )}
           <Outlook {...props} person={person} />
         </View>
       ) : (
@@ -149,7 +155,8 @@ const useStyles = makeStyles((colors) => ({
   card: { gap: 2, padding: space.lg, borderRadius: radius.lg, backgroundColor: colors.fill },
   whose: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
-  change: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -space.md },
+  change: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  tucked: { marginVertical: -space.md },
   below: { marginTop: space.sm },
   total: {
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import { HighlightedText } from '../../components/HighlightedText';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { partLabel } from '../../lib/citation';
+import { mergeCitations, partLabel } from '../../lib/citation';
 import { joinFacts } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { makeStyles, radius, space } from '../../lib/theme';
@@ -41,7 +41,7 @@ export function AnswerView({ answer, outdated, onOpenPage }: AnswerViewProps): R
           <Text>{t(`questions.answer.${refusal}Hint`)}</Text>
         </>
       )}
-      {answer.citations.map((citation, index) => (
+      {mergeCitations(answer.citations).map((citation, index) => (
         <CitationCard
           key={index}
           citation={citation}

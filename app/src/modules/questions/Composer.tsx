@@ -1,6 +1,6 @@
 import { MAX_QUESTION_LENGTH, questionSchema } from '@naranhi/core/lib/contract/qa';
 import { cleanLine, countCharacters } from '@naranhi/core/utils/text';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextStyle } from 'react-native';
 import { Field } from '../../components/Field';
@@ -20,6 +20,8 @@ interface ComposerProps {
   disabled: boolean;
   /** An answer is on its way: the next question can be typed but not sent. */
   busy: boolean;
+  /** Shown only with large text, which leaves no room for it in the header. */
+  quota: ReactNode;
 }
 
 export function Composer({
@@ -28,6 +30,7 @@ export function Composer({
   onSubmit,
   disabled,
   busy,
+  quota,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,13 +46,18 @@ export function Composer({
     if (question) onSubmit(question);
   }
 
+  const counter = (
+    <Text variant="caption" color={tooLong ? 'danger' : 'muted'} style={inline && styles.counter}>
+      {`${length}/${MAX_QUESTION_LENGTH}`}
+    </Text>
+  );
+
   return (
     <Field error={tooLong ? t('common.tooLong', { max: MAX_QUESTION_LENGTH }) : undefined}>
       <View style={styles.bar}>
         <View
           style={[
             styles.box,
-            inline && styles.inline,
             focused && styles.focused,
             tooLong && styles.invalid,
             disabled && styles.locked,
@@ -62,7 +70,7 @@ export function Composer({
             aria-label={t('questions.input.label')}
             aria-disabled={disabled}
             editable={!disabled}
-            placeholder={t('questions.input.placeholder')}
+            placeholder={t(inline ? 'questions.input.placeholder' : 'questions.input.label')}
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
             maxFontSizeMultiplier={2}
@@ -71,15 +79,9 @@ export function Composer({
             onSubmitEditing={submit}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
-            style={[styles.input, inline && styles.fill, GROW_WITH_TEXT, { fontFamily, fontSize }]}
+            style={[styles.input, GROW_WITH_TEXT, { fontFamily, fontSize }]}
           />
-          <Text
-            variant="caption"
-            color={tooLong ? 'danger' : 'muted'}
-            style={[styles.counter, inline && styles.lifted]}
-          >
-            {`${length}/${MAX_QUESTION_LENGTH}`}
-          </Text>
+          {inline && counter}
         </View>
         <IconButton
           icon="arrow-up"
@@ -90,6 +92,12 @@ export function Composer({
           style={styles.send}
         />
       </View>
+      {!inline && (
+        <View style={styles.below}>
+          {quota}
+          {counter}
+        </View>
+      )}
     </Field>
   );
 }
@@ -98,27 +106,35 @@ const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   box: {
     flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     minHeight: HEIGHT,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   locked: { borderColor: colors.line, backgroundColor: colors.fill },
   input: {
+    flex: 1,
     minWidth: 0,
-    maxHeight: 120,
-    paddingVertical: 13,
+    maxHeight: 112,
+    marginVertical: 6,
+    paddingVertical: 7,
     paddingHorizontal: 0,
     color: colors.ink,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  fill: { flex: 1 },
-  counter: { alignSelf: 'flex-end' },
-  lifted: { marginBottom: 13 },
+  counter: { alignSelf: 'flex-end', marginBottom: 13 },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   send: { width: HEIGHT, height: HEIGHT, borderRadius: radius.md, backgroundColor: colors.accent },
 }));

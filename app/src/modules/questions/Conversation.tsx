@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { useToast } from '../../components/Toast';
 import { useRootNavigation } from '../../lib/routes';
-import { space } from '../../lib/theme';
+import { space, useLargeText } from '../../lib/theme';
 import { useOnline } from '../../services/connectivity';
 import { useServices } from '../../services/context';
 import { usePreferences } from '../../services/preferences';
@@ -34,6 +34,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
   const toast = useToast();
   const { questions, preferences } = useServices();
   const { qaConsent } = usePreferences();
+  const largeText = useLargeText();
   const online = useOnline();
   const quota = useQuota();
   const exchanges = useConversation(productId);
@@ -89,7 +90,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
   }
 
   const counter = remaining !== undefined && (
-    <View role="status" style={styles.counter}>
+    <View role="status" style={!largeText && styles.counter}>
       <Tag
         tone={remaining > 0 ? 'accent' : 'caution'}
         label={t('questions.remaining', { remaining, total: DAILY_QUESTIONS })}
@@ -101,7 +102,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
     <Screen
       scrollRef={scroller}
       contentStyle={styles.content}
-      header={<Header title={product.name} actions={counter} />}
+      header={<Header title={product.name} actions={!largeText && counter} />}
       footer={
         <>
           {status()}
@@ -111,6 +112,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
             onSubmit={submit}
             disabled={closed}
             busy={busy}
+            quota={counter}
           />
         </>
       }

@@ -92,4 +92,6 @@ export function SavedScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.gutter, paddingBottom: space.xs },
+});
