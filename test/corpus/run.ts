@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-const CHECKS = ['disclosures', 'policies', 'answers'];
+const CHECKS = ['disclosures', 'policies', 'answers', 'journeys'];
 
 const [folder, ...chosen] = process.argv.slice(2);
 const dataDir = folder && resolve(process.env.INIT_CWD ?? '.', folder);

@@ -1,22 +1,11 @@
 import type { Request } from '@playwright/test';
 import { buildCatalog } from '../../../dev/samples/catalog';
 import { drawOffers } from '../../../dev/samples/offers';
-import {
-  button,
-  checkbox,
-  expectCount,
-  fetchPage,
-  field,
-  onboard,
-  openApp,
-  radio,
-  readAllRows,
-  rows,
-  search,
-  showResults,
-  sortBy,
-  watchSearches,
-} from '../search/steps';
+import { fetchSearchPage, recordSearches } from '../steps/api';
+import { completeOnboarding, openApp } from '../steps/app';
+import { getButton, getCheckbox, getRadio, getTextbox } from '../steps/locators';
+import { expectResultCount, getResultRows, readAllRows, selectSort } from '../steps/results';
+import { showResults, submitSearch } from '../steps/search';
 import { expect, test } from '../support/fixtures';
 
 test('1. Clean search', async ({ page }) => {
@@ -28,12 +17,12 @@ test('1. Clean search', async ({ page }) => {
       35 <= (maxAge ?? 100),
   );
 
-  await onboard(page);
-  await expect(field(page, '나이')).toBeEmpty();
-  await expect(radio(page, '전체')).toBeChecked();
-  await search(page, 35, '여성');
+  await completeOnboarding(page);
+  await expect(getTextbox(page, '나이')).toBeEmpty();
+  await expect(getRadio(page, '전체')).toBeChecked();
+  await submitSearch(page, 35, 'F');
 
-  await expectCount(page, matching.length);
+  await expectResultCount(page, matching.length);
   const shown = await readAllRows(page);
   expect(shown.map(({ id }) => id).sort()).toEqual(matching.map(({ id }) => id).sort());
   expect(shown.filter(({ text }) => /추천|베스트|인기|순위|recommended|best/i.test(text))).toEqual(
@@ -43,10 +32,10 @@ test('1. Clean search', async ({ page }) => {
 
 test('2. Premium sort', async ({ page }) => {
   await openApp(page);
-  await search(page);
-  await expect(rows(page).first()).toBeVisible();
+  await submitSearch(page);
+  await expect(getResultRows(page).first()).toBeVisible();
 
-  await sortBy(page, '보험료 낮은순');
+  await selectSort(page, '보험료 낮은순');
 
   const shown = (await readAllRows(page)).map(({ premium }) => premium);
   const firstUndisclosed = shown.indexOf('보험료 미공시');
@@ -58,21 +47,21 @@ test('2. Premium sort', async ({ page }) => {
 
 test('3. Wizard', async ({ page }) => {
   await openApp(page);
-  const searches = watchSearches(page);
-  await button(page, /질문 8개로 조건 만들기/).click();
+  const searches = recordSearches(page);
+  await getButton(page, /질문 8개로 조건 만들기/).click();
 
   const answers = [
-    () => field(page, '나이').fill('35'),
-    () => radio(page, '여성').click(),
-    () => checkbox(page, /^암 /).click(),
-    () => checkbox(page, /^일반암 진단비/).click(),
-    () => radio(page, /^비갱신형/).click(),
-    () => radio(page, /^20년납/).click(),
-    () => field(page, '월 보험료 한도').fill('90000'),
-    () => checkbox(page, '가온생명').click(),
+    () => getTextbox(page, '나이').fill('35'),
+    () => getRadio(page, '여성').click(),
+    () => getCheckbox(page, /^암 /).click(),
+    () => getCheckbox(page, /^일반암 진단비/).click(),
+    () => getRadio(page, /^비갱신형/).click(),
+    () => getRadio(page, /^20년납/).click(),
+    () => getTextbox(page, '월 보험료 한도').fill('90000'),
+    () => getCheckbox(page, '가온생명').click(),
   ];
   for (const [index, answer] of answers.entries()) {
-    if (index > 0) await button(page, '다음').click();
+    if (index > 0) await getButton(page, '다음').click();
     await expect(page.getByText(`${index + 1}/8`)).toBeVisible();
     await answer();
   }
@@ -89,46 +78,46 @@ test('3. Wizard', async ({ page }) => {
     insurerIds: '가온생명',
     sort: 'insurerAsc',
   };
-  await expectCount(page, (await fetchPage(page, criteria)).count);
-  await expect(rows(page).first()).toContainText('가온생명');
+  await expectResultCount(page, (await fetchSearchPage(page, criteria)).count);
+  await expect(getResultRows(page).first()).toContainText('가온생명');
   expect(searches.at(-1)).toEqual(criteria);
   for (const chip of ['35세 여성', '일반암', '비갱신형', '20년납', '월 9만원 이하', '가온생명']) {
-    await expect(button(page, new RegExp(`^${chip}(, 바꾸기| 조건 빼기)$`))).toBeVisible();
+    await expect(getButton(page, new RegExp(`^${chip}(, 바꾸기| 조건 빼기)$`))).toBeVisible();
   }
 });
 
 test('4. Wizard required step', async ({ page }) => {
   await openApp(page);
-  await button(page, /질문 8개로 조건 만들기/).click();
+  await getButton(page, /질문 8개로 조건 만들기/).click();
 
   await expect(page.getByText('1/8')).toBeVisible();
-  await expect(button(page, '건너뛰기')).toBeHidden();
-  await expect(button(page, '다음')).toBeDisabled();
-  await field(page, '나이').fill('101');
-  await field(page, '나이').press('Enter');
+  await expect(getButton(page, '건너뛰기')).toBeHidden();
+  await expect(getButton(page, '다음')).toBeDisabled();
+  await getTextbox(page, '나이').fill('101');
+  await getTextbox(page, '나이').press('Enter');
   await expect(page.getByRole('alert')).toHaveText('0~100세로 입력해 주세요');
-  await expect(button(page, '다음')).toBeDisabled();
+  await expect(getButton(page, '다음')).toBeDisabled();
 
-  await field(page, '나이').fill('0');
-  await button(page, '다음').click();
+  await getTextbox(page, '나이').fill('0');
+  await getButton(page, '다음').click();
   await expect(page.getByText('2/8')).toBeVisible();
-  await expect(button(page, /^(건너뛰기|이전)$/)).toHaveCount(0);
-  await expect(button(page, '다음')).toBeDisabled();
+  await expect(getButton(page, /^(건너뛰기|이전)$/)).toHaveCount(0);
+  await expect(getButton(page, '다음')).toBeDisabled();
 
-  await radio(page, '남성').click();
-  await button(page, '다음').click();
-  await expect(button(page, '건너뛰기')).toBeEnabled();
+  await getRadio(page, '남성').click();
+  await getButton(page, '다음').click();
+  await expect(getButton(page, '건너뛰기')).toBeEnabled();
 });
 
 test('5. Profile stays local', async ({ page }) => {
   await page.clock.setSystemTime('2027-03-10T10:00:00+09:00');
   const traffic: Request[] = [];
   page.on('request', (request) => traffic.push(request));
-  const searches = watchSearches(page);
+  const searches = recordSearches(page);
 
-  await onboard(page, [1987], '여성');
+  await completeOnboarding(page, [1987], 'F');
   await showResults(page);
-  await expect(rows(page).first()).toBeVisible();
+  await expect(getResultRows(page).first()).toBeVisible();
 
   expect(searches.length).toBeGreaterThan(0);
   for (const sent of searches) expect(sent).toEqual({ age: '40', gender: 'F', sort: 'insurerAsc' });

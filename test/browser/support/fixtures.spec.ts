@@ -5,7 +5,7 @@ import { expect, test } from './fixtures';
 
 test('a request to another origin is recorded and never sent', async ({
   page,
-  outsideRequests,
+  externalRequests,
 }) => {
   let received = 0;
   const other = await listen((_request, response) => response.end(String(++received)), {
@@ -15,7 +15,7 @@ test('a request to another origin is recorded and never sent', async ({
   await page.goto(`${other.url}/page?a=1`);
   await page.context().close();
   await other.close();
-  expect(outsideRequests).toEqual([`${other.url}/page?a=1`]);
+  expect(externalRequests).toEqual([`${other.url}/page?a=1`]);
   expect(received).toBe(0);
 });
 

@@ -4,17 +4,21 @@ import { serveApp } from './serveApp';
 
 export { expect };
 
+export interface FaultSwitches {
+  /** Replaces all the server's fault switches, so `{}` turns them off. */
+  set(faults: Faults): Promise<void>;
+}
+
 interface TestFixtures {
-  /** `set` replaces all the server's switches, so `{}` turns them off. */
-  faults: { set(faults: Faults): Promise<void> };
-  /** The URLs asked of any other host. They get a blank page and are never sent. */
-  outsideRequests: string[];
+  faults: FaultSwitches;
+  /** The URLs requested from any other origin. They get an empty response and are never sent. */
+  externalRequests: string[];
   /** Uncaught errors, which fail the test unless it takes them out. */
   pageErrors: Error[];
 }
 
 interface WorkerFixtures {
-  /** Holds the samples. Override it to test on another catalog. */
+  /** TEST_DATABASE_URL, which holds the sample catalog unless the caller sets it. */
   databaseUrl: string;
   appUrl: string;
 }
@@ -44,11 +48,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await set({});
   },
 
-  outsideRequests: [
-    async ({ context, appUrl }, use) => {
+  externalRequests: [
+    async ({ context, baseURL }, use) => {
       const urls: string[] = [];
       await context.route(
-        (url) => url.origin !== appUrl,
+        (url) => url.origin !== baseURL,
         (route) => {
           urls.push(route.request().url());
           return route.fulfill({ contentType: 'text/html', body: '' });

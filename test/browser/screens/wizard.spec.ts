@@ -1,63 +1,58 @@
 import type { Page } from '@playwright/test';
+import { fetchSearchPage } from '../steps/api';
+import { openApp } from '../steps/app';
+import { getButton, getCheckbox, getRadio, getTextbox } from '../steps/locators';
+import { expectResultCount } from '../steps/results';
+import { fillPerson } from '../steps/search';
 import { expect, test } from '../support/fixtures';
-import {
-  button,
-  checkbox,
-  expectCount,
-  fetchPage,
-  field,
-  fillPerson,
-  openApp,
-  radio,
-} from './steps';
 
 async function press(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await button(page, name).click();
+  for (const name of names) await getButton(page, name).click();
 }
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
-  await fillPerson(page, 35, '여성');
+  await fillPerson(page, 35, 'F');
 });
 
 test('it starts from the form, and closing early leaves the answers there', async ({ page }) => {
-  await checkbox(page, '치아').click();
+  await getCheckbox(page, '치아').click();
   await press(page, /질문 8개/, '다음', '다음');
-  await expect(checkbox(page, /^치아/)).toBeChecked();
-  await checkbox(page, /^암 /).click();
+  await expect(getCheckbox(page, /^치아/)).toBeChecked();
+  await getCheckbox(page, /^암 /).click();
   await press(page, '닫기');
 
-  await expect(checkbox(page, '암')).toBeChecked();
-  await expect(checkbox(page, '치아')).toBeChecked();
+  await expect(getCheckbox(page, '암')).toBeChecked();
+  await expect(getCheckbox(page, '치아')).toBeChecked();
 });
 
 test('Back and the chips of earlier answers reopen their steps', async ({ page }) => {
   await press(page, /질문 8개/, '다음', '다음', '건너뛰기', '건너뛰기');
-  await radio(page, /^갱신형/).click();
+  await getRadio(page, /^갱신형/).click();
   await press(page, '다음', '이전');
-  await expect(radio(page, /^갱신형/)).toBeChecked();
+  await expect(getRadio(page, /^갱신형/)).toBeChecked();
 
   await press(page, '35세, 답 바꾸기');
   await expect(page.getByText('1/8')).toBeVisible();
-  await expect(field(page, '나이')).toHaveValue('35');
+  await expect(getTextbox(page, '나이')).toHaveValue('35');
 });
 
 test('skipping everything searches by age and gender alone, whatever the form held', async ({
   page,
 }) => {
-  await checkbox(page, '암').click();
-  await radio(page, '갱신형').click();
-  await field(page, '검색어').fill('가온');
+  await getCheckbox(page, '암').click();
+  await getRadio(page, '갱신형').click();
+  await getTextbox(page, '검색어').fill('가온');
   await press(page, /질문 8개/, '다음', '다음', ...Array(6).fill('건너뛰기'));
 
-  await expectCount(page, (await fetchPage(page, { age: 35, gender: 'F' })).count);
+  await expectResultCount(page, (await fetchSearchPage(page, { age: 35, gender: 'F' })).count);
   await press(page, '뒤로');
-  await expect(field(page, '검색어')).toBeEmpty();
+  await expect(getTextbox(page, '검색어')).toBeEmpty();
 });
 
 test('the budget can be slid or typed, and a typed amount is not rounded', async ({ page }) => {
   await press(page, /질문 8개/, '다음', '다음', ...Array(4).fill('건너뛰기'));
-  const budget = field(page, '월 보험료 한도');
+  const budget = getTextbox(page, '월 보험료 한도');
   const slider = page.getByRole('slider');
   const { x, y, width, height } = (await slider.boundingBox())!;
   await page.mouse.move(x + width - 12, y + height / 2);
@@ -67,17 +62,17 @@ test('the budget can be slid or typed, and a typed amount is not rounded', async
   await expect(budget).toHaveValue('10,000');
 
   await budget.fill('삼만');
-  await expect(button(page, '다음')).toBeDisabled();
+  await expect(getButton(page, '다음')).toBeDisabled();
   await budget.fill('33300');
   await expect(slider).toHaveAttribute('aria-valuetext', '33,300원');
   await press(page, '다음');
-  await expect(button(page, '월 33,300원 이하, 답 바꾸기')).toBeVisible();
+  await expect(getButton(page, '월 33,300원 이하, 답 바꾸기')).toBeVisible();
 });
 
 test('with reduced motion the progress bar jumps', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
-  await fillPerson(page, 35, '여성');
+  await fillPerson(page, 35, 'F');
   await press(page, /질문 8개/);
   const bar = page.getByRole('progressbar').locator('div');
   const widths = await bar.evaluateHandle((element) => {
