@@ -9,7 +9,7 @@ export interface CoverageNames {
 
 export const CATEGORY_NAMES = {
   cancer: { ko: '암', en: 'Cancer', words: ['암보험'] },
-  brainHeart: { ko: '뇌·심장', en: 'Brain and heart', words: ['뇌심', '2대질병'] },
+  brainHeart: { ko: '뇌·심장', en: 'Brain and heart', words: ['뇌심', '뇌심장', '2대질병'] },
   medical: {
     ko: '병원비(실손)',
     en: 'Medical bills',
@@ -32,7 +32,7 @@ export const CATEGORY_NAMES = {
     ko: '치매·간병',
     en: 'Dementia and care',
     short: { ko: '치매·간병', en: 'Care' },
-    words: ['치매보험', '간병보험'],
+    words: ['간병보험'],
   },
   death: {
     ko: '사망·가족 생활비',
@@ -45,7 +45,7 @@ export const CATEGORY_NAMES = {
     ko: '자녀·태아',
     en: 'Children and pregnancy',
     short: { ko: '자녀·태아', en: 'Children' },
-    words: ['어린이보험', '자녀보험', '아이보험'],
+    words: ['어린이보험', '자녀보험', '아이보험', '태아보험'],
   },
 } as const satisfies Record<string, CoverageNames>;
 
@@ -175,8 +175,12 @@ export const SPECIFIC_NAMES = {
     short: { ko: '배상책임', en: 'Personal liability' },
     words: ['일배책', '가족일배책', '누수'],
   },
-  'care.dementiaMild': { ko: '경증 치매', en: 'Mild dementia', words: ['경도치매', 'CDR 1'] },
-  'care.dementiaSevere': { ko: '중증 치매', en: 'Severe dementia', words: ['CDR 3'] },
+  'care.dementiaMild': {
+    ko: '경증 치매',
+    en: 'Mild dementia',
+    words: ['치매보험', '경도치매', 'CDR 1'],
+  },
+  'care.dementiaSevere': { ko: '중증 치매', en: 'Severe dementia', words: ['치매보험', 'CDR 3'] },
   'care.longTerm': {
     ko: '장기요양',
     en: 'Long-term care',
@@ -196,7 +200,11 @@ export const SPECIFIC_NAMES = {
     short: { ko: '상해 사망', en: 'Accidental death' },
     words: ['사고사망'],
   },
-  'death.ci': { ko: 'CI·GI 선지급', en: 'Critical-illness advance', words: ['중대질병'] },
+  'death.ci': {
+    ko: 'CI·GI 선지급',
+    en: 'Critical-illness advance',
+    words: ['중대질병', 'CI보험', 'GI보험'],
+  },
   'dental.restore': {
     ko: '보존치료',
     en: 'Fillings and crowns',

@@ -28,7 +28,7 @@ export const KNOWN_INSURERS: readonly KnownInsurer[] = [
     name: 'NH농협생명',
     nameEn: 'NH Life',
     spellings: ['농협생명'],
-    aliases: ['농협', 'NH', '농협공제'],
+    aliases: ['농협', 'NH', '엔에이치', '농협공제'],
   },
   {
     id: 'kb-life',
@@ -147,7 +147,7 @@ export const KNOWN_INSURERS: readonly KnownInsurer[] = [
     name: 'NH농협손해보험',
     nameEn: 'NH Property & Casualty',
     spellings: ['농협손해보험'],
-    aliases: ['농협손보'],
+    aliases: ['농협손보', '엔에이치'],
   },
   {
     id: 'hana-insurance',

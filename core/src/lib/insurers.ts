@@ -16,6 +16,11 @@ const BY_KEY = new Map(
   ),
 );
 
+const ALIAS_KEYS = KNOWN_INSURERS.map((insurer) => ({
+  insurer,
+  keys: new Set([insurer.nameEn, ...insurer.aliases].map(nameKey)),
+}));
+
 export function findKnownInsurer(name: string): KnownInsurer | undefined {
   return BY_KEY.get(nameKey(name));
 }
@@ -29,9 +34,16 @@ export function resolveInsurer(given: string): { insurerId: string; insurerName:
       { insurerId: fold(given).replace(/,/g, ''), insurerName: cleanLine(given) };
 }
 
+/** The one insurer that has `name` as its English, short or former name. */
+function findInsurerByAlias(name: string): KnownInsurer | undefined {
+  const key = nameKey(name);
+  const matches = ALIAS_KEYS.filter(({ keys }) => keys.has(key));
+  return matches.length === 1 ? matches[0]?.insurer : undefined;
+}
+
 /** Every name that a person might type for an insurer, in lower case. */
 export function typedNames(insurerName: string): string[] {
-  const known = findKnownInsurer(insurerName);
+  const known = findKnownInsurer(insurerName) ?? findInsurerByAlias(insurerName);
   const names = known
     ? [insurerName, known.name, known.nameEn, ...(known.spellings ?? []), ...known.aliases]
     : [insurerName];

@@ -11,6 +11,8 @@ import { importPolicies, type PolicyPlugins } from './policyImport';
 
 export interface ImportOptions extends FileOptions {
   force?: boolean;
+  /** The files list all of the operator's own products, so any other is discontinued. */
+  replace?: boolean;
   dryRun?: boolean;
 }
 
@@ -72,7 +74,7 @@ export async function importCatalog(
   options: ImportOptions,
   plugins: ImportPlugins,
 ): Promise<ImportOutcome> {
-  const { force = false, dryRun = false } = options;
+  const { force = false, replace = false, dryRun = false } = options;
   const { inputFiles, progress } = plugins;
   const findings: Findings = { leftOut: [], notes: [] };
   const { fileCount, downloads, listed } = await readFiles(paths, options, plugins, findings);
@@ -84,7 +86,7 @@ export async function importCatalog(
     // Downloads go first, so that corrections in the same import find their products.
     applySlices(revision, slices, storedSlices);
     applyListed(revision, listed, inputFiles.locate, findings);
-    applyEditions(revision, listed, force, findings);
+    applyEditions(revision, listed, replace, findings);
     const policyFailures = await attachPolicies(revision, plugins, dryRun);
 
     const changes = revision.changes();

@@ -46,6 +46,24 @@ test('keeps given ids, exact links, age 0 and sums above 2^31, and cleans text',
   });
 });
 
+test.each([
+  [{ name: '\u001b[32m든든\u001b[0m보험' }, { name: '든든보험' }],
+  [{ renewalType: 'nonRenewable', renewalCycleYears: 0 }, { renewalCycleYears: null }],
+  [{ source: '자체 조사' }, { source: 'operator' }],
+  [
+    { coverageTypes: ['hospitalization', 'critical_illness', 'Driver'] },
+    { coverageTypes: ['hospital', 'death.ci', 'accident.driver'] },
+  ],
+])('reads %j as %j', async (fields, expected) => {
+  await catalog.ingest(json([product('a', fields)]));
+  expect(await catalog.find('a')).toMatchObject(expected);
+});
+
+test('a list may be named after its row type', async () => {
+  await catalog.ingest(json([product('a')], { premiumRows: [premium('a')] }));
+  expect((await catalog.find('a')).premiums).toEqual([premium('a')]);
+});
+
 test("a coverage's category is an id, a label, or else told from its name", async () => {
   const coverages = [
     ['가', 'cancer.minor'],
@@ -103,6 +121,7 @@ describe('a bad row is refused by file and row, and changes nothing', () => {
     ['shortened link', second({ disclosureUrl: 'https://bit.ly/abc' })],
     ["in the catalog's folder", second({ policyFile: '../other.pdf' })],
     ['must be a single value', second({ name: { ko: '보험' } })],
+    ['"premiums" must be a top-level list', second({ premiums: [premium('b')] })],
     ['must be an object', json([product('a'), 'b'])],
     ['conflicts with an earlier premium', priced({ monthlyPremiumKrw: 1 })],
     ['"b" names no product', priced({ productId: 'b' })],

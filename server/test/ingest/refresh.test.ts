@@ -151,15 +151,30 @@ describe("an operator's catalog", () => {
     expect((await catalog.ingest(listing('abc'))).did).toEqual({});
   });
 
-  test('a small part of one discontinues the rest only by force', async () => {
+  test('a partial update leaves the rest on sale and reports them', async () => {
     await catalog.ingest(listing('abcd'));
     const { did, notes } = await catalog.ingest(listing('ab'));
     expect(did).toEqual({});
-    expect(notes.join()).toMatch(/did not discontinue the 2 products.*--force/);
-    expect((await catalog.ingest(listing('ab'), { force: true })).did.discontinued.sort()).toEqual([
-      'c',
-      'd',
-    ]);
+    expect(notes.join()).toMatch(/Still on sale.*2 products.*--replace/);
+  });
+
+  test('--force, which is for downloads, does not make a partial update an edition', async () => {
+    await catalog.ingest(listing('abcd'));
+    expect((await catalog.ingest(listing('a'), { force: true })).did).toEqual({});
+  });
+
+  test.each([
+    ['a smaller catalog', 'a', ['b', 'c']],
+    ['an unrelated catalog', 'x', ['a', 'b', 'c']],
+  ])('--replace with %s discontinues the rest, but no download', async (_kind, ids, expected) => {
+    await catalog.ingest({ ...listing('abc'), '암.xls': klia('가') });
+    const { did } = await catalog.ingest(listing(ids), { replace: true });
+    expect(did.discontinued.sort()).toEqual(expected);
+  });
+
+  test('--replace is refused with downloads alone', async () => {
+    const message = await catalog.refusal({ '암.xls': klia('가') }, { replace: true });
+    expect(message).toContain('--replace needs a catalog');
   });
 
   test('a table replaces its rows, an absent one keeps them, and hashes follow', async () => {

@@ -1,3 +1,4 @@
+import { utils, write } from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
 import { damoaFormat } from '../../src/plugins/formats/damoa';
 import { asFile, damoaRows, workbook } from './downloads';
@@ -93,6 +94,12 @@ describe('a 보험다모아 download', () => {
 
   test('reads the same after it is saved as .xlsx', () => {
     expect(read([plan(7000)], { bookType: 'xlsx' })).toEqual(read([plan(7000)]));
+  });
+
+  test('gives the stored premium where a number format displays it in thousands', () => {
+    const sheet = utils.aoa_to_sheet(damoaRows([plan({ t: 'n', v: 7400, z: '#,##0,' })]));
+    const bytes = write(utils.book_new(sheet, '시트'), { type: 'buffer', bookType: 'xlsx' });
+    expect(readBytes(bytes).drafts[0].premiums[0].monthlyPremiumKrw).toBe(7400);
   });
 
   test.each([

@@ -1,8 +1,9 @@
 import { read as readWorkbook, write } from '@e965/xlsx';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { readHtmlGrid } from '../../src/plugins/formats/htmlGrid';
 import { kliaFormat } from '../../src/plugins/formats/klia';
-import { asFile, kliaHtml, NOTE } from './downloads';
+import { asFile, kliaHtml, NOTE, workbook } from './downloads';
 
 const readFile = (content, name = '암보험.xls', options = {}) =>
   kliaFormat.read(asFile(name, Buffer.from(content)), options);
@@ -113,10 +114,13 @@ describe('a premium', () => {
     });
   });
 
-  test('that steps down has no payment period to multiply it by', () => {
-    const { product, premiums } = one({ note: basis('체감납입형, 40세, 15년납, 월납') });
-    expect([premiums[0].paymentPeriodYears, product.basis.payment]).toEqual([null, null]);
-  });
+  test.each(['체감납입형', '제1납기 보험료'])(
+    'that is stepped (%s) has no payment period to multiply it by',
+    (wording) => {
+      const { product, premiums } = one({ note: basis(`${wording}, 40세, 15년납, 월납`) });
+      expect([premiums[0].paymentPeriodYears, product.basis.payment]).toEqual([null, null]);
+    },
+  );
 });
 
 describe('ids', () => {
@@ -147,12 +151,12 @@ describe('ids', () => {
 describe('a file', () => {
   const html = kliaHtml([{ rows: [{}, {}] }, { name: '가람 새보험' }]);
 
-  test('has the category of the option, else of its name, else of its columns', () => {
+  test('has the category of the option, else of its columns, else of its name', () => {
     const care = kliaHtml([{}], '경도치매<br>보장여부');
     const listing = (...args) => readFile(care, ...args).scope.listing;
     expect(listing('치아보험.xls', { category: '정기' })).toBe('term');
-    expect(listing('CI보험_2026.xls')).toBe('ci');
-    expect(listing('special.xls')).toBe('care');
+    expect(listing('정기 다운로드.xls')).toBe('care');
+    expect(readFile(html, 'CI보험_2026.xls').scope.listing).toBe('ci');
     expect(() => readFile(html, '상품비교.xls')).toThrow(/상품비교.xls: .*--category .*cancer/);
     expect(() => listing('치아보험.xls', { category: 'pet' })).toThrow('"pet" is not a category');
   });
@@ -161,6 +165,13 @@ describe('a file', () => {
     const opened = readWorkbook(html.trim(), { type: 'string', raw: true });
     const saved = readFile(write(opened, { type: 'buffer', bookType: 'xlsx' }));
     expect(saved).toEqual(readFile(html));
+  });
+
+  test('reads the same with its merged cells filled in and a footnote added', () => {
+    const { grid } = readHtmlGrid('암보험.xls', html);
+    const rows = [];
+    for (const cells of grid) rows.push(cells.map((cell, column) => cell ?? rows.at(-1)[column]));
+    expect(readFile(workbook([...rows, ['※ 3월에 받은 자료']]))).toEqual(readFile(html));
   });
 
   test('is refused wherever it is cut off', () => {

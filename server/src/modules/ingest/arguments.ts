@@ -47,8 +47,9 @@ export function parseArguments(argv: string[]): IngestArguments {
     .option('--encoding <name>', 'the encoding of the CSV files, such as cp949 (default: UTF-8)')
     .option(
       '--force',
-      'accept an older download, or a file that discontinues over half of what it covers',
+      'accept an older download, or one that discontinues over half of what it covers',
     )
+    .option('--replace', 'discontinue every product of your own that these files do not list')
     .option('--dry-run', 'check the files and report what would change, storing nothing')
     .option('--allow-private-hosts', 'fetch policies from private and loopback addresses too')
     .addHelpText('after', EXAMPLES)

@@ -1,5 +1,5 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import { TABLE_NAMES } from '../../lib/import/catalog/columns';
+import { findTableByName } from '../../lib/import/catalog/header';
 import { labelOf } from '../../lib/import/catalog/rowProblems';
 import { FileError } from '../../lib/import/fileError';
 import { inMegabytes, MAX_JSON_DEPTH, MAX_ROW_BYTES } from '../../lib/import/limits';
@@ -22,9 +22,9 @@ export const catalogJson: CatalogFormat = {
       table ? new FileError(labelOf(file, key), problem, row) : new FileError(file.label, problem);
 
     function startValue(token: TokenType): void {
-      const name = TABLE_NAMES.find((known) => known === key);
+      const name = findTableByName(key ?? '');
       if (name && token === LEFT_BRACKET) {
-        table = sink.openTable(name, file, name);
+        table = sink.openTable(name, file, key);
         found = true;
         row = 1;
       } else if (name && token !== NULL) {

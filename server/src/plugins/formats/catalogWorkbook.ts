@@ -1,18 +1,15 @@
-import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
-import { findHeader, tableCalled } from '../../lib/import/catalog/header';
+import { read, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { findHeader, findTableByName } from '../../lib/import/catalog/header';
 import { labelOf } from '../../lib/import/catalog/rowProblems';
-import { FORMULA_ERROR, openSheet } from '../../lib/import/catalog/sheet';
+import { openSheet } from '../../lib/import/catalog/sheet';
 import { FileError } from '../../lib/import/fileError';
 import type { CatalogFormat } from '../../lib/ports/catalogFormat';
 import type { InputFile } from '../../lib/ports/inputFiles';
+import { readCellValue } from './cellValue';
 
 /** As many as Excel has. */
 const MAX_ROWS = 2 ** 20;
 const MAX_COLUMNS = 200;
-/** A number format that makes 3000 say 3,000만원. With a comma before the unit it would divide. */
-const SCALE_FORMAT = /^(?:[#0,.]*[#0]|General) ?([천백만억]+) ?원?(?:_.)?(?:;|$)/;
-/** Others that change what a number says: 80세납, $12, 98%, 00123. */
-const MEANINGFUL_FORMAT = /[세%€£¥]|달러|USD|(?<!\[)\$|^00[-0]*$/;
 
 async function openWorkbook(file: InputFile): Promise<WorkBook> {
   const bytes = await file.bytes();
@@ -27,17 +24,6 @@ async function openWorkbook(file: InputFile): Promise<WorkBook> {
   } catch {
     throw new FileError(file.label, 'the workbook is cut off, damaged or locked');
   }
-}
-
-function cellValue(cell: CellObject | undefined, date1904: boolean | undefined): unknown {
-  if (cell?.t === 'e') return FORMULA_ERROR;
-  if (typeof cell?.v !== 'number' || typeof cell.z !== 'string') return cell?.v;
-  // Straight from the serial number, so that no time zone can move the day.
-  if (SSF.is_date(cell.z)) return SSF.format('yyyy-mm-dd', cell.v, { date1904 });
-  const format = cell.z.replace(/["\\]/g, '');
-  const [, scale] = SCALE_FORMAT.exec(format) ?? [];
-  if (scale) return `${cell.v}${scale}원`;
-  return MEANINGFUL_FORMAT.test(format) ? SSF.format(cell.z, cell.v) : cell.v;
 }
 
 /** A cell merged down a column speaks for each of its rows. */
@@ -66,13 +52,14 @@ export const catalogWorkbook: CatalogFormat = {
       if (!sheet) throw new FileError(label, 'the sheet is damaged');
       const data: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
       const rows = Array.from(data, (cells = []) =>
-        Array.from(cells.slice(0, MAX_COLUMNS), (cell) => cellValue(cell, date1904)),
+        Array.from(cells.slice(0, MAX_COLUMNS), (cell) => readCellValue(cell, date1904)),
       );
       if (rows.length === 0) continue;
 
       const header = findHeader(rows, name);
       if (!header) {
-        if (tableCalled(name)) throw new FileError(label, 'no row holds the names of its columns');
+        if (findTableByName(name))
+          throw new FileError(label, 'no row holds the names of its columns');
         sink.note(`${label}: passed over, as it has none of the catalog's headers.`);
         continue;
       }

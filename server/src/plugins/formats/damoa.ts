@@ -11,6 +11,9 @@ export const damoaFormat: DownloadFormat = {
     const grid = readSheetGrid(label, bytes);
     const query = grid && findDamoaQuery(label, grid);
     if (!query) return null;
-    return readDamoaDownload(query, splitBlocks(label, grid, query.start, query.columns));
+    const { insurer, name, premium, note, channel } = query.columns;
+    const discriminators = [premium, note, channel];
+    const blocks = splitBlocks(label, grid, query.start, { insurer, name, discriminators });
+    return readDamoaDownload(query, blocks);
   },
 };

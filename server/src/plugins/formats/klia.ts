@@ -21,10 +21,8 @@ function readGrid({ label, bytes }: DownloadFile): Grid | null {
 }
 
 function chooseListing(file: DownloadFile, byColumns: string | null, given?: string): Listing {
-  const listing =
-    given === undefined
-      ? (findListing(file.name) ?? findListing(byColumns ?? ''))
-      : findListing(given);
+  // Columns take precedence over the file name, where 정기 may only mean "periodic".
+  const listing = findListing(given ?? byColumns ?? file.name);
   if (listing) return listing;
 
   const problem =
@@ -42,7 +40,9 @@ export const kliaFormat: DownloadFormat = {
     if (!layout) return null;
 
     const { columns, start, listingId } = layout;
-    const blocks = splitBlocks(file.label, grid, start, columns);
+    const { insurer, name, priceIndex, refund, renewal, channels, note } = columns;
+    const discriminators = [priceIndex.M, priceIndex.F, refund, renewal, channels, note];
+    const blocks = splitBlocks(file.label, grid, start, { insurer, name, discriminators });
     const listing = chooseListing(file, listingId, category);
     return readKliaDownload({ file: file.label, columns, listing }, blocks);
   },

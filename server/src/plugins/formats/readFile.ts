@@ -57,6 +57,6 @@ export const readFile: ReadFile = async (file, sink, options): Promise<Download 
   if (catalog && (await (await catalog()).read(file, sink, options))) return null;
   throw new FileError(
     label,
-    'is not recognised. Expected a 생명보험협회 or 보험다모아 download, a catalog.json of {products, premiums, coverages} in UTF-8, or a workbook or CSV file with the headers in docs/importing.md',
+    'is not recognised. Expected a 생명보험협회 or 보험다모아 download (unchanged, or as the first sheet of a workbook), a catalog.json of {products, premiums, coverages} in UTF-8, or a workbook or CSV file with the headers in docs/importing.md',
   );
 };

@@ -1,6 +1,7 @@
-import { read, type WorkSheet } from '@e965/xlsx';
+import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { cleanCell, MAX_COLUMNS, MAX_ROWS, type Grid } from '../../lib/import/disclosure/grid';
 import { FileError } from '../../lib/import/fileError';
+import { readCellValue } from './cellValue';
 
 const XLS_SIGNATURE = 'd0cf11e0';
 const XLSX_SIGNATURE = '504b0304';
@@ -31,14 +32,19 @@ function isCutOff(bytes: Buffer): boolean {
 
 function firstSheet(file: string, bytes: Buffer): WorkSheet | undefined {
   try {
-    const workbook = read(bytes, { dense: true, sheets: 0, sheetRows: MAX_ROWS + 1 });
+    const workbook = read(bytes, { dense: true, sheets: 0, sheetRows: MAX_ROWS + 1, cellNF: true });
     return workbook.Sheets[workbook.SheetNames[0] ?? ''];
   } catch {
     throw new FileError(file, 'the workbook is cut off, damaged or locked. Download it again.');
   }
 }
 
-/** The first sheet of a workbook as its cells are shown, or null if the file is no workbook. */
+/** The displayed text of a number may be rounded or scaled, so the stored value is read. */
+function readCellText(cell: CellObject | undefined): string {
+  return cleanCell(cell?.t === 'e' ? (cell.w ?? '#N/A') : String(readCellValue(cell) ?? ''));
+}
+
+/** The first sheet of a workbook as text, or null if the file is no workbook. */
 export function readSheetGrid(file: string, bytes: Buffer): Grid | null {
   const signature = bytes.toString('hex', 0, 4);
   if (signature !== XLS_SIGNATURE && signature !== XLSX_SIGNATURE) return null;
@@ -52,7 +58,7 @@ export function readSheetGrid(file: string, bytes: Buffer): Grid | null {
   if (rows.length > MAX_ROWS) return null;
 
   const grid: Grid = Array.from(rows, (cells = []) =>
-    Array.from(cells.slice(0, MAX_COLUMNS), (cell) => cleanCell(cell?.w ?? String(cell?.v ?? ''))),
+    Array.from(cells.slice(0, MAX_COLUMNS), readCellText),
   );
   for (const { s: from, e: to } of sheet?.['!merges'] ?? []) {
     if (from.c >= MAX_COLUMNS) continue;

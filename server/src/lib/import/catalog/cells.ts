@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { periodSchema, type Period } from '@naranhi/core/lib/catalog';
 import { kstDate } from '@naranhi/core/lib/kst';
 import { cleanLine } from '@naranhi/core/utils/text';
@@ -25,7 +26,8 @@ export function refuse(problem: string): never {
 function asText(value: unknown, maxLength = MAX_CELL_LENGTH): string {
   if (typeof value === 'object') refuse('must be a single value');
   const text = String(value);
-  return text.length > maxLength ? refuse(`must be at most ${maxLength} characters`) : text;
+  if (text.length > maxLength) refuse(`must be at most ${maxLength} characters`);
+  return stripVTControlCharacters(text);
 }
 
 function asLine(value: unknown): string {
@@ -166,6 +168,6 @@ export function nested(value: unknown): unknown {
   try {
     return JSON.parse(asText(value));
   } catch {
-    return refuse('must be JSON, as an export writes it');
+    return refuse('must be a JSON value with the fields of GET /products/{id}');
   }
 }

@@ -5,6 +5,7 @@ import { FileError } from '../fileError';
 import { firstFew, type Findings } from '../report';
 import { refuse } from './cells';
 import { COVERAGES, PREMIUMS, PRODUCTS, type ProductCells, type TableName } from './columns';
+import { findTableByName } from './header';
 import { labelOf, RowProblems, type Place } from './rowProblems';
 import { idOf } from './rows';
 import { TableSet, type ListedProduct } from './tableSet';
@@ -28,7 +29,12 @@ export class CatalogCollector implements CatalogSink {
     const set = getOrAdd(this.sets, home, () => new TableSet(file.label));
     set.tables.add(table);
     const unknownKeys = getOrAdd(this.unknownKeys, label, () => new Set<string>());
-    const onUnknown = (key: string): void => void unknownKeys.add(key);
+    const onUnknown = (key: string, value: unknown): void => {
+      if (Array.isArray(value) && value.length > 0 && findTableByName(key)) {
+        refuse(`"${key}" must be a top-level list beside "products", with a productId in each row`);
+      }
+      unknownKeys.add(key);
+    };
 
     const take: Record<TableName, (record: unknown, place: Place) => void> = {
       products: (record, place) =>

@@ -34,6 +34,11 @@ function oneOrBothGenders(value: unknown): Gender | Gender[] {
     : gender(value);
 }
 
+/** Spreadsheets hold 0 as the cycle of a product that does not renew. */
+function readRenewalCycle(value: unknown): number | null {
+  return value === 0 || value === '0' ? null : years(value);
+}
+
 function entryAges(value: unknown): { minAge: number; maxAge: number } {
   const [from, to, extra] = name(value).split(/[~∼～–-]/);
   if (!from || !to || extra) cell.refuse('must be a range, such as 19~60');
@@ -142,7 +147,7 @@ export const PRODUCTS = defineTable({
     '갱신여부',
     '갱신형태',
   ),
-  renewalCycleYears: column(years, '갱신주기', 'renewalCycle'),
+  renewalCycleYears: column(readRenewalCycle, '갱신주기', 'renewalCycle'),
   paymentPeriods: column(cell.listOf<number>(paymentYears), '납입기간'),
   minAge: column(entryAge, '최소가입나이', '최저가입나이', '최소가입연령', '최소나이', '최소연령'),
   maxAge: column(entryAge, '최대가입나이', '최고가입나이', '최대가입연령', '최대나이', '최대연령'),
@@ -157,7 +162,8 @@ export const PRODUCTS = defineTable({
   priceIndexF: column(cell.positiveNumber, '보험가격지수 여'),
   sourceNote: column(cell.paragraphs, '특이사항'),
   referencePremiums: column(referencePremiums, '참고 보험료'),
-  source: column(cell.oneOf(words.SOURCE_WORDS), '자료 출처'),
+  // Any other origin is the operator's own, which is the default.
+  source: column(cell.lookUp(words.SOURCE_WORDS), '자료 출처'),
   insurerId: column(name, '보험사ID'),
   exportStamp: column(cell.paragraphs, '내보내기 표식'),
   basis: column(basis),

@@ -10,6 +10,13 @@ export const SHEET_NAMES: Record<TableName, string> = {
   coverages: '보장',
 };
 
+/** The tables' own names and those of their row types. */
+const ENGLISH_NAMES: Record<TableName, RegExp> = {
+  products: /^products?$/,
+  premiums: /^premium(row)?s?$/,
+  coverages: /^coverage(item)?s?$/,
+};
+
 interface HeaderColumn {
   index: number;
   /** The header without its unit. */
@@ -60,13 +67,15 @@ function readHeader(table: TableName, cells: unknown[], rowIndex: number): Heade
   return { table, rowIndex, columns, known: columns.filter(({ field }) => field).length };
 }
 
-export function tableCalled(name: string): TableName | undefined {
-  return TABLE_NAMES.find((table) => [table, SHEET_NAMES[table]].includes(wordKey(name)));
+/** The table that a sheet, file or JSON key is named after. */
+export function findTableByName(name: string): TableName | undefined {
+  const key = wordKey(name);
+  return TABLE_NAMES.find((table) => key === SHEET_NAMES[table] || ENGLISH_NAMES[table].test(key));
 }
 
 /** The row that names most columns of the table that the sheet or file is called, or else of any. */
 export function findHeader(rows: unknown[][], name: string): Header | undefined {
-  const called = tableCalled(name);
+  const called = findTableByName(name);
   return rows
     .slice(0, HEADER_SEARCH_ROWS)
     .flatMap((cells, rowIndex) => TABLE_NAMES.map((table) => readHeader(table, cells, rowIndex)))

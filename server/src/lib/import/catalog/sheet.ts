@@ -1,6 +1,7 @@
 import type { CatalogSink } from '../../ports/catalogFormat';
 import type { InputFile } from '../../ports/inputFiles';
 import { FileError } from '../fileError';
+import { isFootnote } from '../footnote';
 import { TABLES, type TableName } from './columns';
 import type { Header } from './header';
 import { labelOf } from './rowProblems';
@@ -12,7 +13,6 @@ const REQUIRED: Record<TableName, string[]> = {
 };
 
 const TOTAL = /^(합 ?계|총 ?계|소 ?계|총합계?|(sub|grand )?total|sum):?$/i;
-const FOOTNOTE = /^([※*#]|주\d?\)|\(?(출처|자료|참고|비고|단위|작성\S*|source|notes?) ?:)/i;
 
 const UNITS = /^([([][^\d]{1,10}[)\]]|[천백만억]*원|세|년|)$/;
 const SCALE_REMARK = /(단위 ?:?|^[([]?) ?[천백만억]+ ?원 ?([,)\]]|$)/;
@@ -44,7 +44,11 @@ function checkColumns({ table, columns, rowIndex }: Header, label: string): void
     ? []
     : REQUIRED[table].filter((one) => !fields.includes(one));
   if (absent.length > 0) {
-    const problem = `the ${table} table lacks the column ${absent.map(describe).join(', ')}`;
+    const hint =
+      absent.length === REQUIRED[table].length
+        ? '. If it is a download, import it as downloaded or as the first sheet of a workbook'
+        : '';
+    const problem = `the ${table} table lacks the column ${absent.map(describe).join(', ')}${hint}`;
     throw new FileError(label, problem, rowIndex + 1);
   }
 }
@@ -53,7 +57,7 @@ function checkColumns({ table, columns, rowIndex }: Header, label: string): void
 function isRemark(texts: string[]): boolean {
   const [first = '', second] = texts.filter(Boolean);
   if (TOTAL.test(first)) return texts.includes('');
-  return (!second && FOOTNOTE.test(first)) || texts.every((text) => UNITS.test(text));
+  return (!second && isFootnote(first)) || texts.every((text) => UNITS.test(text));
 }
 
 function withUnit(cell: unknown, unit: string | undefined): unknown {

@@ -19,7 +19,7 @@ export interface Table<C extends Columns = Columns> {
   /** A field's Korean header. */
   titleOf(field: string): string;
   /** Throws a CellError that names the field. Keys that name no field go to `onUnknown`. */
-  read(record: unknown, onUnknown?: (key: string) => void): RowOf<C>;
+  read(record: unknown, onUnknown?: (key: string, value: unknown) => void): RowOf<C>;
 }
 
 const BLANK = /^\s*(?:[-–—]\s*)?$/;
@@ -71,7 +71,7 @@ export function defineTable<C extends Columns>(columns: C): Table<C> {
       for (const [key, value] of Object.entries(record)) {
         const found = find(key);
         if (found) row[found[0]] = readCell(key, found[1], value);
-        else onUnknown?.(key);
+        else onUnknown?.(key, value);
       }
       return row as RowOf<C>;
     },

@@ -1,5 +1,6 @@
-import type { CoverageType } from '@naranhi/core/lib/taxonomy';
+import { categoryOf, type CoverageType } from '@naranhi/core/lib/taxonomy';
 import { fold } from '@naranhi/core/utils/text';
+import { sole } from './prose';
 
 /** What a benefit is stands at the start of its wording; conditions follow. */
 const MAX_LENGTH = 200;
@@ -9,14 +10,15 @@ type Rules = readonly (readonly [RegExp, CoverageType])[];
 /** Waived or returned premiums name illnesses without paying for them. */
 const NOT_COVER = /납입면제|납입지원|보험료(?:지원|환급|페이백)|^만기|축하금/;
 const STAY_OR_SURGERY = /수술|입원/;
+const BRAIN_HEART_TREATMENT = /수술|입원|통원|내원|주요치료|산정특례|검사|혈전|재활/;
 
 const NAMED_CANCERS: Rules = [
-  [/재진단암|재발암|전이암|두번째암|이차암/g, 'cancer.recurrent'],
+  [/재진단암|재발암|전이암|두번째암|[이2]차암/g, 'cancer.recurrent'],
   [/고액(?:치료비)?(?:관련)?암|백혈병|골수암|뇌암/g, 'cancer.highCost'],
   [/중증갑상선암/g, 'cancer'],
   [/유사암|갑상선암|기타피부암|제자리암|상피내암|경계성종양|대장점막내암/g, 'cancer.minor'],
   [/소액(?:치료비)?(?:관련)?암|유방암|전립선암|생식기(?:관련)?암/g, 'cancer.reduced'],
-  [/(?:위|간|폐|대장|소장|췌장|식도|후두|방광|선|성별|특정|특화|[남여]성|\d대)암/g, 'cancer'],
+  [/(?:위|간|폐|대장|소장|췌장|식도|후두|방광|선|성별|특정|특화|주요|[남여]성|\d대)암/g, 'cancer'],
 ];
 
 const BRAIN_AND_HEART: Rules = [
@@ -48,7 +50,7 @@ const OTHERS: Rules = [
   [/3대비급여|도수치료|비급여.*(?:실손|의료비)/, 'medical.nonCovered'],
   [/(?<!노후|자)실손/, 'medical.standard'],
   [/선천|저체중|주산기|신생아|미숙아/, 'child.newborn'],
-  [/임신|산후|산모|산과질환|유산(?:진단|수술|입원)/, 'child.pregnancy'],
+  [/임신|산후|산모|산과질환|태반|유산(?:진단|수술|입원)/, 'child.pregnancy'],
   [/골절|화상|깁스/, 'accident.fracture'],
   [/(?:재해|상해|사고)(?:고도|후유){0,2}장해/, 'accident.disability'],
   [/벌금|변호사선임|교통사고처리|형사합의/, 'accident.driver'],
@@ -86,7 +88,7 @@ function cancerTags(text: string): CoverageType[] {
   if (!/암|경계성종양|백혈병/.test(text)) return [];
   if (/항암|주요치료|중입자|양성자/.test(text)) return ['cancer.treatment'];
   if (STAY_OR_SURGERY.test(text)) return ['cancer.hospital'];
-  if (/통원|직접치료|한방치료|재활치료|통합치료/.test(text)) return ['cancer.treatment'];
+  if (/통원|직접(?:적인)?치료|한방치료|재활치료|통합치료/.test(text)) return ['cancer.treatment'];
   if (/사망|검사/.test(text)) return ['cancer'];
 
   const tags: CoverageType[] = [];
@@ -105,8 +107,7 @@ function brainAndHeartTags(text: string): CoverageType[] {
   );
   if (!named || text.includes('외상성')) return [];
   // The specific coverages are sums paid on diagnosis.
-  const forTreatment = /수술|입원|통원|내원|주요치료|산정특례|검사|혈전|재활/.test(text);
-  const tags = forTreatment ? [] : matching(BRAIN_AND_HEART, text);
+  const tags = BRAIN_HEART_TREATMENT.test(text) ? [] : matching(BRAIN_AND_HEART, text);
   return tags.length > 0 ? tags : ['brainHeart'];
 }
 
@@ -118,7 +119,7 @@ function tagsIn(text: string): CoverageType[] {
     matching(DENTAL, text),
     matching(OTHERS, text),
     /치매|간병/.test(text) ? ['care'] : [],
-    /치과|영구치|발치|구내방사선|파노라마/.test(text) ? ['dental'] : [],
+    /치[과아]|영구치|발치|구내방사선|파노라마/.test(text) ? ['dental'] : [],
   ];
   return [...new Set(kinds.find((tags) => tags.length > 0))];
 }
@@ -130,32 +131,61 @@ function prepare(text: string): string {
 
 /** The event on which a benefit pays, without its provisos and waiting periods. */
 function prepareEvent(reason: string): string {
-  const event = prepare(reason.split(/다만|단,|※/, 1)[0] ?? '');
+  const [statement = ''] = reason.slice(0, MAX_LENGTH).split(/다만|단,|※|\* ?이외/, 1);
+  // "An accident or any cause other than an accident" excludes nothing.
+  const event = prepare(fold(statement).replace(/재해또는재해이외의/g, '재해또는'));
   // A reward for staying well names the illness that must not occur.
   if (/살아|생존/.test(event) && (/않고|없이/.test(event) || !/진단|장해|판정/.test(event)))
     return '';
-  return event
-    .replace(/[가-힣]{1,2}보장개시일|(?:중대한|\d대|주요)수술/g, '')
-    .replace(/재해.{0,50}장해/, '재해장해');
+  return (
+    event
+      // Major surgery and major burns are triggers of critical-illness cover.
+      .replace(/[가-힣]{1,2}보장개시일|(?:중대한|\d대|주요)수술|중대한화상/g, '')
+      .replace(/재해.{0,50}장해/, '재해장해')
+  );
+}
+
+function tagEvent(event: string): CoverageType[] {
+  const tags = tagsIn(event);
+  // 2대질병 are brain and heart disease, and 3대질병 adds cancer.
+  const hasBrainHeart = tags.some((tag) => categoryOf(tag) === 'brainHeart');
+  if (!hasBrainHeart && /(?<!\d)[23]대질[병환]/.test(event)) return [...tags, 'brainHeart'];
+  return tags.length === 0 && /재해|교통사고/.test(event) && !event.includes('질병')
+    ? ['accident']
+    : tags;
+}
+
+/** Where a name is broader than its benefit, the event on which it pays gives the closer tags. */
+function refineTags(
+  title: string,
+  nameTags: CoverageType[],
+  eventTags: CoverageType[],
+): CoverageType[] {
+  // Each insurer decides which cancers its 소액암 means.
+  if (title.includes('소액') && eventTags.includes('cancer.minor')) {
+    return [...new Set<CoverageType>([...nameTags, 'cancer.minor'])];
+  }
+  const tag = sole(nameTags);
+  if (tag === 'death' && eventTags[0] === 'death.accident') return ['death.accident'];
+
+  const isBroad =
+    (tag === 'brainHeart' && !BRAIN_HEART_TREATMENT.test(title)) ||
+    (tag === 'cancer.general' && !/진단|일반암/.test(title) && !eventTags.includes(tag));
+  if (!isBroad) return nameTags;
+  const closerTags = eventTags.filter((type) => categoryOf(type) === categoryOf(tag));
+  return closerTags.length > 0 ? closerTags : nameTags;
 }
 
 /**
  * The coverages that a benefit provides, closest first; a category alone where no specific one
- * fits. `reason`, the event on which it pays, is read only where the name does not tell.
+ * fits. `reason` is the event on which it pays.
  */
 export function tagBenefit(name: string, reason = ''): CoverageType[] {
   const title = prepare(name);
   if (NOT_COVER.test(title.replace(/납입면제[가-힣]{0,3}형/g, ''))) return [];
 
   // A rider's name may begin with its product's: 치매간병보험 골절특약.
-  const tags = tagsIn(title.replace(/^.*보험(?![금료])(?=.+특약)/, ''));
-  if (tags.length === 0) return tagsIn(prepareEvent(reason));
-  if (tags[0] === 'death' && deathTags(prepareEvent(reason))[0] === 'death.accident') {
-    return ['death.accident'];
-  }
-  // Each insurer decides which cancers its 소액암 means.
-  if (title.includes('소액') && tagsIn(prepareEvent(reason)).includes('cancer.minor')) {
-    return [...new Set<CoverageType>([...tags, 'cancer.minor'])];
-  }
-  return tags;
+  const nameTags = tagsIn(title.replace(/^.*보험(?![금료])(?=.+특약)/, ''));
+  const eventTags = reason ? tagEvent(prepareEvent(reason)) : [];
+  return nameTags.length === 0 ? eventTags : refineTags(title, nameTags, eventTags);
 }

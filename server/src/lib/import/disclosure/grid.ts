@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from '@naranhi/core/lib/catalog';
 import { resolveInsurer } from '@naranhi/core/lib/insurers';
 import { cleanLine, fold } from '@naranhi/core/utils/text';
 import { FileError } from '../fileError';
+import { isFootnote } from '../footnote';
 
 export const MAX_ROWS = 200_000;
 export const MAX_COLUMNS = 100;
@@ -43,22 +44,38 @@ export function findColumn(header: Grid, heading: RegExp, from = 0): number {
   return columns.find((column) => column >= 0) ?? -1;
 }
 
-/** Splits the rows from index `start` into products. One begins wherever a name is filled in. */
+/** The columns that have one value for each product. */
+interface BlockColumns {
+  insurer: number;
+  name: number;
+  /** Those that differ between two products with the same insurer and name. */
+  discriminators: number[];
+}
+
+/**
+ * Splits the rows from index `start` into products. A product's later rows leave its insurer and
+ * name blank or, where a spreadsheet tool has filled the merged cells, repeat all of `columns`.
+ */
 export function splitBlocks(
   file: string,
   grid: Grid,
   start: number,
-  columns: { insurer: number; name: number },
+  columns: BlockColumns,
 ): Block[] {
+  const keyColumns = [columns.insurer, columns.name, ...columns.discriminators];
   const blocks: Block[] = [];
   for (const [index, cells] of grid.entries()) {
-    if (index < start || !cells.some(Boolean)) continue;
+    const [firstValue, secondValue] = cells.filter(Boolean);
+    if (index < start || !firstValue || (!secondValue && isFootnote(firstValue))) continue;
     const row = { number: index + 1, cells };
     const insurer = cellText(row, columns.insurer);
     const name = cleanLine(cellText(row, columns.name));
     const current = blocks.at(-1);
+    const repeatsKey = keyColumns.every(
+      (column) => cells[column] === current?.rows[0].cells[column],
+    );
 
-    if (current && !insurer && !name) {
+    if (current && ((!insurer && !name) || repeatsKey)) {
       current.rows.push(row);
     } else if (!insurer || !name) {
       throw new FileError(file, 'a product needs both its insurer and its name.', row.number);

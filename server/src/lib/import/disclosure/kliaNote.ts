@@ -38,12 +38,14 @@ function bareTerm(offered: Period[], text: string, ages: NoteFacts['quotedAges']
 }
 
 /** A contract renews for its first term again, unless the note gives renewals another. */
-function renewalYears(sections: NoteSections, term: Period | null): number | null {
-  const [first] = yearsOf([term]);
-  const later = yearsOf(readRenewalTerms(sections.term));
-  if (first !== undefined && (later.length === 0 || later.includes(first))) return first;
-  // Shorter ones only fill the years up to the last age covered.
-  return later.at(-1) ?? null;
+function readRenewalYears(sections: NoteSections, term: Period | null): number | null {
+  const [firstTerm] = yearsOf([term]);
+  const renewalTerms = yearsOf(readRenewalTerms(sections.term));
+  // Shorter renewal terms only fill the years up to the last age covered.
+  const longest = renewalTerms.at(-1);
+  if (firstTerm === undefined || longest === undefined) return firstTerm ?? longest ?? null;
+  // A range such as 1~29년만기 is read as its two bounds, and includes a first term of 20.
+  return renewalTerms.some((years) => years <= firstTerm) ? Math.min(firstTerm, longest) : longest;
 }
 
 export function readNote(note: string, productName: string): NoteFacts {
@@ -61,7 +63,7 @@ export function readNote(note: string, productName: string): NoteFacts {
   return {
     ...entryAges,
     offeredPayments,
-    renewalYears: renewalYears(sections, term),
+    renewalYears: readRenewalYears(sections, term),
     basisText,
     quotedAges,
     cycle: basis.cycles.length > 0 ? sole(basis.cycles) : onlyCycle(sections, offeredPayments),

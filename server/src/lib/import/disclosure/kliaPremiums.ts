@@ -15,7 +15,7 @@ export interface PricedRow {
 type SumInsured = Pick<PremiumBasis, 'sumInsuredKrw' | 'sumInsuredText'>;
 
 /** A premium that steps up or down while it is paid. */
-const STEPPED = /체[감증]납입|보험료체[감증]|제\d납입기간/;
+const STEPPED = /체[감증]납입|보험료체[감증]|제\d(?:보험료)?납(?:입기간|기)/;
 
 /** Drops the unit that the site appends to a sum that already has one. */
 function sumWording(cell: string): string {
