@@ -49,6 +49,8 @@ test('keeps given ids, exact links, age 0 and sums above 2^31, and cleans text',
 test.each([
   [{ name: '\u001b[32m든든\u001b[0m보험' }, { name: '든든보험' }],
   [{ renewalType: 'nonRenewable', renewalCycleYears: 0 }, { renewalCycleYears: null }],
+  [{ paymentPeriods: '5 7' }, { paymentPeriods: [5, 7] }],
+  [{ paymentPeriods: '{10,20}' }, { paymentPeriods: [10, 20] }],
   [{ source: '자체 조사' }, { source: 'operator' }],
   [
     { coverageTypes: ['hospitalization', 'critical_illness', 'Driver'] },

@@ -41,7 +41,7 @@ export function parseArguments(argv: string[]): IngestArguments {
     )
     .option(
       '--category <name>',
-      `the category of the 생명보험협회 downloads: ${CATEGORY_CHOICES} (default: from each file's name or columns)`,
+      `the category of the 생명보험협회 downloads: ${CATEGORY_CHOICES} (default: from each file's columns or name)`,
       readCategory,
     )
     .option('--encoding <name>', 'the encoding of the CSV files, such as cp949 (default: UTF-8)')

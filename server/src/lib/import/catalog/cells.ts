@@ -147,17 +147,17 @@ export function oneOf<Id extends string>(words: Words<Id>): CellReader<Id> {
 }
 
 /** The items of a JSON list, or of a cell such as `10, 20` or `남/여`. */
-function items(value: unknown): unknown[] {
+function splitItems(value: unknown): unknown[] {
   if (Array.isArray(value)) return value;
   return asText(value)
-    .split(/[,;|/\n[\]"']/)
+    .split(/[,;|/\n[\]{}"']|(?<=\d) +(?=\d)/)
     .filter((item) => item.trim() !== '');
 }
 
 /** An empty list counts as a blank cell. */
 export function listOf<T>(readItem: CellReader<T | T[]>): CellReader<T[] | null> {
   return (value) => {
-    const list = [...new Set(items(value).flatMap((item) => readItem(item)))];
+    const list = [...new Set(splitItems(value).flatMap((item) => readItem(item)))];
     return list.length > 0 ? list : null;
   };
 }
