@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -32,13 +33,15 @@ export function App({ plugins, textScale = 1 }: AppProps): ReactElement {
       <SafeAreaProvider>
         <TextScaleContext value={textScale}>
           <StatusBar style="auto" />
-          <ErrorBoundary onError={SplashScreen.hide}>
-            <ServicesProvider services={services}>
-              <ToastProvider>
-                <Navigation onReady={SplashScreen.hide} />
-              </ToastProvider>
-            </ServicesProvider>
-          </ErrorBoundary>
+          <KeyboardProvider>
+            <ErrorBoundary onError={SplashScreen.hide}>
+              <ServicesProvider services={services}>
+                <ToastProvider>
+                  <Navigation onReady={SplashScreen.hide} />
+                </ToastProvider>
+              </ServicesProvider>
+            </ErrorBoundary>
+          </KeyboardProvider>
         </TextScaleContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

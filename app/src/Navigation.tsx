@@ -24,11 +24,15 @@ import { DataSourcesScreen } from './modules/settings/DataSourcesScreen';
 import { PrivacyScreen } from './modules/settings/PrivacyScreen';
 import { ProfileScreen } from './modules/settings/ProfileScreen';
 import { SettingsScreen } from './modules/settings/SettingsScreen';
+import { useStorageFailureToast } from './modules/settings/useStorageFailureToast';
 import { WizardScreen } from './modules/wizard/WizardScreen';
 import { usePreferences } from './services/preferences';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** iOS 26 swipes back from anywhere, which conflicts with a slider or a zoomed page. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 const TAB_BAR_HEIGHT = 60;
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
@@ -52,6 +56,8 @@ function Tabs(): ReactElement {
         tabBarIcon: ({ focused }) => (
           <Icon name={TAB_ICONS[route.name]} size={24} color={focused ? 'accent' : 'muted'} />
         ),
+        // The default label on iOS is English: "검색, tab, 1 of 4".
+        tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         // Like the system's own tab bars, this one keeps its size when text is enlarged.
@@ -94,6 +100,7 @@ export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
   const { onboarded } = usePreferences();
   const theme = useNavigationTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
+  useStorageFailureToast();
 
   return (
     <NavigationContainer
@@ -106,10 +113,10 @@ export function Navigation({ onReady }: { onReady: () => void }): ReactElement {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Wizard" component={WizardScreen} />
+            <Stack.Screen name="Wizard" component={WizardScreen} options={EDGE_SWIPE_ONLY} />
             <Stack.Screen name="Results" component={ResultsScreen} />
             <Stack.Screen name="Product" component={ProductScreen} />
-            <Stack.Screen name="Policy" component={PolicyScreen} />
+            <Stack.Screen name="Policy" component={PolicyScreen} options={EDGE_SWIPE_ONLY} />
             <Stack.Screen name="Questions" component={QuestionsScreen} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />

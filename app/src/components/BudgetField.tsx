@@ -17,7 +17,9 @@ const STOPS = [
   200_000, 300_000, 500_000,
 ] as const;
 
-function stopFor(budget: number | null): number {
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function findStopIndex(budget: number | null): number {
   if (budget === null) return STOPS.length;
   const index = STOPS.findIndex((stop) => stop >= budget);
   return index === -1 ? STOPS.length - 1 : index;
@@ -38,13 +40,13 @@ export function BudgetField({ control, large }: BudgetFieldProps): ReactElement 
     fieldState,
   } = useController({ control, name: 'maxPremiumKrw' });
   const budget = readBudget(value);
-  const position = stopFor(budget);
+  const stopIndex = findStopIndex(budget);
   const noLimit = t('search.budget.none');
 
-  function slideTo(index: number): void {
+  function selectStop(index: number): void {
     // The slider also reports moves that typing caused. Those must not round the typed amount.
-    if (index === position) return;
-    const stop = STOPS[index];
+    if (index === stopIndex) return;
+    const stop = STOPS[Math.max(0, index)];
     onChange(stop === undefined ? '' : groupDigits(stop));
   }
 
@@ -63,24 +65,38 @@ export function BudgetField({ control, large }: BudgetFieldProps): ReactElement 
         onBlur={() => budget !== null && onChange(groupDigits(budget))}
         error={fieldState.invalid ? t('search.budget.error') : undefined}
       />
-      <Slider
+      {/* The native slider ignores aria props, and announces a percentage instead of the amount. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectStop(stopIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
         aria-label={t('search.budget.slider')}
         aria-valuemin={0}
         aria-valuemax={STOPS.length}
-        aria-valuenow={position}
+        aria-valuenow={stopIndex}
         aria-valuetext={budget === null ? noLimit : formatAmount(budget, language)}
-        minimumValue={0}
-        maximumValue={STOPS.length}
-        step={1}
-        value={position}
-        onValueChange={slideTo}
-        tapToSeek
-        thumbSize={24}
-        thumbTintColor={colors.accent}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.outline}
-        style={styles.slider}
-      />
+        style={styles.sliderContainer}
+      >
+        <View aria-hidden>
+          <Slider
+            testID="budget-slider"
+            minimumValue={0}
+            maximumValue={STOPS.length}
+            step={1}
+            value={stopIndex}
+            onValueChange={selectStop}
+            tapToSeek
+            thumbSize={24}
+            thumbTintColor={colors.accent}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.outline}
+            style={styles.slider}
+          />
+        </View>
+      </View>
       <View aria-hidden style={styles.ends}>
         <Text variant="caption" color="muted">
           {formatAmount(STOPS[0], language)}
@@ -94,6 +110,7 @@ export function BudgetField({ control, large }: BudgetFieldProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH, marginTop: space.sm },
+  sliderContainer: { marginTop: space.sm },
+  slider: { height: TOUCH },
   ends: { flexDirection: 'row', justifyContent: 'space-between' },
 });

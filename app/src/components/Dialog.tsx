@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../lib/theme';
 import { Button, type ButtonProps } from './Button';
 import { Overlay } from './Overlay';
@@ -11,6 +12,8 @@ interface DialogProps {
   message?: string;
   /** Stacked in order: the main action first, the way out last. */
   actions: ButtonProps[];
+  /** Focus a field here: on Android, `autoFocus` runs before the window can show a keyboard. */
+  onShow?: () => void;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -20,14 +23,26 @@ export function Dialog({
   title,
   message,
   actions,
+  onShow,
   onClose,
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} style={styles.centre}>
+    <Overlay
+      visible={visible}
+      label={title}
+      onShow={onShow}
+      onClose={onClose}
+      style={[styles.centre, { paddingBottom: bottom + space.xl }]}
+    >
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -53,7 +68,6 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.gutter,
-    paddingBottom: space.xxl,
   },
   dialog: {
     flexShrink: 1,

@@ -4,6 +4,7 @@ import { makeStyles, radius, space } from '../lib/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -25,6 +26,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(role === 'alert' && title);
   return (
     <View role={role} style={styles.state}>
       <View style={styles.badge}>

@@ -1,18 +1,24 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { makeStyles } from '../lib/theme';
 import { ErrorState } from './ErrorState';
-import { Screen } from './Screen';
 
+/** Rendered outside the navigator, which `Screen` requires. */
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Screen>
-      <ErrorState
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        onRetry={onRetry}
-      />
-    </Screen>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ErrorState
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          onRetry={onRetry}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
@@ -38,3 +44,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
     return <CrashScreen onRetry={() => this.setState({ failed: false })} />;
   }
 }
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+}));

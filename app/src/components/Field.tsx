@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '../lib/theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps {
   label?: string;
@@ -15,6 +16,7 @@ interface FieldProps {
 
 /** A control with its label above, and its hint, error and counter below. */
 export function Field({ label, hint, error, counter, style, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (

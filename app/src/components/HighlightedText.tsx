@@ -18,6 +18,7 @@ export function HighlightedText({ text, phrases, ...look }: HighlightedTextProps
             key={index}
             testID="highlight"
             variant={look.variant}
+            selectable={look.selectable}
             weight="semibold"
             style={marker}
           >

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   title?: string;
@@ -29,6 +30,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { ground, text } = TONES[tone];
+  useAnnouncement(role === 'alert' && [title, message].filter(Boolean).join('\n'));
   return (
     <View role={role} style={[styles.notice, { backgroundColor: colors[ground] }, style]}>
       <Icon name={icon} size={18} color={text} />

@@ -1,43 +1,32 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../lib/theme';
-import { useToastFloor } from './Toast';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardProps';
+import { useToastAnchor } from './Toast';
 
-interface ScreenProps {
+/** Space kept below the caret, for the field's border and its hint or error. */
+const CARET_MARGIN = 56;
+
+export type ScreenScrollView = KeyboardAwareScrollViewRef;
+
+interface ScreenProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** Stays above the content. */
   header?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   /** Pass false when the content scrolls by itself. It then runs from edge to edge. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScreenScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
-}
-
-function Footer({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [height, setHeight] = useState(0);
-  useToastFloor(height + (tabBarHeight ?? bottom));
-
-  return (
-    <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.footer, tabBarHeight === undefined && styles.ruled]}
-    >
-      {children}
-    </View>
-  );
 }
 
 /** Keeps a screen clear of the status bar, the home bar and the keyboard. */
@@ -46,37 +35,55 @@ export function Screen({
   footer,
   scroll = true,
   scrollRef,
+  onScroll,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const hasTabBar = tabBarHeight !== undefined;
+  // The keyboard covers this much of the window before it reaches the screen's content.
+  const bottomInset = tabBarHeight ?? insets.bottom;
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastAnchor({ bottomInset, footerHeight });
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: aboveTabs ? 0 : insets.bottom,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
 
   return (
     <View style={[styles.screen, safeArea]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
-        )}
-        {footer ? <Footer>{footer}</Footer> : null}
-      </KeyboardAvoidingView>
+      {header}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          {...KEYBOARD_SCROLL_PROPS}
+          ref={scrollRef}
+          tabIndex={0}
+          bottomOffset={footerHeight + CARET_MARGIN}
+          extraKeyboardSpace={-bottomInset}
+          onScroll={onScroll}
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, contentStyle]}>
+          {children}
+        </KeyboardAvoidingView>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={({ nativeEvent }) => setMeasuredFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, !hasTabBar && styles.bordered]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
 }
@@ -85,6 +92,11 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: space.xl },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.line },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    backgroundColor: colors.background,
+  },
+  bordered: { borderTopWidth: 1, borderTopColor: colors.line },
 }));

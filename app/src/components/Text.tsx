@@ -13,6 +13,7 @@ import {
   type TextVariant,
   type Weight,
 } from '../lib/theme';
+import { insertWordJoiners } from '../utils/wordJoiner';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,10 +22,17 @@ interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-// Korean wraps between words, not syllables. iOS has a prop for that, and CSS a property.
-const WORD_WRAP = Platform.select({
-  web: { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle,
-});
+/** Each platform's way to wrap Korean between words instead of syllables. */
+function getLineBreakProps({ children, selectable }: NativeTextProps): NativeTextProps {
+  if (Platform.OS === 'ios') return { lineBreakStrategyIOS: 'hangul-word' };
+  if (Platform.OS === 'web') {
+    return { style: { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle };
+  }
+  // Android has no such prop. The joiners must reach neither the clipboard nor TalkBack.
+  if (selectable || typeof children !== 'string') return {};
+  const joined = insertWordJoiners(children);
+  return joined === children ? {} : { children: joined, accessibilityLabel: children };
+}
 
 export function Text({
   variant = 'body',
@@ -36,12 +44,13 @@ export function Text({
 }: TextProps): ReactElement {
   const font = useFont(variant, weight);
   const colors = useColors();
+  const { style: lineBreakStyle, ...lineBreakProps } = getLineBreakProps(rest);
   return (
     <NativeText
-      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={TYPE[variant].maxScale}
-      style={[font, WORD_WRAP, { color: colors[color], textAlign: align }, style]}
+      style={[font, lineBreakStyle, { color: colors[color], textAlign: align }, style]}
       {...rest}
+      {...lineBreakProps}
     />
   );
 }

@@ -2,11 +2,12 @@ import { countCharacters } from '@naranhi/core/utils/text';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { makeStyles, radius, space, TYPE, useColors, useFont } from '../lib/theme';
+import { makeStyles, radius, space, TYPE, useFont } from '../lib/theme';
 import { Field } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useInputColors } from './useInputColors';
 
 // `maxLength` is left out because it breaks the Hangul syllable being composed.
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
@@ -46,7 +47,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const variant = large ? 'display' : 'subheading';
   // A line height would push the text off centre on iOS.
   const { fontFamily, fontSize } = useFont(variant, large ? 'semibold' : 'regular');
@@ -75,8 +76,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={TYPE[variant].maxScale}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
+          // iOS's number pad has no return key, and the button added in its place defaults to English.
+          inputAccessoryViewButtonLabel={t('common.done')}
+          {...inputColors}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

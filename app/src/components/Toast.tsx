@@ -8,34 +8,38 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { makeStyles, radius, space } from '../lib/theme';
 import type { Action } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { announceMessage } from './useAnnouncement';
 
 interface Toast {
   message: string;
   action?: Action;
 }
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 7000;
-/** Clears the tab bar, on a screen that has no footer. */
-const USUAL_FLOOR = 60;
+/** What a toast must clear at the bottom of the focused screen. */
+interface ToastAnchor {
+  bottomInset: number;
+  footerHeight: number;
+}
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
 
 const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
-const FloorContext = createContext<(floor: number | null) => void>(() => undefined);
+const AnchorContext = createContext<(anchor: ToastAnchor) => void>(() => undefined);
 
-/** Keeps toasts this far from the bottom edge while the screen is in front. */
-export function useToastFloor(floor: number): void {
-  const setFloor = useContext(FloorContext);
+export function useToastAnchor({ bottomInset, footerHeight }: ToastAnchor): void {
+  const setAnchor = useContext(AnchorContext);
   useFocusEffect(
-    useCallback(() => {
-      setFloor(floor);
-      return () => setFloor(null);
-    }, [floor, setFloor]),
+    useCallback(
+      () => setAnchor({ bottomInset, footerHeight }),
+      [bottomInset, footerHeight, setAnchor],
+    ),
   );
 }
 
@@ -44,40 +48,53 @@ export function useToast(): (toast: Toast) => void {
   return useContext(ToastContext);
 }
 
+/** Returns the function that reports a failed write to local storage. */
+export function useWriteFailureToast(): () => void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return () => showToast({ message: t('common.writeFailed') });
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
-  const [floor, setFloor] = useState<number | null>(null);
+  const [anchor, setAnchor] = useState<ToastAnchor>({ bottomInset: 0, footerHeight: 0 });
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    announceMessage(toast.message);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function act(): void {
+  function runAction(): void {
     setToast(null);
     toast?.action?.onPress();
   }
 
   return (
     <ToastContext value={setToast}>
-      <FloorContext value={setFloor}>{children}</FloorContext>
+      <AnchorContext value={setAnchor}>{children}</AnchorContext>
       {toast && (
-        <View role="status" style={[styles.toast, { bottom: floor ?? bottom + USUAL_FLOOR }]}>
+        <KeyboardStickyView
+          role="status"
+          offset={{ opened: anchor.bottomInset }}
+          style={[styles.toast, { bottom: anchor.bottomInset + anchor.footerHeight }]}
+        >
           <Text color="background" style={styles.message}>
             {toast.message}
           </Text>
           {toast.action && (
-            <Touchable onPress={act} style={styles.action}>
+            <Touchable onPress={runAction} style={styles.action}>
               <Text weight="bold" color="accentFill">
                 {toast.action.label}
               </Text>
             </Touchable>
           )}
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

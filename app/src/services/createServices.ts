@@ -4,6 +4,7 @@ import { createConnectivity, type ConnectivityService } from './connectivity';
 import { createCriteria, type CriteriaService } from './criteria';
 import { deleteAll } from './deleteAll';
 import { createInstall, type InstallService } from './install';
+import { refreshMeta } from './meta';
 import { createPreferences, type PreferencesService } from './preferences';
 import { createProductCache } from './productCache';
 import { createProducts, type ProductsService } from './products';
@@ -47,7 +48,7 @@ export function createServices(plugins: Plugins): Services {
   const profile = createProfile(storage);
   const reminders = createReminders(plugins, storage, preferences);
   const cache = createProductCache(storage, (id): boolean => saved.store.getState().has(id));
-  const products = createProducts(api, cache, queryClient);
+  const products = createProducts(api, cache, queryClient, storage.reportBackgroundFailure);
   const saved = createSaved({ storage, products, cache, reminders });
 
   return {
@@ -70,9 +71,12 @@ export function createServices(plugins: Plugins): Services {
     review: createReview(storage, device),
     deleteAll: () => deleteAll({ storage, queryClient, reminders, pdf }),
     start() {
-      // If it cannot be stored now, the first question tries again and shows the failure.
-      install.id().catch(() => undefined);
-      const stops = [connectivity.start(), reminders.scheduler.start()];
+      install.id().catch(storage.reportBackgroundFailure);
+      const stops = [
+        connectivity.start(),
+        reminders.scheduler.start(),
+        device.onForeground(() => refreshMeta(queryClient)),
+      ];
       return () => stops.forEach((stop) => stop());
     },
   };

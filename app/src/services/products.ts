@@ -22,15 +22,15 @@ export function createProducts(
   api: Api,
   cache: ProductCache,
   queryClient: QueryClient,
+  onWriteFailure: () => void,
 ): ProductsService {
   const serverQuery: ProductsService['serverQuery'] = (productId) => ({
     queryKey: ['product', productId],
     async queryFn({ signal }) {
       const detail = await api.getProduct(productId, signal);
       const fetched = { detail, fetchedAt: new Date().toISOString() };
-      // Deleting all data aborts the signal. A full phone must not stop a product from being
-      // read, so only saving, which writes the copy again, reports a failed write.
-      if (!signal.aborted) cache.write(fetched).catch(() => undefined);
+      // Deleting all data aborts the signal. The write is not awaited, so it cannot fail the read.
+      if (!signal.aborted) cache.write(fetched).catch(onWriteFailure);
       return fetched;
     },
   });

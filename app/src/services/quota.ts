@@ -8,11 +8,13 @@ const queryKey = ['quota'];
 const AFTER_MIDNIGHT_MS = 1_000;
 /** A phone whose clock runs fast reaches midnight before the server does, and has to ask again. */
 const RECHECK_MS = 30_000;
+/** A device clock that is weeks behind would otherwise overflow the timer, which then fires at once. */
+const MAX_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-function untilReset(quota: Quota | undefined): number | false {
+function getRefetchInterval(quota: Quota | undefined): number | false {
   if (!quota) return false;
-  const wait = Date.parse(quota.resetsAt) + AFTER_MIDNIGHT_MS - Date.now();
-  return wait > 0 ? wait : RECHECK_MS;
+  const delayMs = Date.parse(quota.resetsAt) + AFTER_MIDNIGHT_MS - Date.now();
+  return delayMs > 0 ? Math.min(delayMs, MAX_INTERVAL_MS) : RECHECK_MS;
 }
 
 /** Takes the count that came with a reply, over any older reading still on its way. */
@@ -35,6 +37,6 @@ export function useQuota(): UseQueryResult<Quota> {
     queryFn: async ({ signal }) => api.getQuota(await install.id(), signal),
     enabled: useOnline(),
     staleTime: 0,
-    refetchInterval: (query) => untilReset(query.state.data),
+    refetchInterval: (query) => getRefetchInterval(query.state.data),
   });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Device } from '../lib/ports/device';
+import { StorageFailure } from '../lib/storageEntry';
 import type { Storage } from './storage';
 
 const ASK_AFTER = 3;
@@ -27,8 +28,9 @@ export function createReview(storage: Storage, device: Device): ReviewService {
           return { ...counts, [event]: count, asked: due };
         });
         if (due) await device.requestReview();
-      } catch {
-        // The user asked for neither step, and a prompt that cannot be recorded is not shown.
+      } catch (error) {
+        // The store may decline to show its prompt, which is no failure for the user.
+        if (error instanceof StorageFailure) storage.reportBackgroundFailure();
       }
     },
   };

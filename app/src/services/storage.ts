@@ -38,6 +38,9 @@ export interface Storage {
   onWipe(reset: () => void): void;
   /** For work that waits before it writes: tells whether a wipe has begun since this call. */
   watchForWipe(): () => boolean;
+  /** True once a write that no screen awaits has failed. */
+  hasBackgroundFailure: StoreApi<boolean>;
+  reportBackgroundFailure(): void;
 }
 
 const VALUE_ID = 'value';
@@ -46,6 +49,7 @@ export function createStorage(disk: KeyValueStorage): Storage {
   const inTurn = createQueue();
   const loaders: (() => Promise<void>)[] = [];
   const resets: (() => void)[] = [];
+  const hasBackgroundFailure = createStore(() => false);
   let wipes = 0;
 
   function mirror<State>(initial: State, read: () => Promise<State>): StoreApi<State> {
@@ -106,6 +110,8 @@ export function createStorage(disk: KeyValueStorage): Storage {
     collection,
     table: (kind) => createTable(disk, kind),
     inTurn,
+    hasBackgroundFailure,
+    reportBackgroundFailure: () => hasBackgroundFailure.setState(true),
     load: () =>
       inTurn(async () => {
         await Promise.all(loaders.map((load) => load()));

@@ -66,6 +66,13 @@ describe('network', () => {
     expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   });
 
+  it('refreshes its state on returning to the foreground', () => {
+    createNetwork().watch(jest.fn());
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    ['background', 'active'].forEach(emitAppState);
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
+
   it('goes by the connection alone, and takes unknown for connected', () => {
     const listener = jest.fn();
     createNetwork().watch(listener);

@@ -9,6 +9,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// Queries match text as written. lineBreaks.test.tsx covers the joiners that Android gets.
+jest.mock('../../src/utils/wordJoiner', () => ({ insertWordJoiners: (text) => text }));
 
 // The query cache's five-minute timers would keep a finished test run alive.
 jest.requireActual('@tanstack/react-query').timeoutManager.setTimeoutProvider({

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HighlightedText } from '../../components/HighlightedText';
 import { Icon } from '../../components/Icon';
+import { KEYBOARD_SCROLL_PROPS } from '../../components/keyboardProps';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { partLabel } from '../../lib/citation';
 import { clauseRows, type ClauseRow } from '../../lib/clauseRows';
 import { useLanguage } from '../../lib/i18n';
@@ -32,16 +34,18 @@ export function ClauseList({ clauses, query, onOpen }: ClauseListProps): ReactEl
       }),
     [clauses, query, toggled],
   );
+  const countLabel = t('policy.clauses.count', { count: clauses.length });
+  useAnnouncement(countLabel);
 
   return (
     <FlashList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       ListHeaderComponent={
         <Text role="status" variant="caption" color="muted" style={styles.count}>
-          {t('policy.clauses.count', { count: clauses.length })}
+          {countLabel}
         </Text>
       }
       renderItem={({ item }) =>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { KEYBOARD_SCROLL_PROPS } from '../../components/keyboardProps';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { TextField } from '../../components/TextField';
 import { space } from '../../lib/theme';
@@ -69,7 +70,7 @@ export function ClauseSearch({ productId, version, onOpen }: ClauseSearchProps):
       {data && data.clauses.length > 0 ? (
         <ClauseList key={data.query} {...data} onOpen={onOpen} />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+        <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={styles.placeholder}>
           {placeholder()}
         </ScrollView>
       )}

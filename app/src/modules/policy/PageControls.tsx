@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
@@ -59,12 +59,14 @@ interface GoToPageProps {
 
 function GoToPage({ total, onGo, onClose }: GoToPageProps): ReactElement {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const focusInput = (): void => inputRef.current?.focus();
   const [typed, setTyped] = useState('');
-  const [tried, setTried] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const page = parseWholeNumber(typed, 1, total);
 
-  function go(): void {
-    setTried(true);
+  function submitPage(): void {
+    setIsSubmitted(true);
     if (page === null) return;
     onGo(page);
     onClose();
@@ -74,22 +76,23 @@ function GoToPage({ total, onGo, onClose }: GoToPageProps): ReactElement {
     <Dialog
       visible
       title={t('policy.pages.goTo')}
+      onShow={focusInput}
       onClose={onClose}
       actions={[
-        { label: t('policy.pages.go'), onPress: go },
+        { label: t('policy.pages.go'), onPress: submitPage },
         { label: t('common.cancel'), onPress: onClose },
       ]}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         label={t('policy.pages.number')}
         suffix={`/ ${total}`}
         hint={t('policy.pages.hint')}
-        error={tried && page === null ? t('policy.pages.error', { total }) : undefined}
+        error={isSubmitted && page === null ? t('policy.pages.error', { total }) : undefined}
         inputMode="numeric"
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={go}
+        onSubmitEditing={submitPage}
       />
     </Dialog>
   );

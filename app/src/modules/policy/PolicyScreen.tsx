@@ -7,6 +7,7 @@ import { NoPolicy } from '../../components/NoPolicy';
 import { ProductFailure } from '../../components/ProductFailure';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import type { RootScreenProps } from '../../lib/routes';
 import { space } from '../../lib/theme';
 import { useServices } from '../../services/context';
@@ -70,16 +71,21 @@ function Reader({ product, policy, firstPage, firstView }: ReaderProps): ReactEl
   const { t } = useTranslation();
   const [page, setPage] = useState(firstPage);
   const [view, setView] = useState(firstView);
+  const [isClauseOpen, setIsClauseOpen] = useState(false);
 
-  function show(next: PolicyView): void {
+  function showView(nextView: PolicyView): void {
     Keyboard.dismiss();
-    setView(next);
+    setView(nextView);
+    setIsClauseOpen(false);
   }
 
-  function openPage(next: number): void {
-    setPage(next);
-    show('document');
+  function openClause(clausePage: number): void {
+    showView('document');
+    setPage(clausePage);
+    setIsClauseOpen(true);
   }
+
+  useAndroidBack(isClauseOpen, () => showView('clauses'));
 
   return (
     <>
@@ -88,7 +94,7 @@ function Reader({ product, policy, firstPage, firstView }: ReaderProps): ReactEl
           label={t('policy.views.label')}
           options={VIEWS.map((value) => ({ value, label: t(`policy.views.${value}`) }))}
           value={view}
-          onChange={show}
+          onChange={showView}
         />
       </View>
       <View style={styles.fill}>
@@ -102,7 +108,7 @@ function Reader({ product, policy, firstPage, firstView }: ReaderProps): ReactEl
           />
         </Pane>
         <Pane active={view === 'clauses'}>
-          <ClauseSearch productId={product.id} version={policy.version} onOpen={openPage} />
+          <ClauseSearch productId={product.id} version={policy.version} onOpen={openClause} />
         </Pane>
       </View>
     </>

@@ -6,7 +6,8 @@ import { Platform, TextInput, View, type TextStyle } from 'react-native';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { makeStyles, radius, space, useColors, useFont, useLargeText } from '../../lib/theme';
+import { useInputColors } from '../../components/useInputColors';
+import { makeStyles, radius, space, useFont, useLargeText } from '../../lib/theme';
 
 const HEIGHT = 48;
 // A phone's multiline input grows with its text. CSS has a property for that.
@@ -34,7 +35,7 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
+  const inputColors = useInputColors();
   const { fontFamily, fontSize } = useFont('subheading', 'regular');
   const inline = !useLargeText();
   const [focused, setFocused] = useState(false);
@@ -71,8 +72,7 @@ export function Composer({
             aria-disabled={disabled}
             editable={!disabled}
             placeholder={t(inline ? 'questions.input.placeholder' : 'questions.input.label')}
-            placeholderTextColor={colors.muted}
-            cursorColor={colors.accent}
+            {...inputColors}
             maxFontSizeMultiplier={2}
             value={value}
             onChangeText={onChange}

@@ -2,11 +2,11 @@ import type { Product } from '@naranhi/core/lib/catalog';
 import { DAILY_QUESTIONS } from '@naranhi/core/lib/contract/qa';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
+import { Screen, type ScreenScrollView } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { useToast } from '../../components/Toast';
 import { useRootNavigation } from '../../lib/routes';
@@ -40,7 +40,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
   const exchanges = useConversation(productId);
   const [draft, setDraft] = useDraft(productId);
   const [awaitingConsent, setAwaitingConsent] = useState<string | null>(null);
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ScreenScrollView>(null);
 
   const remaining = quota.data?.remaining;
   const closed = !online || remaining === 0;

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Bone, Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Exchange } from '../../lib/conversation';
 import type { FailureKind } from '../../lib/ports/api';
 import { makeStyles, radius, space } from '../../lib/theme';
@@ -77,7 +78,23 @@ function Reply({
   );
 }
 
+/** Announces a reply that arrives while the screen is open, and none from the history. */
+function useReplyAnnouncement({ answer, pending = false }: Exchange): void {
+  const { t } = useTranslation();
+  const [wasPending, setWasPending] = useState(pending);
+  if (pending && !wasPending) setWasPending(true);
+
+  function describeReply(): string {
+    if (pending) return t('questions.answer.pending');
+    if (!answer) return t('questions.failure.title');
+    if (answer.found) return answer.answer;
+    return t(answer.declined ? 'questions.answer.declined' : 'questions.answer.notFound');
+  }
+  useAnnouncement(wasPending && describeReply());
+}
+
 export function ExchangeView(props: ExchangeViewProps): ReactElement {
+  useReplyAnnouncement(props.exchange);
   const styles = useStyles();
   return (
     <View testID="exchange" style={styles.exchange}>
@@ -86,7 +103,7 @@ export function ExchangeView(props: ExchangeViewProps): ReactElement {
           {props.exchange.question}
         </Text>
       </View>
-      <View aria-live="polite" style={styles.reply}>
+      <View role="log" style={styles.reply}>
         <Reply {...props} />
       </View>
     </View>

@@ -1,31 +1,27 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FormState } from 'react-hook-form';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
+import type { ScreenScrollView } from '../../components/Screen';
 import type { ReminderFormValues } from '../../lib/reminderForm';
 
-/** Keeps the note, which is last, above the keyboard, and brings a refused field into view. */
+/** Scrolls to the invalid field: `fireAt` is the form's first, and `note` its last. */
 export function useFormScroll({
   errors,
   submitCount,
-}: FormState<ReminderFormValues>): RefObject<ScrollView | null> {
-  const scroll = useRef<ScrollView>(null);
-  const timeRefused = Boolean(errors.fireAt);
-  const noteRefused = Boolean(errors.note);
+}: FormState<ReminderFormValues>): RefObject<ScreenScrollView | null> {
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const isTimeInvalid = Boolean(errors.fireAt);
+  const isNoteInvalid = Boolean(errors.note);
 
   useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
-    return () => listener.remove();
-  }, []);
+    if (isNoteInvalid) scrollRef.current?.scrollToEnd({ animated: false });
+  }, [isNoteInvalid, submitCount]);
 
   useEffect(() => {
-    if (noteRefused) scroll.current?.scrollToEnd({ animated: false });
-  }, [noteRefused, submitCount]);
-
-  useEffect(() => {
-    if (!timeRefused) return;
+    if (!isTimeInvalid) return;
     Keyboard.dismiss();
-    scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [timeRefused, submitCount]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isTimeInvalid, submitCount]);
 
-  return scroll;
+  return scrollRef;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useRootNavigation } from '../../lib/routes';
 import { makeStyles, space, TOUCH } from '../../lib/theme';
 import { useServices } from '../../services/context';
@@ -31,6 +32,8 @@ export function ResultsHeader({
   const styles = useStyles();
   const { criteria } = useServices();
   const byPremium = query.sort === 'premiumAsc' || query.sort === 'premiumDesc';
+  const countLabel = count !== undefined && t('results.count', { count });
+  useAnnouncement(countLabel);
 
   return (
     <View style={styles.header}>
@@ -41,7 +44,7 @@ export function ResultsHeader({
       )}
       <View style={styles.bar}>
         <Text role="status" variant="heading">
-          {count !== undefined && t('results.count', { count })}
+          {countLabel}
         </Text>
         {count !== 0 && <SortControl />}
       </View>

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { LargeHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
+import { Screen, type ScreenScrollView } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { activeFilters, NO_FILTERS, toLookupQuery, toSearchQuery } from '../../lib/criteria';
 import { isLookup, toForm } from '../../lib/criteriaForm';
@@ -33,7 +33,7 @@ export function SearchScreen(): ReactElement {
   const focused = useIsFocused();
   const animated = !useReducedMotion();
   const isSample = useMeta().data?.sources.some(({ source }) => source === 'sample');
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useRef<ScreenScrollView>(null);
   const justOpened = useRef(false);
   const [moreOpen, setMoreOpen] = useState(false);
 

@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AgeField } from '../../components/AgeField';
 import { BudgetField } from '../../components/BudgetField';
 import { InsurerPicker } from '../../components/InsurerPicker';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
+import { Screen, type ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAndroidBack } from '../../components/useAndroidBack';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { toSearchQuery, type Criteria } from '../../lib/criteria';
 import { toForm } from '../../lib/criteriaForm';
 import type { RootScreenProps } from '../../lib/routes';
@@ -26,7 +28,7 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
   const { t } = useTranslation();
   const online = useOnline();
   const meta = useMeta();
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useRef<ScreenScrollView>(null);
   const [step, setStep] = useState<Step>('age');
   const { form, draft, invalid, isInsuranceAge, share } = useCriteriaForm();
   const count = useMatchCount(toSearchQuery(onlyAnswers(draft)));
@@ -37,18 +39,20 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
   const title = t(`wizard.steps.${step}.title`);
   const answered = isOptional(step) ? !invalid.includes('maxPremiumKrw') : draft[step] !== null;
 
+  useAnnouncement(title);
   useEffect(() => {
     scroll.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, [step]);
 
   /** Past the last step come the results. */
-  function go(to: Step | undefined, answers: Criteria = draft): void {
+  function goToStep(to: Step | undefined, answers: Criteria = draft): void {
     form.reset(toForm(to ? answers : onlyAnswers(answers)));
     if (to) return setStep(to);
     share();
     navigation.popTo('Results');
   }
+
+  useAndroidBack(index > 0, () => goToStep(STEPS[index - 1]));
 
   const questions: Record<Step, ReactElement> = {
     age: (
@@ -57,7 +61,7 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
         control={control}
         isInsuranceAge={isInsuranceAge}
         autoFocus={!answered}
-        onSubmitEditing={() => answered && go(following)}
+        onSubmitEditing={() => answered && goToStep(following)}
       />
     ),
     gender: <GenderChoices control={control} />,
@@ -78,13 +82,13 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
           next={{
             label: t(following ? 'wizard.next' : 'search.show'),
             disabled: !answered,
-            onPress: () => go(following),
+            onPress: () => goToStep(following),
           }}
           optional={
             isOptional(step)
               ? {
-                  onBack: () => go(STEPS[index - 1]),
-                  onSkip: () => go(following, skipStep(draft, step)),
+                  onBack: () => goToStep(STEPS[index - 1]),
+                  onSkip: () => goToStep(following, skipStep(draft, step)),
                 }
               : undefined
           }
@@ -98,7 +102,7 @@ export function WizardScreen({ navigation }: RootScreenProps<'Wizard'>): ReactEl
       <Text color="muted" style={styles.hint}>
         {t(`wizard.steps.${step}.hint`)}
       </Text>
-      <EarlierAnswers before={step} answers={draft} onReopen={go} />
+      <EarlierAnswers before={step} answers={draft} onReopen={goToStep} />
       <View role="group" aria-label={title} style={styles.choices}>
         {questions[step]}
       </View>
