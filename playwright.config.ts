@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS, PHONE } from './test/browser/support/chromium';
 
@@ -9,6 +10,8 @@ export default defineConfig({
   outputDir: process.env.TEST_OUTPUT_DIR,
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
+  // The default, half the cores, leaves a 2-core machine partly idle.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -2,6 +2,7 @@ import type { Language } from '@naranhi/core/lib/language';
 import type { Page } from '@playwright/test';
 import { installClock, seedStorage } from '../steps/device';
 import { expect, test, type FaultSwitches } from '../support/fixtures';
+import { findScreenDefects } from './screenDefects';
 
 /** A pairwise set: any two values of width, colour scheme, text scale and language occur together. */
 const DISPLAY_CONFIGS = [

@@ -49,7 +49,7 @@ defineLayoutTest('Policy', async ({ page, language, auditScreen }) => {
   await getButton(page, /^1 \/ /).click();
   await auditScreen('page-number-form');
 
-  await pressButton(page, 'common.close');
+  await pressButton(page, 'common.cancel');
   await getRadio(page, matchCopy('policy.views.clauses')).click();
   await page.getByRole('textbox').fill('해지');
   await expect(page.getByTestId('clause').getByTestId('highlight').first()).toBeVisible();

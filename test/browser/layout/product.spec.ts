@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { SHOWCASE } from '../../../dev/samples/showcase';
-import { overrideProduct } from '../steps/api';
+import { fetchDetail, overrideProduct } from '../steps/api';
 import { openApp } from '../steps/app';
 import { matchCopy, matchCopyPrefix } from '../steps/copy';
 import { goOffline, goOnline } from '../steps/device';
 import { getButton, getRetryButton, getText, pressButton } from '../steps/locators';
-import { choosePerson, PRODUCT, saveProducts } from '../steps/product';
+import { choosePerson, saveProducts } from '../steps/product';
 import { allowNotifications, submitReminder } from '../steps/reminders';
 import { expect } from '../support/fixtures';
 import { defineLayoutTest } from './defineLayoutTest';
@@ -70,7 +70,8 @@ defineLayoutTest('Saved', async ({ page, language, auditScreen }) => {
   await page.getByRole('checkbox').first().click();
   await auditScreen('list');
 
-  await pressButton(page, 'saved.remove', { name: PRODUCT.name });
+  const { product } = await fetchDetail(page, cancer);
+  await pressButton(page, 'saved.remove', { name: product.name });
   await auditScreen('delete-confirmation');
 
   await pressButton(page, 'saved.reminders.both');

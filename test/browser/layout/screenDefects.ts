@@ -11,6 +11,8 @@ const TOLERANCE = 0.5;
 /** A missing translation renders as its key, and a missing value as its placeholder. */
 const UNRESOLVED_COPY = /^[a-z]+(\.[a-zA-Z]+)+$|\{\{|\b(undefined|null|NaN)\b/;
 
+type Rect = Pick<DOMRect, 'left' | 'right' | 'top' | 'bottom'>;
+
 async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -44,18 +46,37 @@ function measureTexts(page: Page) {
         const isLayer = overflowY === 'auto' || position === 'sticky' || position === 'fixed';
         return isLayer || !element.parentElement ? element : findLayer(element.parentElement);
       }
+
+      function getContentRect(element: HTMLElement) {
+        const { left, right, top, bottom } = element.getBoundingClientRect();
+        const style = getComputedStyle(element);
+        return {
+          left: left + parseFloat(style.paddingLeft),
+          right: right - parseFloat(style.paddingRight),
+          top: top + parseFloat(style.paddingTop),
+          bottom: bottom - parseFloat(style.paddingBottom),
+        };
+      }
+
+      // An ellipsis is deliberate. These sizes are rounded to integers, hence the margin of 1.
+      function isClipped(element: HTMLElement) {
+        const hasEllipsis = getComputedStyle(element).textOverflow === 'ellipsis';
+        const isTooWide = element.scrollWidth > element.clientWidth + 1;
+        const isTooTall = element.offsetHeight > element.parentElement!.offsetHeight + 1;
+        return isTooTall || (isTooWide && !hasEllipsis);
+      }
+
       const layers = elements.map(findLayer);
       return elements.map((element, index) => ({
         text: element.innerText,
-        rect: element.getBoundingClientRect(),
-        parentRect: element.parentElement!.getBoundingClientRect(),
+        rect: getContentRect(element),
         layerId: layers.indexOf(layers[index]),
-        isTruncated: element.scrollWidth > element.clientWidth + 1,
+        isClipped: isClipped(element),
       }));
     });
 }
 
-function intersects(a: DOMRect, b: DOMRect) {
+function rectsIntersect(a: Rect, b: Rect) {
   const overlapWidth = Math.min(a.right, b.right) - Math.max(a.left, b.left);
   const overlapHeight = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
   return overlapWidth > TOLERANCE && overlapHeight > TOLERANCE;
@@ -72,15 +93,14 @@ async function findTextDefects(page: Page) {
   const viewportWidth = page.viewportSize()!.width;
   const texts = await measureTexts(page);
   const defects: string[] = [];
-  for (const [index, { text, rect, parentRect, layerId, isTruncated }] of texts.entries()) {
+  for (const [index, { text, rect, layerId, isClipped }] of texts.entries()) {
     if (rect.left < -TOLERANCE || rect.right > viewportWidth + TOLERANCE) {
       defects.push(`outside the viewport: ${text}`);
     }
-    if (isTruncated || rect.height > parentRect.height + TOLERANCE)
-      defects.push(`clipped: ${text}`);
+    if (isClipped) defects.push(`clipped: ${text}`);
     if (UNRESOLVED_COPY.test(text)) defects.push(`unresolved copy: ${text}`);
     for (const other of texts.slice(index + 1)) {
-      if (other.layerId === layerId && intersects(rect, other.rect)) {
+      if (other.layerId === layerId && rectsIntersect(rect, other.rect)) {
         defects.push(`overlap: ${text} / ${other.text}`);
       }
     }

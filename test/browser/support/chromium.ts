@@ -13,10 +13,23 @@ function findChromium() {
   return found;
 }
 
+const DISABLED_FEATURES = [
+  // Each new context would preload these address bar pages, at over 1 s of CPU time per test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Our --disable-features replaces Playwright's, so repeat those that affect navigation and input.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
-  // The browser can reach nothing but the servers that the tests start.
   args: [
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    // The browser can reach nothing but the servers that the tests start.
     '--disable-background-networking',
     '--no-proxy-server',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
