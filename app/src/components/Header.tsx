@@ -8,13 +8,20 @@ import { Text } from './Text';
 
 interface HeaderProps {
   title?: string;
+  /** The title repeats a heading in the content, so screen readers skip it. */
+  isTitleRedundant?: boolean;
   leading?: 'back' | 'close';
   /** Controls at the trailing edge. */
   actions?: ReactNode;
 }
 
 /** The bar of a stacked screen. */
-export function Header({ title, leading = 'back', actions }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  isTitleRedundant,
+  leading = 'back',
+  actions,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -25,7 +32,7 @@ export function Header({ title, leading = 'back', actions }: HeaderProps): React
         label={t(`common.${leading}`)}
         onPress={navigation.goBack}
       />
-      <View style={styles.titles}>
+      <View aria-hidden={isTitleRedundant} style={styles.titles}>
         {title ? (
           <Text role="heading" variant="heading" weight="semibold" numberOfLines={1}>
             {title}

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { GENDERS } from '@naranhi/core/lib/catalog';
 import type { PriceRequest } from '@naranhi/core/lib/price';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { personFormSchema, type Person } from '../lib/person';
 import { Button } from './Button';
-import { Field } from './Field';
-import { Segmented } from './Segmented';
+import { GenderField } from './GenderField';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
@@ -56,18 +54,12 @@ export function PersonSheet({ initial, onChange, onClose }: PersonSheetProps): R
         control={control}
         name="gender"
         render={({ field, fieldState }) => (
-          <Field
-            label={t('search.gender.label')}
+          <GenderField
+            value={field.value}
+            onChange={field.onChange}
+            invalid={fieldState.invalid}
             hint={t('product.person.hint')}
-            error={fieldState.error && t('search.gender.error')}
-          >
-            <Segmented
-              label={t('search.gender.label')}
-              options={GENDERS.map((value) => ({ value, label: t(`terms.gender.${value}`) }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
+          />
         )}
       />
     </Sheet>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { GENDERS, MAX_AGE } from '@naranhi/core/lib/catalog';
+import { MAX_AGE } from '@naranhi/core/lib/catalog';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +17,8 @@ import {
   type ProfileProblem,
 } from '../lib/profile';
 import { space, useLargeText } from '../lib/theme';
-import { Field } from './Field';
+import { GenderField } from './GenderField';
 import { Notice } from './Notice';
-import { Segmented } from './Segmented';
 import { TextField } from './TextField';
 
 type ProfileForm = UseFormReturn<ProfileFormValues, unknown, Profile>;
@@ -92,14 +91,11 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
           name="birthYear"
           placeholder={t('settings.profile.yearPlaceholder')}
         />
-        <Field label={t('settings.profile.gender')} style={!stacked && styles.half}>
-          <Segmented
-            label={t('settings.profile.gender')}
-            options={GENDERS.map((value) => ({ value, label: t(`terms.gender.${value}`) }))}
-            value={gender.value}
-            onChange={gender.onChange}
-          />
-        </Field>
+        <GenderField
+          value={gender.value}
+          onChange={gender.onChange}
+          style={!stacked && styles.half}
+        />
       </View>
       <View style={pair}>
         <BirthInput form={form} name="birthMonth" placeholder="1–12" />

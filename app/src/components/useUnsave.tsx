@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
-import { useToast } from './Toast';
+import { useToast, useWriteFailureToast } from './Toast';
 
 /** The part of the app's services that removing a saved product needs. */
 export interface UnsaveServices {
@@ -25,17 +25,17 @@ export function useUnsave(
 ): Unsave {
   const { t } = useTranslation();
   const toast = useToast();
+  const showWriteFailure = useWriteFailureToast();
   const [reminderCount, askAbout] = useState(0);
-  const reportFailure = (): void => toast({ message: t('common.writeFailed') });
 
   async function remove(withReminders: boolean): Promise<void> {
     askAbout(0);
     try {
       const undo = await saved.remove(productId, { withReminders });
-      const action = { label: t('common.undo'), onPress: () => undo().catch(reportFailure) };
+      const action = { label: t('common.undo'), onPress: () => undo().catch(showWriteFailure) };
       toast({ message: t('saved.removed'), action });
     } catch {
-      reportFailure();
+      showWriteFailure();
       onKept?.();
     }
   }

@@ -32,6 +32,7 @@ export const policy = defineCopy({
     clauses: {
       search: '약관에서 찾을 낱말',
       placeholder: '낱말로 찾기 · 횟수 제한 없음',
+      shortPlaceholder: '낱말로 찾기',
       count: '조항 {{count}}개',
       noneTitle: '이 낱말이 든 조항이 없어요',
       noneMessage: '약관은 다른 말을 쓰기도 해요. 더 짧은 낱말이나 비슷한 말로 찾아보세요.',
@@ -69,6 +70,7 @@ export const policy = defineCopy({
     clauses: {
       search: 'Search the policy',
       placeholder: 'Korean keyword · no limit',
+      shortPlaceholder: 'Korean word',
       count: '{{count}} clauses',
       count_one: '1 clause',
       noneTitle: 'No clause has these words',

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ComparisonRow, Statement } from '../../lib/comparison';
 import { rowText } from '../../lib/comparisonText';
+import { isProseAmount } from '../../lib/productFacts';
 import { makeStyles } from '../../lib/theme';
 import { Columns, useStacked } from './Columns';
 
@@ -22,7 +23,7 @@ interface StatementProps {
 
 function StatementView({ statement: { text, caption, muted }, row }: StatementProps): ReactElement {
   const sizes = SIZES[useStacked(row.cells.length) || row.cells.length < 3 ? 'wide' : 'narrow'];
-  const weight = muted ? 'regular' : sizes.weight;
+  const weight = muted || isProseAmount(text) ? 'regular' : sizes.weight;
   const isFigure = row.isPremium && !muted;
   // A benefit's prose is cut short here, and whole in the sheet that its row opens.
   const clamped = row.benefits !== undefined;

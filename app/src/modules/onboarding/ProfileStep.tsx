@@ -6,14 +6,14 @@ import { LargeHeader } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { ProfileFields, useProfileForm } from '../../components/ProfileFields';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
+import { useWriteFailureToast } from '../../components/Toast';
 import { EMPTY_PROFILE } from '../../lib/profile';
 import { space } from '../../lib/theme';
 import { useServices } from '../../services/context';
 
 export function ProfileStep(): ReactElement {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showWriteFailure = useWriteFailureToast();
   const { preferences, profile } = useServices();
   const form = useProfileForm(EMPTY_PROFILE);
 
@@ -22,7 +22,7 @@ export function ProfileStep(): ReactElement {
       await profile.save(entered);
       await preferences.change({ onboarded: true });
     } catch {
-      toast({ message: t('common.writeFailed') });
+      showWriteFailure();
     }
   });
 

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
+import { useWriteFailureToast } from '../../components/Toast';
 import { useLanguage } from '../../lib/i18n';
 import { space } from '../../lib/theme';
 import { useServices } from '../../services/context';
@@ -19,14 +19,12 @@ const PROMISES = [
 
 export function Welcome({ onNext }: { onNext: () => void }): ReactElement {
   const { t } = useTranslation();
-  const toast = useToast();
+  const showWriteFailure = useWriteFailureToast();
   const { preferences } = useServices();
   const other = useLanguage() === 'ko' ? 'en' : 'ko';
 
   function switchLanguage(): void {
-    preferences
-      .change({ language: other })
-      .catch(() => toast({ message: t('common.writeFailed') }));
+    preferences.change({ language: other }).catch(showWriteFailure);
   }
 
   return (

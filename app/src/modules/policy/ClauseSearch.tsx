@@ -8,7 +8,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { KEYBOARD_SCROLL_PROPS } from '../../components/keyboardProps';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { TextField } from '../../components/TextField';
-import { space } from '../../lib/theme';
+import { space, useLargeText } from '../../lib/theme';
 import { useClauses } from '../../services/clauses';
 import { useOnline } from '../../services/connectivity';
 import { useDebounced } from '../../utils/useDebounced';
@@ -26,13 +26,14 @@ interface ClauseSearchProps {
 export function ClauseSearch({ productId, version, onOpen }: ClauseSearchProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const isLargeText = useLargeText();
   const [typed, setTyped] = useState('');
   const words = cleanLine(typed);
   const tooLong = countCharacters(words) > MAX_QUERY_LENGTH;
   const query = useDebounced(tooLong ? '' : words, TYPING_PAUSE_MS);
   const { data, isError, isFetching, refetch } = useClauses(productId, version, query);
 
-  function placeholder(): ReactElement {
+  function renderPlaceholder(): ReactElement {
     if (isError && !isFetching) return <ErrorState onRetry={refetch} />;
     if (!data) return <PageSkeleton />;
     return (
@@ -57,7 +58,9 @@ export function ClauseSearch({ productId, version, onOpen }: ClauseSearchProps):
           clearable
           icon="search"
           label={t('policy.clauses.search')}
-          placeholder={t('policy.clauses.placeholder')}
+          placeholder={t(
+            isLargeText ? 'policy.clauses.shortPlaceholder' : 'policy.clauses.placeholder',
+          )}
           error={tooLong ? t('common.tooLong', { max: MAX_QUERY_LENGTH }) : undefined}
           autoCapitalize="none"
           autoCorrect={false}
@@ -65,13 +68,13 @@ export function ClauseSearch({ productId, version, onOpen }: ClauseSearchProps):
           value={typed}
           onChangeText={setTyped}
         />
-        {!online && <OfflineBanner />}
+        {!online && <OfflineBanner pinned />}
       </View>
       {data && data.clauses.length > 0 ? (
         <ClauseList key={data.query} {...data} onOpen={onOpen} />
       ) : (
         <ScrollView {...KEYBOARD_SCROLL_PROPS} contentContainerStyle={styles.placeholder}>
-          {placeholder()}
+          {renderPlaceholder()}
         </ScrollView>
       )}
     </>

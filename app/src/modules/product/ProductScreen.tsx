@@ -1,6 +1,6 @@
 import type { ProductDetail } from '@naranhi/core/lib/catalog';
 import { choosePrice, type PriceRequest } from '@naranhi/core/lib/price';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Header } from '../../components/Header';
@@ -24,6 +24,9 @@ import { ProductActions } from './ProductActions';
 import { ProductTitle } from './ProductTitle';
 import { ReferenceFigures } from './ReferenceFigures';
 import { Source } from './Source';
+
+/** Past this offset the product name has left the viewport, and the header shows it. */
+const TITLE_SCROLL_OFFSET = 72;
 
 export function ProductScreen({ route }: RootScreenProps<'Product'>): ReactElement {
   const { productId, priceFor } = route.params;
@@ -59,6 +62,7 @@ interface LoadedProductProps {
 function LoadedProduct({ detail, priceFor, notice }: LoadedProductProps): ReactElement {
   const { product } = detail;
   const [request, changeRequest] = usePriceRequest([product.id], priceFor);
+  const [isScrolled, setIsScrolled] = useState(false);
   const price = choosePrice(product, detail.premiums, request);
   // With large text, a fixed bar of three buttons would fill half the screen.
   const actionsScroll = useLargeText();
@@ -66,7 +70,16 @@ function LoadedProduct({ detail, priceFor, notice }: LoadedProductProps): ReactE
 
   return (
     <Screen
-      header={<Header actions={<HeaderActions productId={product.id} request={request} />} />}
+      header={
+        <Header
+          title={isScrolled ? product.name : undefined}
+          isTitleRedundant
+          actions={<HeaderActions productId={product.id} request={request} />}
+        />
+      }
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+      }
       footer={!actionsScroll && actions}
       contentStyle={styles.content}
     >

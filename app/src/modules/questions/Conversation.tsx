@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen, type ScreenScrollView } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
-import { useToast } from '../../components/Toast';
+import { useWriteFailureToast } from '../../components/Toast';
 import { useRootNavigation } from '../../lib/routes';
 import { space, useLargeText } from '../../lib/theme';
 import { useOnline } from '../../services/connectivity';
@@ -31,7 +31,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
   const { id: productId } = product;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const toast = useToast();
+  const showWriteFailure = useWriteFailureToast();
   const { questions, preferences } = useServices();
   const { qaConsent } = usePreferences();
   const largeText = useLargeText();
@@ -45,11 +45,10 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
   const remaining = quota.data?.remaining;
   const closed = !online || remaining === 0;
   const busy = exchanges.some((exchange) => exchange.pending);
-  const reportWriteFailure = (): void => toast({ message: t('common.writeFailed') });
 
   function ask(question: string): void {
     setDraft('');
-    questions.ask({ productId, question, policyVersion }).catch(reportWriteFailure);
+    questions.ask({ productId, question, policyVersion }).catch(showWriteFailure);
   }
 
   function submit(question: string): void {
@@ -60,7 +59,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
 
   function consentAndAsk(question: string): void {
     setAwaitingConsent(null);
-    preferences.change({ qaConsent: true }).then(() => ask(question), reportWriteFailure);
+    preferences.change({ qaConsent: true }).then(() => ask(question), showWriteFailure);
   }
 
   // A long answer is read from its start, so the view follows the question, not the end.
@@ -69,14 +68,14 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
       scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.sm, animated: false });
   }
 
-  function status(): ReactElement | null {
-    if (!online) return <OfflineBanner message={t('questions.offline')} />;
+  function renderStatus(): ReactElement | null {
+    if (!online) return <OfflineBanner pinned message={t('questions.offline')} />;
     if (remaining === 0)
       return (
         <Notice
           role="alert"
           icon="clock"
-          title={t('questions.spent')}
+          title={largeText ? undefined : t('questions.spent')}
           message={t('questions.resets')}
         />
       );
@@ -105,7 +104,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
       header={<Header title={product.name} actions={!largeText && counter} />}
       footer={
         <>
-          {status()}
+          {renderStatus()}
           <Composer
             value={draft}
             onChange={setDraft}
@@ -127,9 +126,7 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
             outdated={exchange.policyVersion !== policyVersion}
             // An interrupted question may be paid for already, so it can be retried with none left.
             canRetry={online && !busy && !(remaining === 0 && exchange.failure === 'quotaSpent')}
-            onRetry={() =>
-              questions.retry({ ...exchange, policyVersion }).catch(reportWriteFailure)
-            }
+            onRetry={() => questions.retry({ ...exchange, policyVersion }).catch(showWriteFailure)}
             onOpenPage={(page) => navigation.navigate('Policy', { productId, page })}
           />
         </View>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { Field } from '../../components/Field';
+import { PickerFace, PickerFrame } from '../../components/Picker';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { space } from '../../lib/theme';
-import { PickerFace, PickerFrame } from './Picker';
 
 export type ProductChoice = Pick<Product, 'id' | 'name'> & { insurerName?: string };
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
+import { PickerFace, PickerFrame } from '../../components/Picker';
 import { formatDateTime } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { applyShortcut, SHORTCUTS } from '../../lib/reminderForm';
 import { space } from '../../lib/theme';
 import { useServices } from '../../services/context';
-import { PickerFace, PickerFrame } from './Picker';
 
 interface WhenFieldProps {
   value: Date;

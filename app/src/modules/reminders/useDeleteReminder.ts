@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/Toast';
+import { useToast, useWriteFailureToast } from '../../components/Toast';
 import { useServices } from '../../services/context';
 
 /** Deletes at once and offers Undo. Resolves to whether the reminder is gone. */
@@ -7,18 +7,18 @@ export function useDeleteReminder(): (id: string) => Promise<boolean> {
   const { t } = useTranslation();
   const { reminders } = useServices();
   const toast = useToast();
-  const showFailure = (): void => toast({ message: t('common.writeFailed') });
+  const showWriteFailure = useWriteFailureToast();
 
   return async (id) => {
     try {
       const undo = await reminders.remove([id]);
       toast({
         message: t('reminders.deleted'),
-        action: { label: t('common.undo'), onPress: () => void undo().catch(showFailure) },
+        action: { label: t('common.undo'), onPress: () => void undo().catch(showWriteFailure) },
       });
       return true;
     } catch {
-      showFailure();
+      showWriteFailure();
       return false;
     }
   };

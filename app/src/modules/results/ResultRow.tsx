@@ -1,16 +1,18 @@
 import type { SearchItem, SearchQuery } from '@naranhi/core/lib/contract/products';
+import { shortCoverageLabel } from '@naranhi/core/lib/taxonomy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PriceBlock } from '../../components/PriceBlock';
+import { ProductRowTitle } from '../../components/ProductRowTitle';
 import { ProductTags } from '../../components/ProductTags';
 import { SaveButton } from '../../components/SaveButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { insurerLabel, joinFacts } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { useRootNavigation } from '../../lib/routes';
 import { makeStyles, space } from '../../lib/theme';
+import { findUnpricedRiders } from '../../lib/unpricedRiders';
 import { useServices } from '../../services/context';
 import { useIsSaved } from '../../services/saved';
 
@@ -27,6 +29,7 @@ export function ResultRow({ item, query }: ResultRowProps): ReactElement {
   const services = useServices();
   const isSaved = useIsSaved(item.id);
   const { age, gender, paymentPeriodYears, maxPremiumKrw } = query;
+  const unpricedRiders = findUnpricedRiders(item, query.coverageTypes ?? []);
   // A lookup by name is for nobody in particular.
   const priceFor = gender && { age, gender, paymentPeriodYears, maxPremiumKrw };
 
@@ -37,16 +40,17 @@ export function ResultRow({ item, query }: ResultRowProps): ReactElement {
         onPress={() => navigation.navigate('Product', { productId: item.id, priceFor })}
         style={styles.body}
       >
-        <View style={styles.names}>
-          <Text variant="caption" color="muted">
-            {joinFacts([
-              insurerLabel(item.insurerName, language),
-              item.source === 'sample' && t('terms.sample'),
-            ])}
-          </Text>
-          <Text variant="subheading">{item.name}</Text>
-        </View>
+        <ProductRowTitle product={item} />
         <PriceBlock price={item} renewalType={item.renewalType} forNobody={!priceFor} />
+        {unpricedRiders.length > 0 && (
+          <Text variant="caption" weight="semibold" color="caution">
+            {t('price.riderExcluded', {
+              coverages: unpricedRiders
+                .map((type) => shortCoverageLabel(type, language))
+                .join(', '),
+            })}
+          </Text>
+        )}
         <ProductTags product={item} wanted={query.coverageTypes} />
       </Touchable>
       <View style={styles.save}>
@@ -65,6 +69,5 @@ export function ResultRow({ item, query }: ResultRowProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   row: { marginHorizontal: space.gutter, borderBottomWidth: 1, borderBottomColor: colors.line },
   body: { gap: 6, paddingVertical: 14 },
-  names: { gap: 2, paddingRight: space.xxl },
   save: { position: 'absolute', top: 2, right: -space.md },
 }));

@@ -39,7 +39,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
         />
       }
     >
-      {online ? <AdSlot /> : <OfflineBanner style={styles.offline} />}
+      {online ? <AdSlot /> : <OfflineBanner pinned style={styles.offline} />}
       {query && <ResultList query={query} isLookup={!!lookup} onEdit={edit} />}
     </Screen>
   );

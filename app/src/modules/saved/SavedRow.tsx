@@ -7,11 +7,12 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PriceBlock } from '../../components/PriceBlock';
+import { ProductRowTitle } from '../../components/ProductRowTitle';
 import { ProductTags } from '../../components/ProductTags';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useUnsave } from '../../components/useUnsave';
-import { formatDate, formatPerson, insurerLabel, joinFacts } from '../../lib/format';
+import { formatDate, formatPerson, joinFacts } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { personOf } from '../../lib/person';
 import { useRootNavigation } from '../../lib/routes';
@@ -113,15 +114,7 @@ function Snapshot({
   const person = personOf(priceFor);
   return (
     <>
-      <View style={styles.names}>
-        <Text variant="caption" color="muted">
-          {joinFacts([
-            insurerLabel(snapshot.insurerName, language),
-            snapshot.source === 'sample' && t('terms.sample'),
-          ])}
-        </Text>
-        <Text variant="subheading">{snapshot.name}</Text>
-      </View>
+      <ProductRowTitle product={snapshot} />
       {person && <PriceBlock price={snapshot} renewalType={snapshot.renewalType} />}
       <ProductTags product={snapshot} />
       <Text variant="caption" color="muted">
@@ -148,6 +141,5 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.line },
   pick: { marginLeft: -space.md, paddingHorizontal: 10, paddingTop: space.lg },
   body: { flex: 1, gap: 6, paddingVertical: 14, paddingLeft: 2 },
-  names: { gap: 2, paddingRight: space.xxl },
   remove: { position: 'absolute', top: space.xs, right: -space.md },
 }));

@@ -1,4 +1,4 @@
-import { GENDERS, RENEWAL_TYPES } from '@naranhi/core/lib/catalog';
+import { RENEWAL_TYPES } from '@naranhi/core/lib/catalog';
 import { MAX_QUERY_LENGTH } from '@naranhi/core/lib/contract/products';
 import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AgeField } from '../../components/AgeField';
 import { Field } from '../../components/Field';
+import { GenderField } from '../../components/GenderField';
 import { Segmented } from '../../components/Segmented';
 import { TextField } from '../../components/TextField';
 import type { CriteriaForm } from '../../lib/criteriaForm';
@@ -27,7 +28,6 @@ export function MainConditions({
 }: MainConditionsProps): ReactElement {
   const { t } = useTranslation();
   const inline = !useLargeText();
-  const genders = GENDERS.map((value) => ({ value, label: t(`terms.gender.${value}`) }));
   const renewals = [
     { value: 'any', label: t('search.renewal.any') },
     ...RENEWAL_TYPES.map((value) => ({ value, label: t(`terms.renewal.${value}`) })),
@@ -41,18 +41,12 @@ export function MainConditions({
           control={control}
           name="gender"
           render={({ field, fieldState }) => (
-            <Field
-              label={t('search.gender.label')}
-              error={fieldState.invalid ? t('search.gender.error') : undefined}
+            <GenderField
+              value={field.value}
+              onChange={field.onChange}
+              invalid={fieldState.invalid}
               style={inline && styles.half}
-            >
-              <Segmented
-                label={t('search.gender.label')}
-                options={genders}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </Field>
+            />
           )}
         />
       </View>

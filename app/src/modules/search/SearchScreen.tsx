@@ -82,7 +82,9 @@ export function SearchScreen(): ReactElement {
     <Screen
       scrollRef={scroll}
       contentStyle={styles.content}
-      header={!online && <OfflineBanner message={t('search.offline')} style={styles.offline} />}
+      header={
+        !online && <OfflineBanner pinned message={t('search.offline')} style={styles.offline} />
+      }
       footer={
         <Button
           label={count === undefined ? t('search.show') : t('search.showCount', { count })}

@@ -6,7 +6,7 @@ import { Header } from '../../components/Header';
 import { ProfileFields, useProfileForm } from '../../components/ProfileFields';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
+import { useToast, useWriteFailureToast } from '../../components/Toast';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { EMPTY_PROFILE, type Profile } from '../../lib/profile';
 import { space } from '../../lib/theme';
@@ -17,12 +17,11 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { profile } = useServices();
   const toast = useToast();
+  const showWriteFailure = useWriteFailureToast();
   const current = useProfile();
   const form = useProfileForm(current);
   const { isDirty, isSubmitting } = form.formState;
   const { dialog, leave } = useLeaveGuard(isDirty);
-
-  const showFailure = (): void => toast({ message: t('common.writeFailed') });
 
   async function store(next: Profile, message: string, action?: Action): Promise<void> {
     try {
@@ -30,12 +29,15 @@ export function ProfileScreen(): ReactElement {
       toast({ message, action });
       leave();
     } catch {
-      showFailure();
+      showWriteFailure();
     }
   }
 
   const save = form.handleSubmit((next) => store(next, t('settings.profile.saved')));
-  const undo = { label: t('common.undo'), onPress: () => profile.save(current).catch(showFailure) };
+  const undo = {
+    label: t('common.undo'),
+    onPress: () => profile.save(current).catch(showWriteFailure),
+  };
 
   return (
     <Screen

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
+import { useWriteFailureToast } from '../../components/Toast';
 import { formatDate } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { useRootNavigation } from '../../lib/routes';
@@ -32,13 +32,11 @@ export function SettingsScreen(): ReactElement {
   const language = useLanguage();
   const navigation = useRootNavigation();
   const { preferences } = useServices();
-  const toast = useToast();
+  const showWriteFailure = useWriteFailureToast();
   const updatedAt = useMeta().data?.updatedAt ?? undefined;
 
   function changeLanguage(chosen: Language): void {
-    preferences
-      .change({ language: chosen })
-      .catch(() => toast({ message: t('common.writeFailed') }));
+    preferences.change({ language: chosen }).catch(showWriteFailure);
   }
 
   return (

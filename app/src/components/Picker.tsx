@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { makeStyles, radius, space } from '../../lib/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { makeStyles, radius, space } from '../lib/theme';
 
 interface PickerFrameProps {
   invalid?: boolean;
@@ -16,11 +16,11 @@ export function PickerFrame({ invalid, children }: PickerFrameProps): ReactEleme
 }
 
 /** What such a field shows: the current choice. */
-export function PickerFace({ icon, text }: { icon: IconName; text: string }): ReactElement {
+export function PickerFace({ icon, text }: { icon?: IconName; text: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.face}>
-      <Icon name={icon} size={20} color="muted" />
+      {icon && <Icon name={icon} size={20} color="muted" />}
       <Text variant="subheading" weight="regular" style={styles.text}>
         {text}
       </Text>
