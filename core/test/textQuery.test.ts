@@ -61,6 +61,8 @@ test.each([
   ['울ㅌ', ['term']],
   ['동부화재', ['medical']],
   ['DB생명', []],
+  ['디비', ['medical']],
+  ['cancer insurance', ['cancer']],
   ['실비', ['medical']],
   ['실비보험', ['medical']],
   ['동부실비', ['medical']],
@@ -122,6 +124,23 @@ test('a named policy hidden by age or sale status is counted, and found without 
   const result = search(owned, { age: 68, gender: 'F', query: '옛날' });
   expect(result).toMatchObject({ count: 0, hidden: { ownedLookup: 1 } });
   expect(idsIn(owned, { query: '옛날', includeDiscontinued: true })).toEqual(['ended']);
+});
+
+test.each(['간편심사', '간편고지', '간편가입', '간편보험'])(
+  '%s matches 간편 in a name',
+  (query) => {
+    const simplifiedIndex = indexOf([{ id: 'simplified', name: '간편한 건강플랜' }]);
+    expect(idsIn(simplifiedIndex, { query })).toEqual(['simplified']);
+  },
+);
+
+test.each(['S01', 'samsung-life'])('insurerIds=%s selects every product of that insurer', (id) => {
+  const mixedIdIndex = indexOf([
+    { id: 'download', insurerName: '삼성생명' },
+    { id: 'operator', insurerName: '삼성생명', insurerId: 'S01' },
+    { id: 'other', insurerName: '교보생명' },
+  ]);
+  expect(idsIn(mixedIdIndex, { insurerIds: [id] })).toEqual(['download', 'operator']);
 });
 
 test('an empty catalog has no matches', () => {

@@ -7,7 +7,11 @@ import { compareCodeUnits } from '@naranhi/core/utils/text';
 export function describeCatalog(products: ProductSummary[], updatedAt: string | null): Meta {
   const insurers = new Map<string, Meta['insurers'][number]>();
   const sources = new Map<Source, Meta['sources'][number]>();
-  for (const { insurerId: id, insurerName: name, source, disclosedAt } of products) {
+  const insurerIdByName = new Map<string, string>();
+  for (const { insurerId, insurerName: name, source, disclosedAt } of products) {
+    // An insurer with several ids is listed once. Search treats those ids as equivalent.
+    const id = insurerIdByName.get(name) ?? insurerId;
+    insurerIdByName.set(name, id);
     const insurer = insurers.get(id) ?? {
       id,
       name,

@@ -5,6 +5,7 @@ import {
   MAX_AGE,
   MAX_NAME_LENGTH,
   MAX_PAYMENT_YEARS,
+  productIdSchema,
   productSummarySchema,
   REFUND_TYPES,
   RENEWAL_TYPES,
@@ -58,6 +59,9 @@ export const searchQuerySchema = z
     }
   });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
+
+/** The path parameters of every `/products/{id}` route. */
+export const productPathSchema = z.object({ id: productIdSchema });
 
 /** Each is a parameter's name, except `saleStatus`, which `includeDiscontinued` lifts. */
 export const FILTER_NAMES = [

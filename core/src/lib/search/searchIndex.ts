@@ -44,6 +44,16 @@ function bareCategories({ coverageTypes }: ProductSummary): CoverageType[] {
   return coverageTypes.filter((type) => isCategory(type) && !detailed.includes(type));
 }
 
+/** An operator's catalog and a download can assign different ids to one insurer; each selects both. */
+function groupByInsurer(products: ProductSummary[]): Facet {
+  const idsByName = new Map<string, Set<string>>();
+  for (const { insurerName, insurerId } of products) {
+    const ids = idsByName.get(insurerName) ?? new Set();
+    idsByName.set(insurerName, ids.add(insurerId));
+  }
+  return groupPositions(products, (product) => idsByName.get(product.insurerName)!);
+}
+
 export function buildSearchIndex(unsorted: Iterable<SearchEntry>): SearchIndex {
   const entries = [...unsorted].sort((a, b) => compareCodeUnits(a.summary.id, b.summary.id));
   const products = entries.map((entry) => entry.summary);
@@ -61,7 +71,7 @@ export function buildSearchIndex(unsorted: Iterable<SearchEntry>): SearchIndex {
     byCoverage: groupPositions(products, (product) => product.coverageTypes),
     byBareCategory: groupPositions(products, bareCategories),
     byRenewal: groupPositions(products, (product) => [product.renewalType]),
-    byInsurer: groupPositions(products, (product) => [product.insurerId]),
+    byInsurer: groupByInsurer(products),
     byRefund: groupPositions(products, (product) => [product.refundType]),
     byUnderwriting: groupPositions(products, (product) => [product.underwritingType]),
     byChannel: groupPositions(products, ({ salesChannels }) =>

@@ -1,12 +1,20 @@
 import { getChoseong } from 'es-hangul';
 import { addAll, groupPositions, type Bitset } from '../../utils/bitset';
-import { typedNames } from '../insurers';
+import { findKnownInsurer, typedNames } from '../insurers';
 import type { SearchEntry } from './entry';
+
+interface IndexedInsurer {
+  /** Current, short and former names, in lower case. */
+  names: string[];
+  /** The current Korean and English names, one per line. */
+  displayNames: string;
+  products: Bitset;
+}
 
 export interface TextIndex {
   /** The products whose text holds a character. A syllable also counts as its first consonant. */
   byCharacter: ReadonlyMap<string, Bitset>;
-  insurers: { names: string[]; nameLines: string; products: Bitset }[];
+  insurers: IndexedInsurer[];
 }
 
 export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
@@ -19,8 +27,8 @@ export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
 
   const byInsurer = groupPositions(entries, (entry) => [entry.summary.insurerName]);
   const insurers = [...byInsurer].map(([name, products]) => {
-    const names = typedNames(name);
-    return { names, nameLines: names.join('\n'), products };
+    const displayNames = `${name}\n${findKnownInsurer(name)?.nameEn ?? ''}`.toLowerCase();
+    return { names: typedNames(name), displayNames, products };
   });
   return { byCharacter, insurers };
 }

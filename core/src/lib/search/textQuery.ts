@@ -43,11 +43,15 @@ function matchProducts(index: SearchIndex, word: string, among: Bitset): Bitset 
 function matchWord(index: SearchIndex, word: string, among: Bitset): Bitset {
   const found = matchProducts(index, word, among);
   const pattern = wordPattern(word);
-  const named = index.text.insurers.filter(({ nameLines }) => isInNames(pattern, nameLines));
-  for (const insurer of named) addAll(found, insurer.products);
+  // An alias matches by prefix only, so that 디비 does not match 케이디비.
+  const matchedInsurers = index.text.insurers.filter(
+    ({ names, displayNames }) =>
+      isInNames(pattern, displayNames) || names.some((name) => name.search(pattern) === 0),
+  );
+  for (const insurer of matchedInsurers) addAll(found, insurer.products);
 
   // 삼성암보험 splits after the insurer, but 삼성화재 is one name.
-  for (const { names, products } of named.length === 0 ? index.text.insurers : []) {
+  for (const { names, products } of matchedInsurers.length === 0 ? index.text.insurers : []) {
     for (const name of names) {
       if (word.length <= name.length || !word.startsWith(name)) continue;
       addAll(found, matchProducts(index, word.slice(name.length), products));

@@ -14,11 +14,16 @@ const OFFICIAL_TERMS: [everyday: string, official: string[]][] = [
   ['자녀', ['어린이']],
   ['노인', ['노후', '실버', '시니어']],
   ['유병자', ['간편', '유병력자']],
+  ['간편심사', ['간편']],
+  ['간편고지', ['간편']],
+  ['간편가입', ['간편']],
+  ['간편보험', ['간편']],
   ['무해지', ['미지급', '무해약', '환급금이없는']],
   ['저해지', ['일부지급', '저해약']],
   ['일배책', ['일상생활배상', '일상생활중배상']],
   ['후유장애', ['후유장해']],
   ['진단금', ['진단비', '진단자금', '진단보험금', '진단급여금']],
+  ['insurance', ['보험']],
 ];
 
 /** Spacing and brackets, which a word may run across. */
@@ -39,7 +44,7 @@ export function spellingsOf(word: string): string[] {
   const match = OFFICIAL_TERMS.find(([everyday]) => word.includes(everyday));
   if (!match) return [word];
   // 실비보험 has to find 실손의료비보험.
-  return [word, ...match[1].map((term) => word.replace(match[0], term).replace(/보험$/, ''))];
+  return [word, ...match[1].map((term) => word.replace(match[0], term).replace(/(?<=.)보험$/, ''))];
 }
 
 function characterPattern(character: string): string {

@@ -1,7 +1,7 @@
-import { productIdSchema, type PolicyProblem, type PolicyState } from '@naranhi/core/lib/catalog';
+import type { PolicyProblem, PolicyState } from '@naranhi/core/lib/catalog';
 import { clausesQuerySchema, type ClauseList } from '@naranhi/core/lib/contract/policy';
+import { productPathSchema } from '@naranhi/core/lib/contract/products';
 import { Router, type Request } from 'express';
-import { z } from 'zod';
 import { parseInput } from '../../components/parseInput';
 import { ApiError } from '../../lib/apiError';
 import { listClauses, searchClauses } from '../../lib/policy/clauseSearch';
@@ -12,8 +12,6 @@ interface PolicyRouteParts {
   findProduct(id: string): { policy: PolicyState };
   policies: PolicyReader;
 }
-
-const pathSchema = z.object({ id: productIdSchema });
 
 const REASONS: Record<PolicyProblem, string> = {
   none: 'This product has no policy document.',
@@ -28,15 +26,15 @@ const REASONS: Record<PolicyProblem, string> = {
 export function policyRoutes({ findProduct, policies }: PolicyRouteParts): Router {
   const recent = keepRecentPolicies(policies);
 
-  function versionOf(request: Request): string {
-    const { policy } = findProduct(parseInput(pathSchema, request.params).id);
+  function getPolicyVersion(request: Request): string {
+    const { policy } = findProduct(parseInput(productPathSchema, request.params).id);
     if (policy.status !== 'ready') throw new ApiError('not_found', REASONS[policy.status]);
     return policy.version;
   }
 
   return Router()
     .get('/products/:id/policy', async (request, response) => {
-      const version = versionOf(request);
+      const version = getPolicyVersion(request);
       const etag = `"${version}"`;
       if (request.get('If-None-Match')?.includes(etag)) {
         response.status(304).set('ETag', etag).end();
@@ -48,7 +46,7 @@ export function policyRoutes({ findProduct, policies }: PolicyRouteParts): Route
     })
     .get('/products/:id/clauses', async (request, response) => {
       const { query } = parseInput(clausesQuerySchema, request.query);
-      const chunks = await recent.readChunks(versionOf(request));
+      const chunks = await recent.readChunks(getPolicyVersion(request));
       const clauses = query ? searchClauses(chunks, query) : listClauses(chunks);
       response.json({ clauses } satisfies ClauseList);
     });

@@ -1,14 +1,14 @@
-import { productIdSchema } from '@naranhi/core/lib/catalog';
-import { searchQuerySchema, type SearchPage } from '@naranhi/core/lib/contract/products';
+import {
+  productPathSchema,
+  searchQuerySchema,
+  type SearchPage,
+} from '@naranhi/core/lib/contract/products';
 import { DEFAULT_SORT, search } from '@naranhi/core/lib/search/search';
 import { Router } from 'express';
-import { z } from 'zod';
 import { parseInput } from '../../components/parseInput';
 import { detailOf } from '../../lib/heldProduct';
 import type { Catalog } from '../../services/catalog';
 import { decodeCursor, encodeCursor } from './cursor';
-
-const productPathSchema = z.object({ id: productIdSchema });
 
 export function productRoutes(catalog: Catalog): Router {
   return Router()
