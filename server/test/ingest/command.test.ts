@@ -1,8 +1,10 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { promisify } from 'node:util';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { createScratchDatabase } from '../../../dev/scripts/database';
 import { ROOT, runIngest } from '../../../test/support/processes';
+import { connect } from '../../src/plugins/postgres/connect';
 import { damoa, premium, product, useCatalog } from './harness';
 
 const catalog = useCatalog();
@@ -57,6 +59,17 @@ test('--help needs no database, and an import says that it needs one', async () 
   const { code, output } = await runIngest('', ['catalog.json']);
   expect(code).toBe(1);
   expect(output).toMatch(/^DATABASE_URL must be set/);
+});
+
+test('a dry run on a new database creates no table', async () => {
+  const database = await createScratchDatabase();
+  const sequelize = connect(database.url);
+  onTestFinished(() => sequelize.close().then(database.drop));
+  catalog.write({ 'a.json': priced('a', 1000) });
+
+  const { output } = await runIngest(database.url, ['--dry-run', catalog.path()]);
+  expect(output).toContain('1 added');
+  expect(await sequelize.getQueryInterface().showAllTables()).toEqual([]);
 });
 
 test('one bad file fails the command and keeps the good ones out', async () => {
