@@ -6,10 +6,11 @@ import { migrate } from './migrate';
 export async function withDatabase<T>(
   url: string,
   work: (sequelize: Sequelize) => Promise<T>,
+  { shouldMigrate = true } = {},
 ): Promise<T> {
   const sequelize = connect(url);
   try {
-    await migrate(sequelize);
+    if (shouldMigrate) await migrate(sequelize);
     return await work(sequelize);
   } catch (error) {
     if (!(error instanceof ConnectionError)) throw error;
@@ -18,4 +19,10 @@ export async function withDatabase<T>(
   } finally {
     await sequelize.close();
   }
+}
+
+/** False for a database that has never been migrated. */
+export async function hasSchema(sequelize: Sequelize): Promise<boolean> {
+  const row = await sequelize.query(`SELECT to_regclass('migrations') AS name`, { plain: true });
+  return Boolean(row?.name);
 }
