@@ -26,10 +26,10 @@ function dropNextAnswer(page: Page) {
 defineJourney(
   'an owner finds a discontinued policy by name and asks what it excludes',
   async ({ page, t, hasOutages, runDuringOutage }) => {
-    const { id, name } = await findDiscontinuedProduct(page);
+    const { id, insurerName, name } = await findDiscontinuedProduct(page);
 
     await completeOnboarding(page);
-    await fillSearchText(page, name);
+    await fillSearchText(page, `${insurerName} ${name}`);
     await submitSearch(page, 40, 'F');
     await getText(page, t('results.owned.action')).click();
     await expect(getResultRow(page, id)).toContainText(t('terms.saleStatus.discontinued'));

@@ -38,12 +38,13 @@ test.describe.configure({ mode: 'default' });
 /** Uses every feature that takes personal input, and ends on the product's Detail screen. */
 async function runJourney(page: Page) {
   const product = await findDiscontinuedProduct(page);
+  const searchText = `${product.insurerName} ${product.name}`;
   const searches = recordSearches(page);
   const questions = recordQuestions(page);
 
   await installClock(page);
   await completeOnboarding(page, [BIRTH_YEAR, 11, 23], 'F');
-  await fillSearchText(page, product.name);
+  await fillSearchText(page, searchText);
   await submitSearch(page, SEARCHED_AGE, 'F');
   await getText(page, matchCopy('results.owned.action')).click();
   await saveResult(page, product.id);
@@ -68,7 +69,7 @@ async function runJourney(page: Page) {
 
   // The absence of these values on the server proves something only if it received them.
   expect(searches).toContainEqual(
-    expect.objectContaining({ age: String(SEARCHED_AGE), query: product.name }),
+    expect.objectContaining({ age: String(SEARCHED_AGE), query: searchText }),
   );
   expect(questions).toMatchObject([{ question: QUESTION }]);
   return { product, qaRequest: questions[0] };

@@ -5,7 +5,7 @@ import { getButton, getRadio, getText, getTextbox } from '../steps/locators';
 import { expect, test } from '../support/fixtures';
 
 const POLICY = `/products/${SHOWCASE.cancer}/policy`;
-const position = (page) => getButton(page, /다른 쪽으로 이동/);
+const getPageButton = (page) => getButton(page, /다른 쪽으로 이동/);
 
 test('pages forward, back and by number, within the document', async ({ page }) => {
   const { pageCount } = (await fetchDetail(page, SHOWCASE.cancer)).product.policy;
@@ -14,9 +14,9 @@ test('pages forward, back and by number, within the document', async ({ page }) 
   await expect(page.getByRole('document').locator('canvas').first()).toBeVisible();
   await expect(getButton(page, '이전 쪽')).toBeDisabled();
   await getButton(page, '다음 쪽').click();
-  await expect(position(page)).toHaveText(`2 / ${pageCount}`);
+  await expect(getPageButton(page)).toHaveText(`2 / ${pageCount}`);
 
-  await position(page).click();
+  await getPageButton(page).click();
   await getTextbox(page, '쪽 번호').fill(`${pageCount + 1}`);
   await getButton(page, '이동').click();
   await expect(page.getByRole('alert')).toContainText(`1부터 ${pageCount}까지`);
@@ -24,7 +24,7 @@ test('pages forward, back and by number, within the document', async ({ page }) 
   await getButton(page, '이동').click();
   await expect(getButton(page, '다음 쪽')).toBeDisabled();
   await getButton(page, '이전 쪽').click();
-  await expect(position(page)).toHaveText(`${pageCount - 1} / ${pageCount}`);
+  await expect(getPageButton(page)).toHaveText(`${pageCount - 1} / ${pageCount}`);
 });
 
 test('an error page is not kept as the document: Retry downloads afresh', async ({ page }) => {
@@ -33,8 +33,8 @@ test('an error page is not kept as the document: Retry downloads afresh', async 
   await openApp(page, `${POLICY}/3`);
   await expect(getText(page, '약관을 내려받지 못했어요')).toBeVisible();
   await getButton(page, '다시 시도').click();
-  await expect(position(page)).toBeEnabled();
-  await expect(position(page)).toHaveText(/^3 \//);
+  await expect(getPageButton(page)).toBeEnabled();
+  await expect(getPageButton(page)).toHaveText(/^3 \//);
 });
 
 test('clause search is free, marks its hits and opens their page', async ({ page }) => {
@@ -48,7 +48,7 @@ test('clause search is free, marks its hits and opens their page', async ({ page
     .filter({ has: page.getByTestId('highlight'), hasText: /^제\d+조\(청약의 철회\)/ });
   const [, cited] = (await hit.innerText()).match(/(\d+)쪽/)!;
   await hit.click();
-  await expect(position(page)).toHaveText(new RegExp(`^${cited} /`));
+  await expect(getPageButton(page)).toHaveText(new RegExp(`^${cited} /`));
 
   await getRadio(page, '조항 찾기').click();
   await expect(getTextbox(page, '약관에서 찾을 낱말')).toHaveValue('철회');

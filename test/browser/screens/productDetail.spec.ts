@@ -8,7 +8,7 @@ import { getResultRows } from '../steps/results';
 import { submitSearch } from '../steps/search';
 import { expect, test } from '../support/fixtures';
 
-const card = (page) => page.getByTestId('premium-card');
+const getPremiumCard = (page) => page.getByTestId('premium-card');
 
 test('opens from a result with the same premium, and changing the person stays on the screen', async ({
   page,
@@ -18,11 +18,11 @@ test('opens from a result with the same premium, and changing the person stays o
   await submitSearch(page, 35, 'F');
   const listed = await getResultRows(page).first().getByTestId('premium').innerText();
   await getResultRows(page).first().getByTestId('premium').click();
-  await expect(card(page)).toContainText('35세 여성 예시 보험료');
-  await expect(card(page).getByTestId('premium')).toHaveText(listed);
+  await expect(getPremiumCard(page)).toContainText('35세 여성 예시 보험료');
+  await expect(getPremiumCard(page).getByTestId('premium')).toHaveText(listed);
 
   await choosePerson(page, 50, 'M');
-  await expect(card(page)).toContainText('50세 남성 예시 보험료');
+  await expect(getPremiumCard(page)).toContainText('50세 남성 예시 보험료');
   await getButton(page, '뒤로').click();
   await expect(getResultRows(page).first().getByTestId('premium')).toHaveText(listed);
 });
@@ -36,8 +36,8 @@ test('the premium, its total and the table follow the payment period', async ({ 
   for (const years of [30, 20]) {
     await getRadio(page, `${years}년납`).click();
     const premium = findPremium(detail, 35, 'F', years);
-    await expect(card(page).getByTestId('premium')).toHaveText(formatWon(premium));
-    await expect(card(page)).toContainText(
+    await expect(getPremiumCard(page).getByTestId('premium')).toHaveText(formatWon(premium));
+    await expect(getPremiumCard(page)).toContainText(
       `${years}년 동안 내는 돈${formatWon(premium * 12 * years)}`,
     );
     await expect(page.getByRole('row', { name: /30–39세/ })).toContainText(
@@ -56,18 +56,18 @@ test('refuses an age outside 0 to 100, and takes 0 as an age', async ({ page }) 
   await getButton(page, '닫기').click();
 
   await choosePerson(page, 0, 'M');
-  await expect(card(page).getByTestId('premium')).toHaveText(
+  await expect(getPremiumCard(page).getByTestId('premium')).toHaveText(
     formatWon(findPremium(detail, 0, 'M')),
   );
   await choosePerson(page, 100, 'M');
-  await expect(card(page)).toContainText('가입 나이나 성별에 해당하지 않아요');
+  await expect(getPremiumCard(page)).toContainText('가입 나이나 성별에 해당하지 않아요');
 });
 
 test('a renewable premium is the first one, and has no total', async ({ page }) => {
   await openApp(page, `/products/${SHOWCASE.renewable}`);
   await choosePerson(page, 35, 'F');
-  await expect(card(page)).toContainText('첫 보험료');
-  await expect(card(page)).not.toContainText('내는 돈');
+  await expect(getPremiumCard(page)).toContainText('첫 보험료');
+  await expect(getPremiumCard(page)).not.toContainText('내는 돈');
   await expect(getText(page, '갱신 주기')).toBeVisible();
 });
 
@@ -75,12 +75,12 @@ test("another age's premium is only a reference, and gets no chart", async ({ pa
   const premium = formatWon(findPremium(await fetchDetail(page, SHOWCASE.otherAge), 40, 'F'));
   await openApp(page, `/products/${SHOWCASE.otherAge}`);
   await choosePerson(page, 35, 'F');
-  await expect(card(page).getByTestId('premium')).toHaveText('보험료 미공시');
-  await expect(card(page)).toContainText(`40세 여성 기준은 월 ${premium}`);
+  await expect(getPremiumCard(page).getByTestId('premium')).toHaveText('보험료 미공시');
+  await expect(getPremiumCard(page)).toContainText(`40세 여성 기준은 월 ${premium}`);
   await expect(page.getByRole('img', { name: /그래프/ })).toBeHidden();
 
   await getButton(page, '40세 여성 기준으로 보기').click();
-  await expect(card(page).getByTestId('premium')).toHaveText(premium);
+  await expect(getPremiumCard(page).getByTestId('premium')).toHaveText(premium);
 });
 
 for (const [id, figure] of [
@@ -92,8 +92,8 @@ for (const [id, figure] of [
     page,
   }) => {
     await openApp(page, `/products/${id}`);
-    await expect(card(page).getByTestId('premium')).toHaveText('보험료 미공시');
-    await expect(card(page)).toContainText(figure);
+    await expect(getPremiumCard(page).getByTestId('premium')).toHaveText('보험료 미공시');
+    await expect(getPremiumCard(page)).toContainText(figure);
   });
 }
 
@@ -140,7 +140,7 @@ test('an error offers Retry, and an unknown product says so', async ({ page, fau
   await expect(getButton(page, '다시 시도')).toBeVisible();
   await faults.set({});
   await getButton(page, '다시 시도').click();
-  await expect(card(page)).toBeVisible();
+  await expect(getPremiumCard(page)).toBeVisible();
 
   await page.goto('/products/no-such-product');
   await expect(getText(page, '상품을 찾을 수 없어요')).toBeVisible();
@@ -152,16 +152,16 @@ test('without the server, a product seen before opens from its copy, and others 
 }) => {
   await page.clock.setFixedTime('2027-03-02T15:04+09:00');
   await openApp(page, `/products/${SHOWCASE.cancer}`);
-  await expect(card(page)).toBeVisible();
+  await expect(getPremiumCard(page)).toBeVisible();
 
   await faults.set({ unreachable: true });
   await page.clock.setFixedTime('2027-03-09T09:00+09:00');
   await page.reload();
   await expect(getText(page, '2027. 3. 2. 오후 3:04에 받아 둔 내용이에요.')).toBeVisible();
-  await expect(card(page)).toBeVisible();
+  await expect(getPremiumCard(page)).toBeVisible();
 
   await page.goto(`/products/${SHOWCASE.renewable}`);
   await expect(getText(page, '아직 받아 둔 내용이 없어요')).toBeVisible();
   await faults.set({});
-  await expect(card(page)).toBeVisible();
+  await expect(getPremiumCard(page)).toBeVisible();
 });

@@ -7,7 +7,7 @@ import { askQuestion, getQuestionField, giveConsent } from '../steps/questions';
 import { expect, test } from '../support/fixtures';
 
 const QUESTION = '암 보장은 언제부터 시작되나요?';
-const citations = (page) => page.getByTestId('citation');
+const getCitations = (page) => page.getByTestId('citation');
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, `/products/${SHOWCASE.cancer}/questions`);
@@ -39,8 +39,8 @@ test('a quotation is not labelled as generated, and its citation opens the page'
   await expect(page.getByTestId('highlight').first()).toBeVisible();
   await expect(getText(page, 'AI가')).toBeHidden();
 
-  const [, cited] = (await citations(page).first().innerText()).match(/ · (\d+)쪽/)!;
-  await citations(page).first().click();
+  const [, cited] = (await getCitations(page).first().innerText()).match(/ · (\d+)쪽/)!;
+  await getCitations(page).first().click();
   await expect(getButton(page, /다른 쪽으로 이동/)).toBeEnabled();
   await expect(getButton(page, /다른 쪽으로 이동/)).toHaveText(new RegExp(`^${cited} /`));
 });
@@ -89,7 +89,7 @@ test('counts characters as a person does, and refuses more than 300 without cutt
 test('Enter during Hangul composition sends one whole question', async ({ page, context }) => {
   await askQuestion(page, QUESTION);
   await giveConsent(page);
-  await expect(citations(page).first()).toBeVisible();
+  await expect(getCitations(page).first()).toBeVisible();
 
   const sent = recordQuestions(page);
   const keyboard = await context.newCDPSession(page);
@@ -154,7 +154,7 @@ test('a question cut off by a restart has failed, and its retry is not counted a
   await page.reload();
   await expect(getText(page, '답을 받지 못했어요')).toBeVisible();
   await getButton(page, '다시 시도').click();
-  await expect(citations(page).first()).toBeVisible();
+  await expect(getCitations(page).first()).toBeVisible();
   await expect(getText(page, '오늘 2/3 남음')).toBeVisible();
 });
 
@@ -163,7 +163,7 @@ test('history is kept for each product, and says when the policy has since chang
 }) => {
   await askQuestion(page, QUESTION);
   await giveConsent(page);
-  await expect(citations(page).first()).toBeVisible();
+  await expect(getCitations(page).first()).toBeVisible();
 
   await page.goto(`/products/${SHOWCASE.renewable}/questions`);
   await expect(getButton(page, '갱신할 때 보험료는 어떻게 바뀌나요?')).toBeVisible();

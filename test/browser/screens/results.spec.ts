@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SHOWCASE } from '../../../dev/samples/showcase';
-import { fetchAllItems, fetchSearchPage } from '../steps/api';
+import { fetchAllItems, fetchDetail, fetchSearchPage } from '../steps/api';
 import { openApp } from '../steps/app';
 import { seedStorage } from '../steps/device';
 import { getButton, getCheckbox, getTextbox } from '../steps/locators';
@@ -24,8 +24,9 @@ const SORTS = {
   '최근 공시순': 'disclosedDesc',
 };
 
-async function nameOf(page: Page, id: string): Promise<string> {
-  return (await (await page.request.get(`/api/products/${id}`)).json()).product.name;
+async function fetchProductName(page: Page, productId: string) {
+  const { product } = await fetchDetail(page, productId);
+  return product.name;
 }
 
 test("there are five sorts, and each draws the server's order", async ({ page }) => {
@@ -93,7 +94,7 @@ test('chips change the search and the form, and discontinued products carry a ba
 }) => {
   await openApp(page);
   await getCheckbox(page, '암').click();
-  await getTextbox(page, '검색어').fill(await nameOf(page, SHOWCASE.discontinued));
+  await getTextbox(page, '검색어').fill(await fetchProductName(page, SHOWCASE.discontinued));
   await submitSearch(page);
   await page.getByRole('switch', { name: '판매 중지 포함' }).click();
   await expect(page.getByTestId(`open:${SHOWCASE.discontinued}`)).toContainText('판매 중지');
@@ -128,7 +129,7 @@ test('a policy one already owns is offered by name, or found by name alone', asy
   const owned = page.getByTestId(`open:${SHOWCASE.discontinued}`);
   await showResults(page);
   await expect(page.getByRole('alert')).toHaveCount(2);
-  await getTextbox(page, '검색어').fill(await nameOf(page, SHOWCASE.discontinued));
+  await getTextbox(page, '검색어').fill(await fetchProductName(page, SHOWCASE.discontinued));
   await expect(page.getByRole('alert')).toHaveCount(0);
   await showResults(page);
   await expect(owned).toContainText('기준은 월');

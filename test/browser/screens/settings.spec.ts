@@ -74,8 +74,7 @@ test('data sources fail with Retry, then list the sources and every insurer', as
 }) => {
   const { insurers } = await (await request.get('/api/meta')).json();
   await faults.set({ error: true });
-  await openApp(page);
-  await page.goto('/settings/sources');
+  await openApp(page, '/settings/sources');
   await expect(getButton(page, '다시 시도')).toBeVisible();
   await faults.set({});
   await getButton(page, '다시 시도').click();
@@ -91,8 +90,7 @@ test('an unreachable server counts as offline, and recovery needs no tap', async
   faults,
 }) => {
   await faults.set({ unreachable: true });
-  await openApp(page);
-  await page.goto('/settings/sources');
+  await openApp(page, '/settings/sources');
   await expect(page.getByRole('alert')).toContainText('오프라인이에요');
   await faults.set({});
   await expect(getText(page, '가상의 샘플 데이터')).toBeVisible();
@@ -108,8 +106,7 @@ test('cancelling Delete all deletes nothing', async ({ page }) => {
 });
 
 test('an answer that arrives after Delete all is not stored', async ({ page }) => {
-  await openApp(page);
-  await page.goto(`/products/${PRODUCT.id}/questions`);
+  await openApp(page, `/products/${PRODUCT.id}/questions`);
   const held = [];
   await page.route('**/api/qa', (route) => void held.push(route));
   await askQuestion(page, '암 보장은 언제부터 시작되나요?');

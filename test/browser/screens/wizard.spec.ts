@@ -6,7 +6,7 @@ import { expectResultCount } from '../steps/results';
 import { fillPerson } from '../steps/search';
 import { expect, test } from '../support/fixtures';
 
-async function press(page: Page, ...names: (string | RegExp)[]) {
+async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await getButton(page, name).click();
 }
 
@@ -17,22 +17,22 @@ test.beforeEach(async ({ page }) => {
 
 test('it starts from the form, and closing early leaves the answers there', async ({ page }) => {
   await getCheckbox(page, '치아').click();
-  await press(page, /질문 8개/, '다음', '다음');
+  await pressButtons(page, /질문 8개/, '다음', '다음');
   await expect(getCheckbox(page, /^치아/)).toBeChecked();
   await getCheckbox(page, /^암 /).click();
-  await press(page, '닫기');
+  await pressButtons(page, '닫기');
 
   await expect(getCheckbox(page, '암')).toBeChecked();
   await expect(getCheckbox(page, '치아')).toBeChecked();
 });
 
 test('Back and the chips of earlier answers reopen their steps', async ({ page }) => {
-  await press(page, /질문 8개/, '다음', '다음', '건너뛰기', '건너뛰기');
+  await pressButtons(page, /질문 8개/, '다음', '다음', '건너뛰기', '건너뛰기');
   await getRadio(page, /^갱신형/).click();
-  await press(page, '다음', '이전');
+  await pressButtons(page, '다음', '이전');
   await expect(getRadio(page, /^갱신형/)).toBeChecked();
 
-  await press(page, '35세, 답 바꾸기');
+  await pressButtons(page, '35세, 답 바꾸기');
   await expect(page.getByText('1/8')).toBeVisible();
   await expect(getTextbox(page, '나이')).toHaveValue('35');
 });
@@ -43,15 +43,15 @@ test('skipping everything searches by age and gender alone, whatever the form he
   await getCheckbox(page, '암').click();
   await getRadio(page, '갱신형').click();
   await getTextbox(page, '검색어').fill('가온');
-  await press(page, /질문 8개/, '다음', '다음', ...Array(6).fill('건너뛰기'));
+  await pressButtons(page, /질문 8개/, '다음', '다음', ...Array(6).fill('건너뛰기'));
 
   await expectResultCount(page, (await fetchSearchPage(page, { age: 35, gender: 'F' })).count);
-  await press(page, '뒤로');
+  await pressButtons(page, '뒤로');
   await expect(getTextbox(page, '검색어')).toBeEmpty();
 });
 
 test('the budget can be slid or typed, and a typed amount is not rounded', async ({ page }) => {
-  await press(page, /질문 8개/, '다음', '다음', ...Array(4).fill('건너뛰기'));
+  await pressButtons(page, /질문 8개/, '다음', '다음', ...Array(4).fill('건너뛰기'));
   const budget = getTextbox(page, '월 보험료 한도');
   const slider = page.getByRole('slider');
   const { x, y, width, height } = (await slider.boundingBox())!;
@@ -65,7 +65,7 @@ test('the budget can be slid or typed, and a typed amount is not rounded', async
   await expect(getButton(page, '다음')).toBeDisabled();
   await budget.fill('33300');
   await expect(slider).toHaveAttribute('aria-valuetext', '33,300원');
-  await press(page, '다음');
+  await pressButtons(page, '다음');
   await expect(getButton(page, '월 33,300원 이하, 답 바꾸기')).toBeVisible();
 });
 
@@ -73,7 +73,7 @@ test('with reduced motion the progress bar jumps', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.reload();
   await fillPerson(page, 35, 'F');
-  await press(page, /질문 8개/);
+  await pressButtons(page, /질문 8개/);
   const bar = page.getByRole('progressbar').locator('div');
   const widths = await bar.evaluateHandle((element) => {
     const seen = new Set([element.style.width]);
@@ -82,6 +82,6 @@ test('with reduced motion the progress bar jumps', async ({ page }) => {
     });
     return seen;
   });
-  await press(page, '다음');
+  await pressButtons(page, '다음');
   await expect.poll(() => widths.evaluate((seen) => [...seen])).toEqual(['12.5%', '25%']);
 });
