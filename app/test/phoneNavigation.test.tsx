@@ -5,7 +5,11 @@ import { fakePlugins } from './support/fakePlugins';
 import { createOnboardedPlugins, launchApp, pressControl } from './support/launchApp';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // An unmounted modal leaves the queue on a timer.
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+});
 
 describe('a deep link', () => {
   it('opens the policy at its page', async () => {
@@ -51,6 +55,34 @@ describe('dragging a sheet down', () => {
     await dragSheet(30);
     expect(screen.getByText('누구의 보험료를 볼까요?')).toBeOnTheScreen();
   });
+});
+
+it('presents a second modal only after the first has closed', async () => {
+  const plugins = launchApp('reminder');
+  await pressControl('매년', 'radio');
+  await pressControl(/^상품/);
+  await act(() => plugins.notifications.tap(null));
+  expect(screen.queryByText('저장하지 않고 나갈까요?', { includeHiddenElements: true })).toBeNull();
+
+  await pressControl('닫기');
+  expect(await screen.findByText('저장하지 않고 나갈까요?')).toBeOnTheScreen();
+});
+
+it('opens Saved from the toast that confirms a save', async () => {
+  launchApp('products/p');
+  await pressControl('저장');
+  await pressControl('목록 보기');
+  expect(await screen.findByText('저장한 상품')).toBeOnTheScreen();
+});
+
+it('does not poll the quota when the device clock is weeks behind', async () => {
+  const plugins = createOnboardedPlugins();
+  const resetsAt = new Date(Date.now() + 40 * 86_400_000).toISOString();
+  plugins.api.getQuota.mockResolvedValue({ remaining: 3, resetsAt });
+  launchApp('products/p/questions', plugins);
+  await screen.findByText('오늘 3/3 남음');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(plugins.api.getQuota).toHaveBeenCalledTimes(1);
 });
 
 it('refetches stale catalog metadata on returning to the foreground', async () => {

@@ -9,9 +9,6 @@ import { fakePlugins } from './support/fakePlugins';
 import { benefit, detailOf, quote } from './support/productDetail';
 import { renderInApp } from './support/renderApp';
 
-// Gestures need a real pointer, so the swipe is tested in the browser.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => (props) => props.children);
-
 const Stack = createNativeStackNavigator();
 const WOMAN = { age: 35, gender: 'F' };
 const PRODUCT = {

@@ -23,7 +23,7 @@ test('from first launch, through the wizard, to a priced row', async () => {
   await pressControl('다음');
   await pressControl('여성', 'radio');
   for (const name of ['다음', ...Array(4).fill('건너뛰기')]) await pressControl(name);
-  fireEvent(screen.getByTestId('budget-slider'), 'valueChange', 0);
+  fireEvent(screen.getByTestId('budget-slider', { includeHiddenElements: true }), 'valueChange', 0);
   await pressControl('다음');
   await pressControl('결과 보기');
 

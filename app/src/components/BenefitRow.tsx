@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../lib/i18n';
-import { formatBenefit, isProseAmount } from '../lib/productFacts';
+import { formatBenefit } from '../lib/productFacts';
 import { makeStyles, space, useLargeText } from '../lib/theme';
 import { Tag, TagRow } from './Tag';
 import { Text } from './Text';
+
+/** A longer amount is prose, and gets a line of its own. */
+const MAX_INLINE_AMOUNT = 14;
 
 interface BenefitRowProps {
   item: CoverageItem;
@@ -19,7 +22,7 @@ export function BenefitRow({ item, markRider }: BenefitRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const amount = formatBenefit(item, useLanguage());
-  const prose = isProseAmount(amount ?? '');
+  const prose = (amount ?? '').length > MAX_INLINE_AMOUNT;
   const stacked = useLargeText() || prose;
 
   return (

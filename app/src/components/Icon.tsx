@@ -26,13 +26,11 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
-import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Ribbon from 'lucide-react-native/icons/ribbon';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
@@ -84,13 +82,11 @@ const ICONS = {
   'heart-pulse': HeartPulse,
   info: Info,
   languages: Languages,
-  list: List,
   'list-checks': ListChecks,
   lock: Lock,
   'phone-off': PhoneOff,
   plus: Plus,
   'receipt-text': ReceiptText,
-  repeat: Repeat,
   ribbon: Ribbon,
   'rotate-ccw': RotateCcw,
   search: Search,

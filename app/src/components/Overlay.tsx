@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useColors } from '../lib/theme';
+import { useModalQueue } from './useModalQueue';
 
 interface OverlayProps {
   visible: boolean;
@@ -28,7 +29,7 @@ export function Overlay({
   const { scrim } = useColors();
   const { top, bottom } = useSafeAreaInsets();
   // A modal covers every screen, so it hides when a notification opens another one.
-  const isPresented = useIsFocused() && visible;
+  const isPresented = useModalQueue(useIsFocused() && visible);
   const animation = useReducedMotion() ? 'none' : 'fade';
 
   useLayoutEffect(() => {

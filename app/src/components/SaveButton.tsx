@@ -1,5 +1,6 @@
 import type { PriceRequest } from '@naranhi/core/lib/price';
-import type { ReactElement } from 'react';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StorageFailure } from '../lib/storageEntry';
 import { IconButton } from './IconButton';
@@ -26,13 +27,20 @@ export function SaveButton({
 }: SaveButtonProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
+  // The toast can outlive this screen, so its action dispatches from the container.
+  const container = useContext(NavigationContainerRefContext);
+  const openSavedTab = (): void =>
+    container?.dispatch(StackActions.popTo('Tabs', { screen: 'Saved' }));
   const { dialog, unsave } = useUnsave(services, productId);
   const action = t(isSaved ? 'saved.unsave' : 'common.save');
 
-  async function save(): Promise<void> {
+  async function saveProduct(): Promise<void> {
     try {
       await services.saved.save(productId, priceFor);
-      toast({ message: t('saved.added') });
+      toast({
+        message: t('saved.added'),
+        action: { label: t('saved.viewList'), onPress: openSavedTab },
+      });
     } catch (error) {
       toast({
         message: t(error instanceof StorageFailure ? 'common.writeFailed' : 'saved.addFailed'),
@@ -48,7 +56,7 @@ export function SaveButton({
         filled={isSaved}
         color={isSaved ? 'accent' : productName ? 'muted' : 'ink'}
         label={productName ? `${action}: ${productName}` : action}
-        onPress={isSaved ? unsave : save}
+        onPress={isSaved ? unsave : saveProduct}
       />
       {dialog}
     </>

@@ -109,7 +109,7 @@ const useStyles = makeStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingBottom: space.xs,
+    paddingVertical: space.xs,
     paddingLeft: space.gutter,
     paddingRight: space.sm,
   },

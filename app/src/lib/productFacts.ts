@@ -129,10 +129,3 @@ export function productFacts(product: Product, language: Language): Record<FactN
     },
   };
 }
-
-const MAX_FIGURE_LENGTH = 14;
-
-/** Real disclosures often state an amount as a sentence, which is not styled as a figure. */
-export function isProseAmount(amountText: string): boolean {
-  return amountText.length > MAX_FIGURE_LENGTH;
-}

@@ -44,7 +44,18 @@ function refusal(status: number, reply: unknown): FailureKind {
   return (code && REFUSALS[code]) ?? (status === 429 ? 'rateLimited' : 'server');
 }
 
-async function send(url: string, { body, signal }: Call): Promise<[Response, unknown]> {
+/** On Android, Expo's `response.text()` never settles once the body is interrupted or aborted. */
+function readBody(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = (): void =>
+      reject(new Error('Request aborted while reading the response body'));
+    if (signal.aborted) rejectRead();
+    signal.addEventListener('abort', rejectRead);
+    response.text().then(resolve, reject);
+  });
+}
+
+async function sendRequest(url: string, { body, signal }: Call): Promise<[Response, unknown]> {
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const timer = setTimeout(abort, TIMEOUT_MS);
@@ -61,7 +72,7 @@ async function send(url: string, { body, signal }: Call): Promise<[Response, unk
         body: JSON.stringify(body),
       }),
     });
-    return [response, parseJson(await response.text())];
+    return [response, parseJson(await readBody(response, controller.signal))];
   } catch (cause) {
     if (signal?.aborted) throw cause;
     throw new ApiFailure(controller.signal.aborted ? 'timeout' : 'unreachable', { cause });
@@ -76,7 +87,7 @@ export function createHttpApi(address: string): Api {
   const productPath = (id: string): string => `/products/${encodeURIComponent(id)}`;
 
   async function request<T>(path: string, schema: z.ZodType<T>, call: Call): Promise<T> {
-    const [response, reply] = await send(base + path + toQueryString(call.query), call);
+    const [response, reply] = await sendRequest(base + path + toQueryString(call.query), call);
     if (!response.ok) throw new ApiFailure(refusal(response.status, reply));
     const parsed = schema.safeParse(reply);
     if (!parsed.success) throw new ApiFailure('badReply', { cause: parsed.error });

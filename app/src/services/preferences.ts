@@ -35,8 +35,3 @@ export function createPreferences(storage: Storage, device: Device): Preferences
 export function usePreferences(): Preferences {
   return useStore(useServices().preferences.store);
 }
-
-export function usePreferredLanguage(): Language {
-  const { preferences } = useServices();
-  return useStore(preferences.store, preferences.language);
-}

@@ -88,6 +88,10 @@ it('takes a failed connection for an unreachable server', async () => {
 it.each([
   ['no reply', (_url, { signal }) => untilAborted(signal)],
   ['half a reply', async (_url, { signal }) => ({ ok: true, text: () => untilAborted(signal) })],
+  [
+    'a body that ignores the abort, as on Android',
+    async () => ({ ok: true, text: () => new Promise(() => {}) }),
+  ],
 ])('gives up after 15 s of %s', async (_name, stall) => {
   fetch.mockImplementation(stall);
   const failed = jest.fn();

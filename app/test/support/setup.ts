@@ -13,6 +13,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// Gestures need a real pointer, so the swipe is tested in the browser.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => (props) => props.children);
+
 // Queries match text as written. lineBreaks.test.tsx covers the joiners that Android gets.
 jest.mock('../../src/utils/wordJoiner', () => ({ insertWordJoiners: (text) => text }));
 

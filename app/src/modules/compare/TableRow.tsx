@@ -7,13 +7,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ComparisonRow, Statement } from '../../lib/comparison';
 import { rowText } from '../../lib/comparisonText';
-import { isProseAmount } from '../../lib/productFacts';
 import { makeStyles } from '../../lib/theme';
 import { Columns, useStacked } from './Columns';
 
 const SIZES = {
-  wide: { figure: 'title', text: 'body', weight: 'regular' },
-  narrow: { figure: 'subheading', text: 'caption', weight: 'semibold' },
+  wide: { figure: 'title', text: 'body' },
+  narrow: { figure: 'subheading', text: 'caption' },
 } as const;
 
 interface StatementProps {
@@ -23,7 +22,6 @@ interface StatementProps {
 
 function StatementView({ statement: { text, caption, muted }, row }: StatementProps): ReactElement {
   const sizes = SIZES[useStacked(row.cells.length) || row.cells.length < 3 ? 'wide' : 'narrow'];
-  const weight = muted || isProseAmount(text) ? 'regular' : sizes.weight;
   const isFigure = row.isPremium && !muted;
   // A benefit's prose is cut short here, and whole in the sheet that its row opens.
   const clamped = row.benefits !== undefined;
@@ -31,7 +29,7 @@ function StatementView({ statement: { text, caption, muted }, row }: StatementPr
     <View>
       <Text
         variant={isFigure ? sizes.figure : sizes.text}
-        weight={isFigure ? 'bold' : weight}
+        weight={isFigure ? 'bold' : 'regular'}
         color={muted ? 'muted' : 'ink'}
         numberOfLines={clamped ? 5 : undefined}
       >

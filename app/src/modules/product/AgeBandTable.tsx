@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import { formatBasis, formatPayment, formatWon } from '../../lib/format';
+import { formatBasis, formatPayment, formatWon, joinFacts } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { sameTerms, type AgeBand, type BandCell, type Terms } from '../../lib/premiumTable';
 import { formatAges } from '../../lib/productFacts';
@@ -79,20 +79,31 @@ export function AgeBandTable({ bands, genders, terms, ownAge }: AgeBandTableProp
             </Text>
             {genders.map((gender) => {
               const cell = cells[gender];
+              const genderLabel = t(`terms.gender.${gender}`);
+              const range = cell ? formatRange(cell, language) : t('product.ages.none');
+              const otherTerms =
+                cell && !sameTerms(cell, terms) && formatOtherTerms(cell, terms, language);
               return (
-                <View key={gender} role="cell" style={!stacked && styles.cell}>
+                // Native screen readers do not associate a cell with its column header.
+                <View
+                  key={gender}
+                  accessible
+                  role="cell"
+                  aria-label={joinFacts([genderLabel, range, otherTerms])}
+                  style={!stacked && styles.cell}
+                >
                   <Text
                     variant="caption"
                     weight={weight}
                     color={cell ? 'ink' : 'muted'}
                     align={align}
                   >
-                    {stacked && `${t(`terms.gender.${gender}`)} `}
-                    {cell ? formatRange(cell, language) : t('product.ages.none')}
+                    {stacked && `${genderLabel} `}
+                    {range}
                   </Text>
-                  {cell && !sameTerms(cell, terms) && (
+                  {otherTerms && (
                     <Text variant="caption" color="muted" align={align}>
-                      {formatOtherTerms(cell, terms, language)}
+                      {otherTerms}
                     </Text>
                   )}
                 </View>

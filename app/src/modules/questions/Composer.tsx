@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useInputColors } from '../../components/useInputColors';
-import { makeStyles, radius, space, useFont, useLargeText } from '../../lib/theme';
+import { makeStyles, radius, space, TOUCH, useFont, useLargeText } from '../../lib/theme';
 
 const HEIGHT = 48;
 // A phone's multiline input grows with its text. CSS has a property for that.
@@ -121,9 +121,9 @@ const useStyles = makeStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    maxHeight: 112,
-    marginVertical: 6,
-    paddingVertical: 7,
+    minHeight: TOUCH,
+    maxHeight: 124,
+    paddingVertical: 13,
     paddingHorizontal: 0,
     color: colors.ink,
     outlineStyle: 'solid',

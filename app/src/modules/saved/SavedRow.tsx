@@ -110,7 +110,6 @@ function Snapshot({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const person = personOf(priceFor);
   return (
     <>
