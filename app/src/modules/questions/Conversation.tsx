@@ -63,9 +63,11 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
   }
 
   // A long answer is read from its start, so the view follows the question, not the end.
-  function reveal({ nativeEvent }: LayoutChangeEvent, isLatest: boolean): void {
-    if (isLatest)
-      scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.sm, animated: false });
+  function scrollToExchange({ nativeEvent }: LayoutChangeEvent, isLatest: boolean): void {
+    if (!isLatest) return;
+    const y = nativeEvent.layout.y - space.sm;
+    // Android runs a scroll command before mounting the same frame's layout, and would clamp it.
+    requestAnimationFrame(() => scroller.current?.scrollTo({ y, animated: false }));
   }
 
   function renderStatus(): ReactElement | null {
@@ -120,7 +122,10 @@ export function Conversation({ product, policyVersion }: ConversationProps): Rea
         <Introduction product={product} disabled={closed} onPick={setDraft} />
       )}
       {exchanges.map((exchange) => (
-        <View key={exchange.id} onLayout={(event) => reveal(event, exchange === exchanges.at(-1))}>
+        <View
+          key={exchange.id}
+          onLayout={(event) => scrollToExchange(event, exchange === exchanges.at(-1))}
+        >
           <ExchangeView
             exchange={exchange}
             outdated={exchange.policyVersion !== policyVersion}

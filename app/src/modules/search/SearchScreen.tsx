@@ -67,9 +67,11 @@ export function SearchScreen(): ReactElement {
     setMoreOpen(open);
   }
 
-  function revealMore(top: number): void {
-    if (justOpened.current) scroll.current?.scrollTo({ y: top - CONTEXT_ABOVE, animated });
+  function scrollToMore(offsetY: number): void {
+    if (!justOpened.current) return;
     justOpened.current = false;
+    // Deferred until the taller content is mounted, or Android would clamp the offset.
+    requestAnimationFrame(() => scroll.current?.scrollTo({ y: offsetY - CONTEXT_ABOVE, animated }));
   }
 
   function reset(): void {
@@ -117,7 +119,7 @@ export function SearchScreen(): ReactElement {
       />
       <MoreToggle filters={draft} open={moreOpen} onChange={openMore} />
       {moreOpen && (
-        <View onLayout={({ nativeEvent }) => revealMore(nativeEvent.layout.y)}>
+        <View onLayout={({ nativeEvent }) => scrollToMore(nativeEvent.layout.y)}>
           <MoreConditions control={form.control} />
         </View>
       )}
