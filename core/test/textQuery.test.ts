@@ -5,11 +5,18 @@ import { aProduct } from '../../test/support/products';
 import { toSearchEntry } from '../src/lib/search/entry';
 import { search } from '../src/lib/search/search';
 import { buildSearchIndex } from '../src/lib/search/searchIndex';
+import { createInterner } from '../src/utils/interner';
 
-const indexOf = (products) => buildSearchIndex(products.map(aProduct).map(toSearchEntry));
-const idsIn = (index, query) => search(index, { limit: 100, ...query }).items.map(({ id }) => id);
+function createIndex(products) {
+  const intern = createInterner();
+  return buildSearchIndex(products.map((fields) => toSearchEntry(aProduct(fields), intern)));
+}
 
-const index = indexOf([
+function searchIds(index, query) {
+  return search(index, { limit: 100, ...query }).hits.map((hit) => hit.summary.id);
+}
+
+const index = createIndex([
   {
     id: 'cancer',
     insurerName: '삼성생명',
@@ -79,18 +86,18 @@ test.each([
   ['.*', []],
   ['플랜 없는말', []],
 ])('%s finds %j', (query, ids) => {
-  expect(idsIn(index, { query }).sort()).toEqual(ids);
+  expect(searchIds(index, { query }).sort()).toEqual(ids);
 });
 
 test('any text filters the list and never reorders it', () => {
-  const all = idsIn(index, {});
+  const all = searchIds(index, {});
   const text = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.stringMatching(/^[삼성플랜ㅅㄳㅏ비갱신()[\]\\^* -]{0,5}$/),
   );
   fc.assert(
     fc.property(text, (query) => {
-      const found = idsIn(index, { query });
+      const found = searchIds(index, { query });
       expect(found).toEqual(all.filter((id) => found.includes(id)));
     }),
     { numRuns: 500 },
@@ -100,11 +107,11 @@ test('any text filters the list and never reorders it', () => {
 test('any piece of a name finds it, without its spaces, decomposed or as 초성', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^([가-힣]{1,4} ){1,3}[가-힣]{2}$/), fc.nat(), (name, cut) => {
-      const one = indexOf([{ id: 'it', name }]);
+      const one = createIndex([{ id: 'it', name }]);
       const joined = name.replaceAll(' ', '');
       const piece = joined.slice(cut % joined.length);
       for (const query of [name, piece, piece.normalize('NFD'), getChoseong(piece)]) {
-        expect(idsIn(one, { query })).toEqual(['it']);
+        expect(searchIds(one, { query })).toEqual(['it']);
       }
     }),
   );
@@ -112,38 +119,38 @@ test('any piece of a name finds it, without its spaces, decomposed or as 초성'
 
 test('names sort by Korean collation, with Hangul before Latin and case ignored', () => {
   const names = ['(무)하나', '가온', '하나', 'ABL', 'e보험', 'KB'];
-  const mixed = indexOf(names.map((name) => ({ id: name, name })));
-  expect(idsIn(mixed, { sort: 'nameAsc' })).toEqual(names);
+  const mixed = createIndex(names.map((name) => ({ id: name, name })));
+  expect(searchIds(mixed, { sort: 'nameAsc' })).toEqual(names);
 });
 
 test('a named policy hidden by age or sale status is counted, and found without them', () => {
-  const owned = indexOf([
+  const owned = createIndex([
     { id: 'ended', name: '옛날보험', saleStatus: 'discontinued', maxAge: 50 },
     { id: 'other', name: '요즘보험', maxAge: 50 },
   ]);
   const result = search(owned, { age: 68, gender: 'F', query: '옛날' });
   expect(result).toMatchObject({ count: 0, hidden: { ownedLookup: 1 } });
-  expect(idsIn(owned, { query: '옛날', includeDiscontinued: true })).toEqual(['ended']);
+  expect(searchIds(owned, { query: '옛날', includeDiscontinued: true })).toEqual(['ended']);
 });
 
 test.each(['간편심사', '간편고지', '간편가입', '간편보험'])(
   '%s matches 간편 in a name',
   (query) => {
-    const simplifiedIndex = indexOf([{ id: 'simplified', name: '간편한 건강플랜' }]);
-    expect(idsIn(simplifiedIndex, { query })).toEqual(['simplified']);
+    const simplifiedIndex = createIndex([{ id: 'simplified', name: '간편한 건강플랜' }]);
+    expect(searchIds(simplifiedIndex, { query })).toEqual(['simplified']);
   },
 );
 
 test.each(['S01', 'samsung-life'])('insurerIds=%s selects every product of that insurer', (id) => {
-  const mixedIdIndex = indexOf([
+  const mixedIdIndex = createIndex([
     { id: 'download', insurerName: '삼성생명' },
     { id: 'operator', insurerName: '삼성생명', insurerId: 'S01' },
     { id: 'other', insurerName: '교보생명' },
   ]);
-  expect(idsIn(mixedIdIndex, { insurerIds: [id] })).toEqual(['download', 'operator']);
+  expect(searchIds(mixedIdIndex, { insurerIds: [id] })).toEqual(['download', 'operator']);
 });
 
 test('an empty catalog has no matches', () => {
-  const result = search(indexOf([]), { age: 0, gender: 'M', sort: 'premiumAsc', query: '암' });
-  expect(result).toMatchObject({ count: 0, items: [], next: null });
+  const result = search(createIndex([]), { age: 0, gender: 'M', sort: 'premiumAsc', query: '암' });
+  expect(result).toMatchObject({ count: 0, hits: [], next: null });
 });

@@ -6,8 +6,8 @@ import type { CatalogReader } from './lib/ports/catalogReader';
 import type { PolicyReader } from './lib/ports/policyReader';
 import type { QuotaStore } from './lib/ports/quotaStore';
 import { metaRoutes } from './modules/meta/routes';
-import { policyRoutes } from './modules/policy/routes';
-import { productRoutes } from './modules/products/routes';
+import { createPolicyRoutes } from './modules/policy/routes';
+import { createProductRoutes } from './modules/products/routes';
 import { qaRoutes } from './modules/qa/routes';
 import { createCatalog } from './services/catalog';
 import { createQuestions } from './services/questions';
@@ -38,8 +38,8 @@ export function createServer(parts: ServerParts): Server {
   const catalog = createCatalog(parts.catalog);
   const questions = createQuestions({ catalog, quota, answerer });
   const routers = [
-    productRoutes(catalog),
-    policyRoutes({ findProduct: catalog.findProduct, policies }),
+    createProductRoutes(catalog),
+    createPolicyRoutes({ findProduct: catalog.findProduct, policies }),
     qaRoutes(questions, limits.questionsPerMinute),
     metaRoutes(catalog),
   ];

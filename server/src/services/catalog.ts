@@ -1,9 +1,11 @@
 import type { Meta } from '@naranhi/core/lib/contract/meta';
 import { buildSearchIndex, type SearchIndex } from '@naranhi/core/lib/search/searchIndex';
+import { createInterner } from '@naranhi/core/utils/interner';
 import { ApiError } from '../lib/apiError';
+import { createCachedProduct, type CachedProduct } from '../lib/cachedProduct';
 import { describeCatalog } from '../lib/catalogMeta';
-import { holdProduct, type HeldProduct } from '../lib/heldProduct';
 import type { CatalogReader, CatalogSnapshot } from '../lib/ports/catalogReader';
+import { batches } from '../utils/batches';
 
 /** Small enough that requests are served between batches. */
 const BATCH_SIZE = 200;
@@ -11,31 +13,32 @@ const BATCH_SIZE = 200;
 /** One whole version of the catalog. */
 interface CatalogView {
   version: string;
-  products: ReadonlyMap<string, HeldProduct>;
+  products: ReadonlyMap<string, CachedProduct>;
   index: SearchIndex;
   meta: Meta;
 }
 
 export interface Catalog {
   current(): CatalogView;
-  findProduct(id: string): HeldProduct;
+  findProduct(id: string): CachedProduct;
   /** Builds a new version, if there is one, beside the old one and then swaps. */
   refresh(): Promise<void>;
 }
 
 async function readView(snapshot: CatalogSnapshot, previous?: CatalogView): Promise<CatalogView> {
-  const products = new Map<string, HeldProduct>();
-  const changed = new Map<string, string>();
+  const products = new Map<string, CachedProduct>();
+  const changedHashes = new Map<string, string>();
   for (const { id, contentHash } of snapshot.products) {
-    const held = previous?.products.get(id);
-    if (held?.contentHash === contentHash) products.set(id, held);
-    else changed.set(id, contentHash);
+    const cached = previous?.products.get(id);
+    if (cached?.contentHash === contentHash) products.set(id, cached);
+    else changedHashes.set(id, contentHash);
   }
 
-  const ids = [...changed.keys()];
-  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-    for (const detail of await snapshot.readDetails(ids.slice(start, start + BATCH_SIZE))) {
-      products.set(detail.product.id, holdProduct(detail, changed.get(detail.product.id)!));
+  const intern = createInterner();
+  for (const ids of batches(changedHashes.keys(), BATCH_SIZE)) {
+    for (const detail of await snapshot.readDetails(ids)) {
+      const { id } = detail.product;
+      products.set(id, createCachedProduct(detail, changedHashes.get(id)!, intern));
     }
   }
 

@@ -14,7 +14,7 @@ import { createScratchDatabase } from '../../../dev/scripts/database';
 import { aProduct } from '../../../test/support/products';
 import { sqlSearch, toQueryString } from '../../../test/support/sqlSearch';
 import { createHttpApp } from '../../src/components/httpApp';
-import { productRoutes } from '../../src/modules/products/routes';
+import { createProductRoutes } from '../../src/modules/products/routes';
 import { defineCatalogModels } from '../../src/plugins/postgres/catalogModels';
 import { createCatalogReader } from '../../src/plugins/postgres/catalogReader';
 import { connect } from '../../src/plugins/postgres/connect';
@@ -98,7 +98,7 @@ beforeAll(async () => {
   models = defineCatalogModels(sequelize);
   catalog = createCatalog(createCatalogReader(sequelize));
   const options = { logger: pino({ enabled: false }), perMinute: 1e9, trustedProxies: [] };
-  api = await listen(createHttpApp([productRoutes(catalog)], options), {
+  api = await listen(createHttpApp([createProductRoutes(catalog)], options), {
     host: '127.0.0.1',
     port: 0,
   });

@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createHttpApp } from '../../src/components/httpApp';
 import { ApiError } from '../../src/lib/apiError';
 import type { PolicyChunk } from '../../src/lib/ports/policyReader';
-import { policyRoutes } from '../../src/modules/policy/routes';
+import { createPolicyRoutes } from '../../src/modules/policy/routes';
 import { listen } from '../../src/utils/listen';
 
 const PDF = Buffer.from('%PDF-1.7 stored');
@@ -27,7 +27,7 @@ const CHUNKS: PolicyChunk[] = [
   },
 ];
 
-const routes = policyRoutes({
+const routes = createPolicyRoutes({
   findProduct(id) {
     if (id === 'ready') return { policy: { status: 'ready', version: 'abc', pageCount: 9 } };
     if (id === 'locked') return { policy: { status: 'encrypted' } };

@@ -1,10 +1,6 @@
+import type { Interner } from '../../utils/interner';
 import { cleanLine } from '../../utils/text';
-import {
-  productSummarySchema,
-  type Product,
-  type ProductDetail,
-  type ProductSummary,
-} from '../catalog';
+import type { Product, ProductDetail, ProductSummary } from '../catalog';
 import { packQuotes, type PackedQuotes } from './packedQuotes';
 
 /** What search keeps of one product. It never changes, so versions of the index share it. */
@@ -18,13 +14,39 @@ export interface SearchEntry extends Pick<Product, 'basis' | 'referencePremiums'
 /** 암진단비(유사암 제외) names 유사암 only to leave it out. */
 const EXCLUSION = /\([^()]*제외\s*\)/g;
 
-export function toSearchEntry({ product, premiums, coverages }: ProductDetail): SearchEntry {
+function extractSummary(product: Product, intern: Interner): ProductSummary {
+  return {
+    id: product.id,
+    insurerId: intern(product.insurerId),
+    insurerName: intern(product.insurerName),
+    name: product.name,
+    productCode: product.productCode,
+    saleStatus: intern(product.saleStatus),
+    coverageTypes: intern(product.coverageTypes),
+    optionalCoverageTypes: intern(product.optionalCoverageTypes),
+    renewalType: intern(product.renewalType),
+    renewalCycleYears: product.renewalCycleYears,
+    paymentPeriods: intern(product.paymentPeriods),
+    minAge: product.minAge,
+    maxAge: product.maxAge,
+    genders: intern(product.genders),
+    disclosedAt: intern(product.disclosedAt),
+    refundType: intern(product.refundType),
+    underwritingType: intern(product.underwritingType),
+    salesChannels: intern(product.salesChannels),
+    source: intern(product.source),
+  };
+}
+
+/** Most field values repeat across products, so `intern` stores each of them once. */
+export function toSearchEntry(detail: ProductDetail, intern: Interner): SearchEntry {
+  const { product, premiums, coverages } = detail;
   const coverageNames = coverages.map((coverage) => coverage.name.replace(EXCLUSION, ''));
   const lines = new Set([product.name, product.productCode ?? '', ...coverageNames]);
   return {
-    summary: productSummarySchema.parse(product),
-    basis: product.basis,
-    referencePremiums: product.referencePremiums,
+    summary: extractSummary(product, intern),
+    basis: intern(product.basis),
+    referencePremiums: intern(product.referencePremiums),
     quotes: packQuotes(premiums),
     text: [...lines].map(cleanLine).join('\n').toLowerCase(),
   };

@@ -1,12 +1,7 @@
 import { z } from 'zod';
-import {
-  PAGE_SIZE,
-  type HiddenCounts,
-  type SearchItem,
-  type SearchQuery,
-  type Sort,
-} from '../contract/products';
-import { choosePrice } from '../price';
+import type { ProductSummary } from '../catalog';
+import { PAGE_SIZE, type HiddenCounts, type SearchQuery, type Sort } from '../contract/products';
+import { choosePrice, type Price } from '../price';
 import { applyFilters } from './applyFilters';
 import { activeFilters } from './filters';
 import { FIELD_ORDERS, placeOf, type FieldSort } from './order';
@@ -31,9 +26,15 @@ export const cursorSchema = z.union([
 ]);
 export type Cursor = z.infer<typeof cursorSchema>;
 
+/** The two parts of a `SearchItem`. Only `price` depends on the query. */
+export interface SearchHit {
+  summary: ProductSummary;
+  price: Price;
+}
+
 export interface SearchResult {
   count: number;
-  items: SearchItem[];
+  hits: SearchHit[];
   next: Cursor | null;
   hidden: HiddenCounts;
 }
@@ -60,14 +61,15 @@ export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor):
         limit: limit + 1,
       });
 
-  const items = positions.slice(0, limit).map((position): SearchItem => {
+  const hits = positions.slice(0, limit).map((position): SearchHit => {
     const entry = index.entries[position]!;
-    return Object.assign(choosePrice(entry, quotesNear(entry.quotes, query), query), entry.summary);
+    const price = choosePrice(entry, quotesNear(entry.quotes, query), query);
+    return { summary: entry.summary, price };
   });
 
-  const last = positions.length > limit ? items[limit - 1] : undefined;
+  const last = positions.length > limit ? hits[limit - 1] : undefined;
   let next: Cursor | null = null;
-  if (last && byPremium) next = { sort, key: last.monthlyPremiumKrw, id: last.id };
-  else if (last && !byPremium) next = { sort, ...placeOf(sort, last) };
-  return { count, items, next, hidden };
+  if (last && byPremium) next = { sort, key: last.price.monthlyPremiumKrw, id: last.summary.id };
+  else if (last && !byPremium) next = { sort, ...placeOf(sort, last.summary) };
+  return { count, hits, next, hidden };
 }

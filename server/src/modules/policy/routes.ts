@@ -23,7 +23,7 @@ const REASONS: Record<PolicyProblem, string> = {
   tooLarge: 'The policy document is too large.',
 };
 
-export function policyRoutes({ findProduct, policies }: PolicyRouteParts): Router {
+export function createPolicyRoutes({ findProduct, policies }: PolicyRouteParts): Router {
   const recent = keepRecentPolicies(policies);
 
   function getPolicyVersion(request: Request): string {

@@ -1,32 +1,36 @@
-import {
-  productPathSchema,
-  searchQuerySchema,
-  type SearchPage,
-} from '@naranhi/core/lib/contract/products';
+import { productPathSchema, searchQuerySchema } from '@naranhi/core/lib/contract/products';
 import { DEFAULT_SORT, search } from '@naranhi/core/lib/search/search';
 import { Router } from 'express';
 import { parseInput } from '../../components/parseInput';
-import { detailOf } from '../../lib/heldProduct';
+import { listPremiums } from '../../lib/cachedProduct';
+import { serializeDetail, serializePage } from '../../lib/productJson';
 import type { Catalog } from '../../services/catalog';
 import { decodeCursor, encodeCursor } from './cursor';
 
-export function productRoutes(catalog: Catalog): Router {
+export function createProductRoutes(catalog: Catalog): Router {
   return Router()
     .get('/products', (request, response) => {
       const query = parseInput(searchQuerySchema, request.query);
       const cursor = query.cursor
         ? decodeCursor(query.cursor, query.sort ?? DEFAULT_SORT)
         : undefined;
-      const { count, items, next, hidden } = search(catalog.current().index, query, cursor);
-      response.json({
+      const { index, products } = catalog.current();
+      const { count, hits, next, hidden } = search(index, query, cursor);
+
+      const items = hits.map(({ summary, price }) => ({
+        json: products.get(summary.id)!.json,
+        price,
+      }));
+      const page = serializePage(items, {
         count,
-        items,
         nextCursor: next && encodeCursor(next),
         hidden: cursor ? undefined : hidden,
-      } satisfies SearchPage);
+      });
+      response.type('json').send(page);
     })
     .get('/products/:id', (request, response) => {
       const { id } = parseInput(productPathSchema, request.params);
-      response.json(detailOf(catalog.findProduct(id)));
+      const product = catalog.findProduct(id);
+      response.type('json').send(serializeDetail(product.json, listPremiums(product)));
     });
 }
