@@ -164,3 +164,16 @@ test('no sentence is lost or moved to another page, however the pages are laid o
     ),
   );
 });
+
+test('English lines are rejoined with a space', () => {
+  const lines = [
+    line('We pay the repair cost of a tent for', 50, 130),
+    line('each trip.', 50, 146),
+  ];
+  expect(texts(sheet(lines))).toEqual(['We pay the repair cost of a tent for each trip.']);
+});
+
+test('consecutive labelled values stay on separate lines', () => {
+  const values = ['구조비용: 사고마다 300만원', '면책기간: 30일'];
+  expect(texts(sheet(column(values)))).toEqual([values.join('\n')]);
+});

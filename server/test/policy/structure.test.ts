@@ -39,10 +39,21 @@ describe('articles', () => {
     [['제1-1조(가입)', '제1-2조(보상)', '제1-3조(해지)']],
     [['1.(가입)', '2.(보상)', '3.(해지)']],
     [['제1조(가입)', '제3조(보상)', '제4조(해지)']],
+    [['제3조(가입)', '제12조(보상)', '제27조(해지)']],
   ])('%j is one sequence', (titles) => {
     expect(outline(page(...titles.flatMap((title) => [title, SENTENCE])))).toEqual(
       titles.map((title) => `1 article 주계약 / ${title}`),
     );
+  });
+
+  test.each([
+    [['Article 1 (Waiting period)', 'Cover starts after 90 days.']],
+    [['Article 1: Waiting period', 'Cover starts after 90 days.']],
+    [['Article 1. Waiting period. Cover starts after 90 days.']],
+  ])('the English heading in %j is normalised', (paragraphs) => {
+    expect(chunkPolicy([page(...paragraphs)])).toMatchObject([
+      { heading: 'Article 1 (Waiting period)', text: 'Cover starts after 90 days.' },
+    ]);
   });
 
   test("text on the heading's line is the clause's", () => {

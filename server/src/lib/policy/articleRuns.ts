@@ -1,6 +1,6 @@
 import { parseArticleHeading, type ArticleHeading } from './headings';
 import type { Paragraph } from './paragraphs';
-import { toneOf, type Tone } from './wording';
+import { detectTone, type Tone } from './wording';
 
 export interface Article extends ArticleHeading {
   /** The heading's place among the paragraphs. */
@@ -16,20 +16,31 @@ const TONE_PARAGRAPHS = 8;
 
 /**
  * Finds each contract's and rider's articles. Cross-references and quoted statutes can look like
- * headings too, so a heading counts only where the sequence has a place for it.
+ * headings too, so a heading counts only if its number fits the sequence.
  */
 export function findArticleRuns(paragraphs: Paragraph[]): Article[][] {
   const candidates = findCandidates(paragraphs);
+  // An excerpt can skip any number of articles, as in 제3조, 제12조, 제27조.
+  const runs = isStrictlyAscending(candidates) ? [candidates] : splitIntoRuns(candidates);
+  // A guide that points to articles lists them in order too, but without their text.
+  return runs.filter((run) => run.filter(({ tone }) => tone).length * 2 >= run.length);
+}
+
+function isStrictlyAscending(articles: Article[]): boolean {
+  const numbers = articles.map(({ number }) => number[0]!);
+  return numbers.length > 0 && numbers.slice(1).every((number, index) => number > numbers[index]!);
+}
+
+function splitIntoRuns(candidates: Article[]): Article[][] {
   const runs: Article[][] = [];
-  candidates.forEach((candidate, at) => {
+  candidates.forEach((candidate, index) => {
     const run = runs.at(-1) ?? [];
-    const ahead = candidates.slice(at + 1, at + 1 + LOOKAHEAD);
-    const verdict = judge(candidate, run, ahead);
+    const lookahead = candidates.slice(index + 1, index + 1 + LOOKAHEAD);
+    const verdict = judge(candidate, run, lookahead);
     if (verdict === 'starts') runs.push([candidate]);
     if (verdict === 'continues') run.push(candidate);
   });
-  // A guide that points to articles lists them in order too, but without their text.
-  return runs.filter((run) => run.filter(({ tone }) => tone).length * 2 >= run.length);
+  return runs;
 }
 
 function findCandidates(paragraphs: Paragraph[]): Article[] {
@@ -39,7 +50,7 @@ function findCandidates(paragraphs: Paragraph[]): Article[] {
   });
   const all = headings.map((heading, at) => {
     const end = Math.min(headings[at + 1]?.index ?? Infinity, heading.index + TONE_PARAGRAPHS);
-    return { ...heading, tone: toneOf(paragraphs.slice(heading.index, end)) };
+    return { ...heading, tone: detectTone(paragraphs.slice(heading.index, end)) };
   });
   const isPolite = all.some(({ tone }) => tone === 'polite');
   const own = isPolite ? all.filter((each, at) => each.tone !== 'plain' || fillsGap(all, at)) : all;

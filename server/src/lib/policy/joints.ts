@@ -21,6 +21,8 @@ const MAY_START_PARAGRAPH = /^(?:[[<【〔(·ㆍ]|제 ?\d[\d-]* ?[조관장절�
 /** A line is full with less room left than this many characters take. */
 const FULL = 1.5;
 const SHORT_LINE = 25;
+/** As in 면책기간: 90일. */
+const LABELLED_VALUE = /^(?:[^:(]{2,14}|[A-Z][a-z ]{2,30}): /;
 
 /** The joint before each of a column's lines. */
 export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] {
@@ -39,16 +41,17 @@ export function findJoints({ lines, margin }: Column, body: BodyStyle): Joint[] 
       if (!upper) return beside[index] ? jointInRow(stacks[index - 1]!, line) : 'break';
       const isCutShort = !fills(upper, margin) || upper.text.length < SHORT_LINE;
       if (isCutShort && continuesTitle(upper, line, body)) return 'space';
-      if (wraps(upper, line, edge))
+      if (isWrapped(upper, line, edge))
         return isCell && upper.text.length < SHORT_LINE ? 'cellWrap' : 'wrap';
       return rowGoesOn || completesItem(upper, line) ? 'space' : 'break';
     });
   });
 }
 
-/** Whether `lower` goes on from `upper` for want of room before `edge`. */
-export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
+/** Whether `lower` continues `upper` because its first word did not fit before `edge`. */
+export function isWrapped(upper: TextLine, lower: TextLine, edge: number): boolean {
   if (lower.bulleted || !isSameSize(upper, lower) || endsWithLeader(upper.text)) return false;
+  if (LABELLED_VALUE.test(upper.text) && LABELLED_VALUE.test(lower.text)) return false;
   const isFull = fills(upper, edge);
   // The last syllable of 합니다. looks like the third item of a list.
   if (lower.text === '다.') return true;
@@ -63,8 +66,8 @@ export function wraps(upper: TextLine, lower: TextLine, edge: number): boolean {
   }
   if (!isFull && /^[·ㆍ]/.test(lower.text)) return false;
   if (!isFull && isWholeHeading(upper.text) && !hasOpenBracket(upper.text)) return false;
-  // A line wrapped at words stops short by up to the next word's width.
   const firstWord = lower.text.split(' ', 1)[0]!;
+  // A line wrapped at words stops short by up to the next word's width.
   const firstWordWidth = ((lower.right - lower.left) * firstWord.length) / lower.text.length;
   return edge - upper.right < 1.25 * firstWordWidth + 2.5 * upper.size;
 }
@@ -139,7 +142,8 @@ function isBoxedProse({ lines }: Stack): boolean {
 }
 
 function continuesTitle(upper: TextLine, lower: TextLine, body: BodyStyle): boolean {
-  const isLarge = upper.size >= body.size * TITLE_SCALE && upper.text.length < 30;
+  const isCondition = /(?:경우|때)$/.test(upper.text);
+  const isLarge = upper.size >= body.size * TITLE_SCALE && upper.text.length < 30 && !isCondition;
   const indent = lower.left - upper.left;
   const isCentred =
     Math.abs(indent) > upper.size && Math.abs(upper.right - lower.right - indent) < upper.size;

@@ -1,6 +1,12 @@
 import { CELL_SEPARATOR, type PolicyChunk } from '../ports/policyReader';
 import { LARGER, TITLE_SCALE } from './geometry';
-import { isDivisionTitle, isTitle, namesRider, parseAppendixHeading } from './headings';
+import {
+  isDivisionTitle,
+  isTitle,
+  isUppercaseTitle,
+  namesRider,
+  parseAppendixHeading,
+} from './headings';
 import type { Paragraph } from './paragraphs';
 import { partName } from './parts';
 import { findStatutes, parseLawName, parseStatuteHeading, type Statutes } from './statutes';
@@ -19,6 +25,9 @@ export interface Section extends Pick<PolicyChunk, 'kind' | 'part' | 'heading'> 
 export const GUIDE = '약관 안내';
 const STATUTES = '인용 법령';
 const TOPIC = /^(?:\d\d?[. ]|[■□▣◆]).{2,30}(?<!경우|때)$/;
+/** Beside Korean articles, a shorter or English line in large type is a badge or a logo. */
+const KOREAN_TITLE = /(?:[가-힣].*){3}/;
+const ANY_TITLE = /[가-힣]{2}|[a-z]{3}/i;
 const POLICY_TABLE = /분류표|지급 ?기준|적립 ?이율/;
 
 /**
@@ -27,12 +36,16 @@ const POLICY_TABLE = /분류표|지급 ?기준|적립 ?이율/;
  */
 export function findOtherSections(paragraphs: Paragraph[], after: Section, end: number): Section[] {
   const statutes = findStatutes(paragraphs, after.bodyStart, end);
+  const isWholeDocument = after.bodyStart === 0 && end === paragraphs.length;
+  const isKorean = paragraphs.some(({ text }) => /[가-힣]/.test(text));
+  const titlePattern = isKorean && !isWholeDocument ? KOREAN_TITLE : ANY_TITLE;
   const sections: Section[] = [];
   for (let index = after.bodyStart; index < end; index++) {
     const current = sections.at(-1) ?? after;
     if (index < current.bodyStart || paragraphs[index]!.continued) continue;
     const other =
-      appendixAt(paragraphs, index, after.part) ?? titledSectionAt(paragraphs, index, current);
+      appendixAt(paragraphs, index, after.part) ??
+      parseTitledSection(paragraphs, index, current, titlePattern);
     const isStatute =
       statutes.starts.has(index) || (current.kind === 'statute' && !endsStatutes(other, statutes));
     const section = isStatute ? statuteAt(paragraphs, index, current) : other;
@@ -77,23 +90,27 @@ function appendixAt(paragraphs: Paragraph[], start: number, part: string): Secti
   return { kind: 'appendix', part, heading, start, bodyStart: start + (titleBelow ? 2 : 1) };
 }
 
-function titledSectionAt(paragraphs: Paragraph[], start: number, current: Section): Section | null {
+function parseTitledSection(
+  paragraphs: Paragraph[],
+  start: number,
+  current: Section,
+  titlePattern: RegExp,
+): Section | null {
   const { scale, atTop, text: row } = paragraphs[start]!;
   const [text = '', ...beside] = row.split(CELL_SEPARATOR);
   if (beside.length > 1 || !isTitle(text) || isDivisionTitle(text)) return null;
   if (!standsOut(paragraphs, start) && !(current.part === GUIDE && opensTopic(paragraphs, start)))
     return null;
   const heading = closeUpLetters(partName(text));
-  if (!/(?:[가-힣].*){3}/.test(heading) || heading.length > 50 || /[:：]|··/.test(heading))
-    return null;
-  const place = { heading, start, bodyStart: start + 1, lead: beside.join(CELL_SEPARATOR) };
+  if (!titlePattern.test(heading) || heading.length > 50 || /[:：]|··/.test(heading)) return null;
+  const section = { heading, start, bodyStart: start + 1, lead: beside.join(CELL_SEPARATOR) };
   // A short rider can do without articles.
   if (current.part !== GUIDE && namesRider(text))
-    return { ...place, kind: 'article', part: heading };
+    return { ...section, kind: 'article', part: heading };
   // A clause or table has titles within it, so only a larger one on a new page ends it.
-  const ends =
+  const endsCurrent =
     current.kind === 'summary' || (atTop && scale > paragraphs[current.start]!.scale * LARGER);
-  return ends ? { ...place, kind: 'summary', part: GUIDE } : null;
+  return endsCurrent ? { ...section, kind: 'summary', part: GUIDE } : null;
 }
 
 /** Guides are often set in larger type throughout, so a title must be larger than their sentences. */
@@ -106,5 +123,7 @@ function standsOut(paragraphs: Paragraph[], index: number): boolean {
 
 /** As "3. 청약철회" does in a summary, above the sentences that explain it. */
 function opensTopic(paragraphs: Paragraph[], index: number): boolean {
-  return TOPIC.test(paragraphs[index]!.text) && holdsSentence(paragraphs[index + 1]?.text ?? '');
+  const { text } = paragraphs[index]!;
+  if (isUppercaseTitle(text)) return true;
+  return TOPIC.test(text) && holdsSentence(paragraphs[index + 1]?.text ?? '');
 }

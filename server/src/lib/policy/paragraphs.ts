@@ -1,7 +1,7 @@
 import { CELL_SEPARATOR } from '../ports/policyReader';
 import type { BodyStyle } from './geometry';
 import { isWholeHeading } from './headings';
-import { findJoints, wraps, type Joint } from './joints';
+import { findJoints, isWrapped, type Joint } from './joints';
 import type { Column } from './readingOrder';
 import { WordSpacing } from './wordSpacing';
 import { closeUpFigures, endsSentence } from './wording';
@@ -85,6 +85,6 @@ function runsOn(previous: Column, column: Column): boolean {
     (indent < 4 || endsSentence(lower.text)) &&
     !endsSentence(upper.text) &&
     !isWholeHeading(lower.text) &&
-    wraps(upper, lower, previous.margin)
+    isWrapped(upper, lower, previous.margin)
   );
 }

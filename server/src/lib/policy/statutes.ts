@@ -2,7 +2,7 @@ import { CELL_SEPARATOR } from '../ports/policyReader';
 import { LARGER } from './geometry';
 import { isTitle, parseArticleHeading, type ArticleHeading } from './headings';
 import type { Paragraph } from './paragraphs';
-import { toneOf, withoutMarker } from './wording';
+import { detectTone, withoutMarker } from './wording';
 
 /** Places among the paragraphs. */
 export interface Statutes {
@@ -42,7 +42,7 @@ export function findStatutes(paragraphs: Paragraph[], from: number, end: number)
   const headings: number[] = [];
   for (let index = from; index < end; index++) {
     if (!parseStatuteHeading(paragraphs[index]!.text)) continue;
-    if (toneOf(paragraphs.slice(index, index + 4)) === 'plain') headings.push(index);
+    if (detectTone(paragraphs.slice(index, index + 4)) === 'plain') headings.push(index);
   }
   const starts = headings.flatMap((index, at) => {
     const title = findTitle(paragraphs, Math.max(from, headings[at - 1] ?? 0), index);

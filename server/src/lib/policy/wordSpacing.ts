@@ -1,4 +1,5 @@
 import { SPACE, type TextLine } from './pageText';
+import { isEnglish } from './wording';
 
 // Korean lines break inside words as readily as between them, and most PDFs do not record which.
 // The document itself shows it: the same syllables stand in the middle of other lines.
@@ -20,6 +21,7 @@ const NO_SPACE_AFTER = /[([{<【「『‘“·ㆍ/~]$/;
 const NO_SPACE_BEFORE = /^[)\]}>】」』’”,.·ㆍ%]/;
 /** Particles and endings, which a short document may never show in the middle of a line. */
 const NEVER_A_WORD = /^(?:[을를은는의에서로며와]|니?다\.|에서|에게|에는|으로)(?:[ ,)]|$)/;
+const LEADING_AMOUNT = /^[1-9][\d,]*[억천백]?만?원/;
 const SPACE_AFTER = /(?:\D,|다\.|[을를])$/;
 
 /** How often a space stands between given characters, within the lines of one document. */
@@ -33,7 +35,9 @@ export class WordSpacing {
 
   /** Says for each of one page's wraps whether it falls between two words. */
   decide(wraps: Wrap[]): boolean[] {
-    const chances = wraps.map(({ upper, lower }) => this.chanceOfSpace(upper.text, lower.text));
+    const chances = wraps.map(({ upper, lower }) =>
+      this.estimateSpaceProbability(upper.text, lower.text),
+    );
     const share = estimateShare(
       chances.filter((_, at) => !wraps[at]!.upper.endsWithSpace && !wraps[at]!.inCell),
     );
@@ -74,12 +78,13 @@ export class WordSpacing {
   }
 
   /** Each longer context that was seen refines the estimate from the shorter ones. */
-  private chanceOfSpace(before: string, after: string): number {
+  private estimateSpaceProbability(before: string, after: string): number {
     // Writers do not break a number, and two joined would be a figure that the policy never gave.
     if (/[\d%]$/.test(before) && /^[\dA-Z]/.test(after)) return 1;
     if (NO_SPACE_AFTER.test(before) || NO_SPACE_BEFORE.test(after)) return 0;
     if (NEVER_A_WORD.test(after)) return 0;
-    if (SPACE_AFTER.test(before)) return 1;
+    if (SPACE_AFTER.test(before) || LEADING_AMOUNT.test(after)) return 1;
+    if (isEnglish(before)) return before.endsWith('-') ? 0 : 1;
     const [b = 1, a = 1] = classesOf(before.slice(-3)).reverse();
     const [c = 1, d = 1] = classesOf(after.slice(0, 3));
     const fromLeft = this.refine(

@@ -2,7 +2,8 @@
 
 const NUMBERING = String.raw`(?:\d{1,3}(?:[-의]\d{1,3})?|[가나다라마바사아자차카타파하]|[Ⅰ-Ⅻⅰ-ⅹ])`;
 const BULLET = '[①-⓿㉑-㉟㉠-㉻㈀-㈜❶-➓※■-◿☞★☆•∙√✓✔⦁]';
-const MARKER = String.raw`(?:${BULLET}|${NUMBERING}(?:\.(?!\d)|\))|\(${NUMBERING}\)|\(?주 ?\d*\)|[-*](?= |$))`;
+const MARKER = String.raw`(?:${BULLET}|${NUMBERING}(?:\.(?!\d)|\))|\(${NUMBERING}\)|\([a-z]\)(?= [a-zA-Z])|\(?주 ?\d*\)|[-*](?= |$))`;
+const MIN_SENTENCE_WORDS = 4;
 const STARTS_ITEM = new RegExp(`^${MARKER}`);
 const MARKER_ONLY = new RegExp(String.raw`^(?!-|○$)(?:${MARKER}|제 ?[\d-]+ ?[조관](?:의 ?\d+)?)$`);
 
@@ -19,21 +20,32 @@ export function isMarkerOnly(text: string): boolean {
 }
 
 export function endsSentence(text: string): boolean {
-  return /(?:[다요오] ?\.|니다|[까요]\?)$/.test(text.slice(-4));
+  return /(?:[다요오] ?\.|니다|[까요]\?|(?:[a-zA-Z]{3}|,\d{3})\.)$/.test(text.slice(-5));
 }
 
 export function holdsSentence(text: string): boolean {
-  return /니다|[가-힣]다 ?\.|[세시][요오]/.test(text);
+  return /니다|[가-힣]다 ?\.|[세시][요오]/.test(text) || isEnglishSentence(text);
+}
+
+/** Whether `text` has no Hangul and a Latin word that is not an abbreviation. */
+export function isEnglish(text: string): boolean {
+  return !/[가-힣]/.test(text) && /[a-z]{2}|[A-Z]{5}/.test(text);
+}
+
+export function isEnglishSentence(text: string): boolean {
+  const body = text.replace(/^제 ?\d+ ?조/, '');
+  return isEnglish(body) && /[.:]$/.test(body) && body.split(' ').length >= MIN_SENTENCE_WORDS;
 }
 
 /** Policies address the reader politely (합니다), and statutes do not (한다). */
 export type Tone = 'polite' | 'plain';
 
 /** The tone of the first sentence. */
-export function toneOf(paragraphs: { text: string }[]): Tone | null {
+export function detectTone(paragraphs: { text: string }[]): Tone | null {
   for (const { text } of paragraphs) {
     const ending = /([^아]니)다|[가-힣]다(?: ?\.|$)/.exec(text);
     if (ending) return ending[1] ? 'polite' : 'plain';
+    if (isEnglishSentence(text)) return 'polite';
   }
   return null;
 }
@@ -52,7 +64,7 @@ export function closeUpFigures(text: string): string {
   return text
     .replace(/제 ?(\d+) ?([조항호회])/g, '제$1$2')
     .replace(
-      /(\d) (?=(?:[천백]?[만억]?원|억|개월|영업일|[년월일회세급종명인])(?:[^가-힣]|$|[이을를은는의에간당]|부터|까지|미만))/g,
+      /(\d) (?=(?:[천백]?[만억]?원|억|개월|영업일|시간|[년월일회세급종명인])(?:[^가-힣]|$|[이을를은는의에간당로씩]|부터|까지|미만))/g,
       '$1',
     );
 }
