@@ -1,6 +1,11 @@
 import type { Answer } from '@naranhi/core/lib/contract/qa';
 import { LRUCache } from 'lru-cache';
-import { answerWithQuotations, declineAdvice, lookUp, type Finding } from '../lib/answer/answers';
+import {
+  answerWithQuotations,
+  declineAdvice,
+  findPassages,
+  type Finding,
+} from '../lib/answer/answers';
 import { indexPolicy, type PolicyIndex } from '../lib/answer/document/policyIndex';
 import { acceptDraft } from '../lib/answer/model/draft';
 import { draftingPrompt, restatingPrompt } from '../lib/answer/model/prompts';
@@ -9,7 +14,8 @@ import type { Answerer, Question } from '../lib/ports/answerer';
 import type { LanguageModel } from '../lib/ports/languageModel';
 import type { PolicyReader } from '../lib/ports/policyReader';
 
-const INDEX_CACHE_BYTES = 80 * 1024 * 1024;
+/** Live indexes only. Evicted ones also occupy the heap until the garbage collector runs. */
+const INDEX_CACHE_BYTES = 56 * 1024 * 1024;
 
 interface Parts {
   policies: PolicyReader;
@@ -33,30 +39,31 @@ export function createAnswerer({ policies, model }: Parts): Answerer {
       if (reading.wantsAdvice) return declineAdvice(question.language);
 
       const index = await indexes.forceFetch(question.policyVersion);
-      const findings = lookUp(index, reading);
-      const written = model && (await write({ model, index, question, findings }, signal));
-      return written ?? answerWithQuotations(findings, reading);
+      const findings = findPassages(index, reading);
+      const generated =
+        model && (await generateAnswer({ model, index, question, findings }, signal));
+      return generated ?? answerWithQuotations(findings, reading);
     },
   };
 }
 
-interface Writing {
+interface GenerationInput {
   model: LanguageModel;
   index: PolicyIndex;
   question: Question;
   findings: Finding[];
 }
 
-/** Null where the clauses don't bear the model out. Its "nothing answers" never hides a finding. */
-async function write(
-  { model, index, question: { text, language }, findings }: Writing,
+/** Returns null if the draft is rejected or cites nothing, so the model never hides a finding. */
+async function generateAnswer(
+  { model, index, question: { text, language }, findings }: GenerationInput,
   signal: AbortSignal,
 ): Promise<Answer | null> {
   const { restated } = await model.complete(restatingPrompt(text), signal);
-  const further = lookUp(index, readQuestion(restated)).filter(({ statement }) =>
+  const restatedFindings = findPassages(index, readQuestion(restated)).filter(({ statement }) =>
     findings.every((finding) => finding.statement !== statement),
   );
-  const given = [...findings, ...further];
+  const given = [...findings, ...restatedFindings];
   if (given.length === 0) return null;
 
   const draft = await model.complete(draftingPrompt(text, language, given), signal);

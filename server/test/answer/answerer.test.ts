@@ -5,7 +5,11 @@ import { SUBJECTS, TOPICS } from '../../src/lib/answer/lexicon/lexicon';
 import { createAnswerer } from '../../src/services/answerer';
 import { POLICY, readerOf } from './policy';
 
-const shared = createAnswerer({ policies: readerOf(), model: null });
+function createAnswererFor(chunks) {
+  return createAnswerer({ policies: readerOf(chunks), model: null });
+}
+
+const shared = createAnswererFor(POLICY);
 
 function ask(text, { language = 'ko', answerer = shared, policyVersion = 'v1' } = {}) {
   return answerer.answer({ policyVersion, text, language }, new AbortController().signal);
@@ -23,6 +27,8 @@ describe('finding the clause', () => {
     ['암은 누가 확진해야 하나요', 4],
     ['암에 걸려도 보험료를 계속 내나요', 6],
     ['How much is paid for thyroid cancer?', 5],
+    ['이번 달은 건너뛰면 어떻게 되죠', 11],
+    ['제12조가 무슨 내용이에요', 13],
     ['청약 철회'.normalize('NFD'), 10],
   ])('%s', async (question, page) => {
     expect((await ask(question)).citations[0]).toMatchObject({ page, part: '주계약' });
@@ -44,7 +50,65 @@ describe('finding the clause', () => {
   });
 });
 
+describe('a general question', () => {
+  test.each(['보험금을 받지 못하는 경우는 언제인가요?', 'What is excluded?'])(
+    'on exclusions gets the whole list: %s',
+    async (question) => {
+      expect((await ask(question)).answer).toBe(
+        '회사는 다음의 경우에 보험금을 지급하지 않습니다.\n· 피보험자가 고의로 자신을 해친 경우\n· 전쟁이나 폭동으로 생긴 경우',
+      );
+    },
+  );
+
+  test('gets the consequence that only the summary states', async () => {
+    const rule = '해약환급금은 산출방법서에 따라 계산합니다.';
+    const warning = '해약환급금은 낸 보험료보다 적거나 없을 수 있습니다.';
+    const answerer = createAnswererFor([
+      { ...POLICY[0], heading: '해약환급금', text: warning },
+      ...POLICY.slice(1).map((chunk) => (chunk.page === 13 ? { ...chunk, text: rule } : chunk)),
+    ]);
+    expect((await ask('해지하면 돌려받나요?', { answerer })).answer).toBe(`${rule}\n\n${warning}`);
+  });
+});
+
+describe('a word that the lexicon lacks', () => {
+  const text = '회사는 피보험자가 해파리 때문에 치료를 받으면 37만원을 지급합니다.';
+  const answerer = createAnswererFor([
+    ...POLICY,
+    { ...POLICY[1], clause: 99, page: 30, heading: '제14조(바다 위로금)', text },
+  ]);
+
+  test.each(['해파리도 보상돼요?', '해파리에당하면얼마줘요'])(
+    'finds the benefit that names it: %s',
+    async (question) => {
+      expect((await ask(question, { answerer })).citations[0].quote).toBe(text);
+    },
+  );
+
+  test('is classified by its medical suffix', async () => {
+    expect((await ask('침샘암도 되나요')).answer).toContain('일반암 진단비');
+  });
+
+  test('causes no refusal where it only says where something happened', async () => {
+    expect((await ask('트램펄린에서 난 사고도 보상돼요?')).found).toBe(true);
+  });
+});
+
 describe('a question about cover', () => {
+  test('prefers the variant of a rider that does not exclude the subject', async () => {
+    const rider = {
+      kind: 'article',
+      heading: '제1조(보상하는 손해)',
+      text: '회사는 피보험자가 배상책임을 지면 보상합니다.',
+    };
+    const answerer = createAnswererFor([
+      ...POLICY,
+      { ...rider, clause: 98, page: 30, part: '일상생활배상책임(누수 제외) 특별약관' },
+      { ...rider, clause: 99, page: 31, part: '일상생활배상책임 특별약관' },
+    ]);
+    expect((await ask('누수도 보상되나요', { answerer })).citations[0].page).toBe(31);
+  });
+
   test('brings the waiting period of the benefit that takes the disease in', async () => {
     const { answer, citations } = await ask('폐암이면 얼마 나와요?');
     expect(answer).toMatch(/일반암 진단비 3,000만원\n\n암보장개시일은 계약일부터 90일/);
@@ -88,6 +152,7 @@ describe('not found', () => {
     ['unknown to the lexicon', '드론도 보장되나요?'],
     ['a feature that it lacks', '중도인출 할 수 있나요?'],
     ['no matter of insurance', '라면 끓이는 법'],
+    ['an article that it lacks', '제99조'],
     ['without a word', '?!'],
   ])('%s: %s', async (_, question) => {
     expect(await ask(question)).toMatchObject({
@@ -107,7 +172,10 @@ describe('advice', () => {
     '암보험 하나 추천해 주세요',
     '해지할까요 말까요',
     '이 상품 어때요?',
+    '가입해야 하나요?',
+    '추천해줘',
     'Should I buy this?',
+    'Would you buy this?',
     'Is it better than my current plan?',
     'Is this policy worth it?',
   ])('is declined: %s', async (question) => {

@@ -56,6 +56,7 @@ test.each([
   ['no text', [1], ' '],
   ['another language', [1], 'You can withdraw.'],
   ['advice', [1], '철회하는 것이 좋아요.'],
+  ['nonsense', [1], '아보아보 나다라 카파하.'],
   ['a link', [1], '자세한 내용은 여기 www.example.com 에서 보세요.'],
 ])('a draft with %s gives way to the quotations', async (_, clauses, answer) => {
   draft({ clauses, answer });
@@ -64,6 +65,19 @@ test.each([
     generated: false,
     found: true,
   });
+});
+
+test('a draft that turns an exclusion into cover is rejected', async () => {
+  draft({ clauses: [1], answer: '스쿠버다이빙 중의 사고에도 보험금을 지급해요.' });
+  expect((await ask('스쿠버다이빙도 되나요')).generated).toBe(false);
+});
+
+test.each([
+  [[1], false],
+  [[1, 2], true],
+])('a draft on a benefit must also cite its waiting period: %j', async (clauses, generated) => {
+  draft({ clauses, answer: '일반암 진단비 3,000만원을 지급해요.' });
+  expect((await ask('폐암이면 얼마 나와요?')).generated).toBe(generated);
 });
 
 test('the question and the clauses go as data, apart from the instructions', async () => {

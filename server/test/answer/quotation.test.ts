@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { indexPolicy } from '../../src/lib/answer/document/policyIndex';
-import { quote } from '../../src/lib/answer/quoting/quotation';
+import { quoteEntry } from '../../src/lib/answer/quoting/quotation';
 
 /** Quotes the passage that holds `word`, from a clause with one text for each page. */
 function quoteOn(word, ...pages) {
@@ -8,7 +8,7 @@ function quoteOn(word, ...pages) {
   const { entries } = indexPolicy(
     pages.map((text, at) => ({ ...clause, page: at + 1, text, continued: at > 0 })),
   );
-  return quote(entries.findOnce(word)[0], [word]);
+  return quoteEntry(entries.findOnce(word)[0], [word]);
 }
 
 test('a sentence cut by a page is quoted whole, and cited where most of it stands', () => {
@@ -73,4 +73,32 @@ test('an endless sentence keeps its start, what was asked and its verdict', () =
   );
   expect(statement.length).toBeLessThan(460);
   expect(statement).toMatch(/^회사는 .*….*우산.*….*보상하지 않습니다\.$/);
+});
+
+test('a proviso that introduces a list is quoted with the list', () => {
+  const text = '① 우산을 보상합니다. 다만, 다음의 경우는 보상하지 않습니다.\n1. 분실\n2. 마모';
+  expect(quoteOn('우산', text).proviso).toBe(
+    '다만, 다음의 경우는 보상하지 않습니다.\n· 분실\n· 마모',
+  );
+});
+
+test("a note between an item and its proviso does not end the item's list", () => {
+  const text = [
+    '다음의 손해는 보상하지 않습니다.',
+    '1. 고의',
+    '【고의】',
+    '알면서 하는 것을 말합니다.',
+    '다만, 다음 중 하나에 해당하면 보상합니다.',
+    '가. 심신상실',
+    '2. 전쟁',
+  ].join('\n');
+  expect(quoteOn('손해', text).statement).toBe(
+    '다음의 손해는 보상하지 않습니다.\n· 고의 (다만, …)\n· 전쟁',
+  );
+});
+
+test('letter-spaced table cells are closed up', () => {
+  expect(quoteOn('9만원', '구 분 | 보 상 한 도\n가 방 | 9만원').statement).toBe(
+    '가방 / 보상한도: 9만원',
+  );
 });

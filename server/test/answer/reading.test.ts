@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { SUBJECTS, TOPICS } from '../../src/lib/answer/lexicon/lexicon';
-import { compileCues } from '../../src/lib/answer/question/cues';
+import { compileCues, prepareCueInput } from '../../src/lib/answer/question/cues';
 import { readQuestion } from '../../src/lib/answer/question/reading';
 import { splitWords, squeeze } from '../../src/lib/answer/words';
 
@@ -22,9 +22,15 @@ describe('a cue', () => {
     ['cancel', 'Cancelled', true],
     ['cat', 'cats', true],
     ['cat', 'cataract', false],
+    ['injur', 'injuries', true],
+    ['부러지-', '뿌러졋어요', true],
+    ['스케일링', '스캐일링', true],
+    ['딸', '달', false],
     ['mri', 'MRI도', true],
   ])('%s in "%s": %s', (cue, text, isFound) => {
-    expect(compileCues([cue], (entry) => [entry])(splitWords(text)).length > 0).toBe(isFound);
+    expect(
+      compileCues([cue], (entry) => [entry])(prepareCueInput(splitWords(text))).length > 0,
+    ).toBe(isFound);
   });
 });
 

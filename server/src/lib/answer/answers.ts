@@ -1,13 +1,15 @@
 import { NOT_FOUND_ANSWER, type Answer } from '@naranhi/core/lib/contract/qa';
 import type { Language } from '@naranhi/core/lib/language';
+import type { Entry } from './document/entries';
 import type { PolicyIndex } from './document/policyIndex';
 import { isLoss } from './lexicon/notation';
 import type { Reading } from './question/reading';
 import { findHighlights } from './quoting/highlights';
-import { quote, UNQUOTED_PROVISO, type Quotation } from './quoting/quotation';
-import { rank } from './retrieval/ranking';
-import { choose } from './retrieval/selection';
-import { dealsWith } from './retrieval/support';
+import { quoteEntry, UNQUOTED_PROVISO, type Quotation } from './quoting/quotation';
+import { buildQuery } from './retrieval/query';
+import { rankEntries } from './retrieval/ranking';
+import { selectEntries } from './retrieval/selection';
+import { isAnswerable } from './retrieval/support';
 
 const MAX_SENTENCES = 3;
 
@@ -27,6 +29,7 @@ const NO_ADVICE: Record<Language, string> = {
 
 export interface Finding extends Quotation {
   isQuoted: boolean;
+  effect: Entry['effect'];
   /** The rider that it depends on, or the table that it is a row of. */
   label: string;
 }
@@ -35,21 +38,25 @@ export function declineAdvice(language: Language): Answer {
   return { ...NOT_FOUND, answer: NO_ADVICE[language], declined: true };
 }
 
-/** What the policy says to a question, best first. Empty if it says nothing. */
-export function lookUp(index: PolicyIndex, reading: Reading): Finding[] {
-  if (!dealsWith(index, reading)) return [];
-  const sought = [
-    ...reading.subjects.flatMap(({ terms, related }) => [...terms, ...related]),
-    ...[...reading.topics, ...reading.hints].flatMap(({ terms, phrases }) => [
-      ...terms,
-      ...phrases,
-    ]),
-    ...reading.unexplained,
+/** Returns the passages that answer `reading`, best first, or none if the policy has no answer. */
+export function findPassages(index: PolicyIndex, reading: Reading): Finding[] {
+  const query = buildQuery(index, reading);
+  if (!isAnswerable(index, query)) return [];
+  const searchTerms = [
+    ...query.subjects.flatMap(({ terms, related }) => [...terms, ...related]),
+    ...[...query.topics, ...query.hints].flatMap(({ terms, phrases }) => [...terms, ...phrases]),
+    ...query.unexplained,
+    ...query.policyNouns,
   ];
-  return choose(index, reading, rank(index, reading)).map(({ entry, isQuoted }) => {
+  return selectEntries(index, query, rankEntries(index, query)).map(({ entry, isQuoted }) => {
     const { part, kind, heading } = entry.clause;
     const names = [part.isRider ? part.name : [], kind === 'appendix' ? heading : []].flat();
-    return { ...quote(entry, sought), isQuoted, label: names.join(' ') };
+    return {
+      ...quoteEntry(entry, searchTerms),
+      isQuoted,
+      effect: entry.effect,
+      label: names.join(' '),
+    };
   });
 }
 
@@ -57,16 +64,18 @@ export function answerWithQuotations(findings: Finding[], { subjects }: Reading)
   if (findings.length === 0) return NOT_FOUND;
   const quoted = findings.filter(({ isQuoted }) => isQuoted);
 
-  let spareSentences = MAX_SENTENCES - quoted.length;
-  const paragraphs = quoted.map(({ statement, proviso }) => {
-    if (!proviso) return statement;
-    const gap = statement.includes('\n') ? '\n' : ' ';
-    return statement + gap + (spareSentences-- > 0 ? proviso : UNQUOTED_PROVISO);
+  let remainingSentences = MAX_SENTENCES - quoted.length;
+  const paragraphs = quoted.map((finding, index) => {
+    const { statement, proviso } = finding;
+    const text = removeRepeatedLead(finding, quoted[index - 1]);
+    if (!proviso) return text;
+    const separator = statement.includes('\n') ? '\n' : ' ';
+    return text + separator + (remainingSentences-- > 0 ? proviso : UNQUOTED_PROVISO);
   });
-  const labelled = quoted.map(({ label, citation }, at) =>
-    label === (quoted[at - 1]?.label ?? '')
-      ? paragraphs[at]
-      : `[${label || citation.part}]\n${paragraphs[at]}`,
+  const labelled = quoted.map(({ label, citation }, index) =>
+    label === (quoted[index - 1]?.label ?? '')
+      ? paragraphs[index]
+      : `[${label || citation.part}]\n${paragraphs[index]}`,
   );
   const losses = subjects.filter(isLoss).flatMap(({ terms }) => terms);
 
@@ -78,4 +87,11 @@ export function answerWithQuotations(findings: Finding[], { subjects }: Reading)
     declined: false,
     highlights: findHighlights(paragraphs, losses),
   };
+}
+
+/** Two consecutive items of one list need its lead-in once. */
+function removeRepeatedLead({ statement, label }: Finding, previous: Finding | undefined): string {
+  const [lead, ...items] = statement.split('\n');
+  const isRepeated = previous?.label === label && previous.statement.startsWith(`${lead}\n`);
+  return isRepeated && items.length > 0 ? items.join('\n') : statement;
 }

@@ -6,6 +6,14 @@ import { bigrams } from '../words';
 /** Fitted to the heap that real policies take. */
 const BYTES_PER_LETTER = 14;
 const BYTES_PER_BIGRAM = 700;
+/** A bigram with more occurrences per text than this adds little to BM25 and most of its cost. */
+const STOP_FREQUENCY = 0.1;
+const MIN_STOP_COUNT = 100;
+
+interface Term {
+  code: string;
+  count: number;
+}
 
 export interface BigramIndex {
   bytes: number;
@@ -21,16 +29,28 @@ export function indexBigrams(texts: string[]): BigramIndex {
 
   // MiniSearch walks a radix tree one branch at a time. Hangul gives its root a thousand
   // branches, so bigrams go in under short codes of a few letters, which is several times faster.
-  const codes = new Map<string, string>();
-  const nextCode = (): string => `${codes.size.toString(8)}.`;
+  const terms = new Map<string, Term>();
+  const createTerm = (): Term => ({ code: `${terms.size.toString(8)}.`, count: 0 });
+  const maxCount = Math.max(MIN_STOP_COUNT, distinct.length * STOP_FREQUENCY);
+
+  function encodeForIndex(bigram: string): string {
+    const term = getOrAdd(terms, bigram, createTerm);
+    term.count++;
+    return term.code;
+  }
+
+  function encodeForQuery(bigram: string): string | null {
+    const term = terms.get(bigram);
+    return term && term.count <= maxCount ? term.code : null;
+  }
 
   const search = new MiniSearch<{ id: number; text: string }>({
     fields: ['text'],
     tokenize: (text) => (text.match(/[0-9가-힣]+/g) ?? []).map(stripParticle).flatMap(bigrams),
-    processTerm: (bigram) => getOrAdd(codes, bigram, nextCode),
+    processTerm: encodeForIndex,
     searchOptions: {
       tokenize: (query) => [...new Set(query.split(' ').flatMap(bigrams))],
-      processTerm: (bigram) => codes.get(bigram),
+      processTerm: encodeForQuery,
       bm25: { k: 1.2, b: 0.5, d: 0 },
     },
   });
@@ -39,7 +59,7 @@ export function indexBigrams(texts: string[]): BigramIndex {
   return {
     bytes: distinct.reduce(
       (sum, text) => sum + text.length * BYTES_PER_LETTER,
-      codes.size * BYTES_PER_BIGRAM,
+      terms.size * BYTES_PER_BIGRAM,
     ),
     score(words) {
       const scores = new Map<number, number>();

@@ -14,6 +14,7 @@ const STYLES = {
   letter: new RegExp(`^([${LETTERS}])\\s?\\.\\s*`),
   bracketedNumber: /^\(?(\d{1,2})\)\s*/,
   bracketedLetter: new RegExp(`^\\(?([${LETTERS}])\\)\\s*`),
+  latinLetter: /^\(([a-z])\)\s+/,
   bullet: /^(?:[-·ㆍ•∙◦○●▶■□※]|\(?주\s?\d{0,2}\))\s*/,
 };
 

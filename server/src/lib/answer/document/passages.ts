@@ -43,6 +43,8 @@ export function readPassages(chunks: PolicyChunk[]): Passage[] {
     const { text } = passage;
     const marker = readMarker(text);
     const previous = passages.at(-1);
+    // A note can stand between a rule and its proviso.
+    const rule = isProviso(text) ? passages.findLast(({ isNote }) => !isNote) : undefined;
 
     if (BOX_TITLE.test(text)) {
       box = LAW_TITLE.test(text) ? 'law' : 'note';
@@ -57,13 +59,8 @@ export function readPassages(chunks: PolicyChunk[]): Passage[] {
       passage.lead = previous?.form === 'row' ? (previous.lead ?? previous) : null;
     } else if (box === 'note') {
       passage.isNote = true;
-    } else if (
-      isProviso(text) &&
-      previous?.page === passage.page &&
-      !previous.isNote &&
-      previous.text.length < MAX_LENGTH
-    ) {
-      previous.text += ` ${text}`;
+    } else if (rule?.page === passage.page && rule.text.length < MAX_LENGTH) {
+      rule.text += ` ${text}`;
       continue;
     } else if (marker && passage.form !== 'row') {
       open = nest(open, { passage, marker });

@@ -1,5 +1,6 @@
-import { groupBy } from '../../../utils/maps';
+import { getOrAdd, groupBy } from '../../../utils/maps';
 import type { PolicyChunk } from '../../ports/policyReader';
+import type { Topic } from '../lexicon/notation';
 import { indexBigrams, type BigramIndex } from './bigramIndex';
 import { readClause, readPart, type Clause, type Part } from './clauses';
 import { readEntries, restricts, type Entry } from './entries';
@@ -21,13 +22,19 @@ export interface PolicyIndex {
   parts: Level<Part>;
   clauses: Level<Clause>;
   entries: Level<Entry>;
+  clausesByTopic: Map<Topic, Clause[]>;
+  /** The first rule of each clause. */
+  openingRules: Entry[];
   hasGrants: boolean;
+  /** It has enough articles for a missing heading to mean a missing topic. */
+  isStructured: boolean;
   /** The exclusions and waiting periods of each part. */
   restrictions: Map<Part, Entry[]>;
   /** An estimate of the memory that it holds. */
   bytes: number;
 }
 
+const MIN_ARTICLE_CHUNKS = 10;
 const BYTES_PER_POLICY = 50_000;
 const BYTES_PER_PASSAGE = 1600;
 
@@ -35,28 +42,43 @@ const BYTES_PER_PASSAGE = 1600;
 export function indexPolicy(chunks: PolicyChunk[]): PolicyIndex {
   const parts = new Map<string, Part>();
   const clauses: Clause[] = [];
+  const clausesByTopic = new Map<Topic, Clause[]>();
   const entries: Entry[] = [];
 
-  const own = chunks.filter(({ kind }) => kind !== 'statute');
-  for (const pieces of groupBy(own, ({ clause }) => clause).values()) {
-    const [first] = pieces;
+  const isStructured = chunks.filter(({ kind }) => kind === 'article').length >= MIN_ARTICLE_CHUNKS;
+  const policyChunks = chunks
+    .filter(({ kind }) => kind !== 'statute')
+    .map((chunk) => (isStructured ? chunk : promoteSummary(chunk)));
+  for (const clauseChunks of groupBy(policyChunks, ({ clause }) => clause).values()) {
+    const [first] = clauseChunks;
     const part = parts.get(first.part) ?? readPart(parts.size, first.part);
     parts.set(first.part, part);
     const clause = readClause(clauses.length, part, first);
     clauses.push(clause);
-    for (const entry of readEntries(entries.length, clause, readPassages(pieces)))
+    for (const topic of clause.topics) getOrAdd(clausesByTopic, topic, () => []).push(clause);
+    for (const entry of readEntries(entries.length, clause, readPassages(clauseChunks)))
       entries.push(entry);
   }
 
-  const passages = levelOf(entries, ({ passage }) => passage.text);
+  const passages = levelOf(entries, ({ searchText }) => searchText);
   return {
     parts: levelOf([...parts.values()], ({ title }) => title),
     clauses: levelOf(clauses),
     entries: passages,
     restrictions: groupBy(entries.filter(restricts), ({ clause }) => clause.part),
+    openingRules: entries.filter(
+      ({ standing, passage }) => standing === 'opening' && !passage.lead,
+    ),
     hasGrants: entries.some(({ effect }) => effect === 'grants'),
+    clausesByTopic,
+    isStructured,
     bytes: BYTES_PER_POLICY + entries.length * BYTES_PER_PASSAGE + passages.bigrams.bytes,
   };
+}
+
+/** Without a run of articles, the text that the chunker calls a summary is the policy itself. */
+function promoteSummary(chunk: PolicyChunk): PolicyChunk {
+  return chunk.kind === 'summary' ? { ...chunk, kind: 'article' } : chunk;
 }
 
 /** The items that hold any of the lexicon's terms, once for each term. */

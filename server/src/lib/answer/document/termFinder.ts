@@ -6,29 +6,36 @@ import { splitWords } from '../words';
 /** Gives the items whose key holds a term, which must not be empty, in order. */
 export type TermFinder<Item> = (term: string) => Item[];
 
+const LATIN_WORD = /^[a-z]+$/;
+
 /** Searches the keys as one string, which the engine scans far faster than each apart. */
 export function createTermFinder<Item extends { key: string }>(
   items: Item[],
-  textOf: (item: Item) => string,
+  getText: (item: Item) => string,
 ): TermFinder<Item> {
   const whole = items.map(({ key }) => key).join('\n');
-  let offset = 0;
-  const ends = items.map(({ key }) => (offset += key.length + 1));
+  let length = 0;
+  const ends = items.map(({ key }) => (length += key.length + 1));
 
   return (term) => {
+    const needsBoundary = term.length <= 2 || LATIN_WORD.test(term);
     const found: Item[] = [];
-    for (let at = whole.indexOf(term); at >= 0;) {
-      const position = firstPosition(ends.length, (candidate) => (ends[candidate] ?? 0) > at);
+    for (let offset = whole.indexOf(term); offset >= 0;) {
+      const position = firstPosition(ends.length, (candidate) => (ends[candidate] ?? 0) > offset);
       const item = items[position];
-      if (item && (term.length > 2 || standsIn(textOf(item), term))) found.push(item);
-      at = whole.indexOf(term, ends[position]);
+      if (item && (!needsBoundary || containsWord(getText(item), term))) found.push(item);
+      offset = whole.indexOf(term, ends[position]);
     }
     return found;
   };
 }
 
-/** One or two letters are often there by chance: 암 in 암벽, and 가발 in 사유가 발생. */
-function standsIn(text: string, term: string): boolean {
+/** Rejects accidental substrings: 암 in 암벽, 가발 in 사유가 발생, and "car" in "care". */
+function containsWord(text: string, term: string): boolean {
+  if (LATIN_WORD.test(term)) {
+    const suffix = term.length <= 3 ? 's?\\b' : '';
+    return new RegExp(`\\b${term}${suffix}`, 'i').test(text);
+  }
   if (term.length === 1) {
     return splitWords(text).some((word) => word[0] === term && isParticleOrNothing(word.slice(1)));
   }

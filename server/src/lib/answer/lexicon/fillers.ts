@@ -15,6 +15,9 @@ export const FILLERS = new Set(
   아침, 점심, 저녁, 새벽, 주말, 어젯밤, 지난주, 다음날, 하룻밤, 한참, 예전, 옛날, 최근, 처음, 첫날, 마지막, 도중, 중간
   친구, 지인, 동생, 언니, 오빠, 누나, 할머니, 할아버지, 시어머니, 장모님, 동네, 식당, 카페, 마트, 공원, 놀이터, 화장실, 길거리
   문제, 걱정, 상황, 얘기, 이야기, 생각, 느낌, 이유, 상태, 확인, 필요, 뭐뭐, 얼마씩, 얼마쯤, 얼마정도, 어디까지, 어느정도
+  내년, 담달, 다음달, 엊그제, 그저께, 봄철, 여름, 가을, 겨울, 혼자, 우리집, 저희집, 한꺼번, 원래대, 뒤에야, 이제, 방금, 벌써, 미리
+  한달, 두달, 석달, 반년, 일년, 하루, 나흘, 닷새, 열흘, 보름, 두개, 두가지, 여러, 하나, 기준, 전부터
+  어케, 어떡, 도대체, 대체, 대충, 일단, 무조건, 제대로, 함께, 서로, 직접, 오래, 자주, 가끔, 항상, 절대, 특히, 역시, 이미, 아직도
   the, an, is, are, was, were, be, been, am, do, does, did, have, has, had, can, could, will, would, may, must
   should, shall, my, me, we, our, you, your, it, its, this, that, these, those, they, them, there, here, if, or
   and, but, not, no, of, to, in, on, at, by, for, from, with, about, as, into, under, after, before, while, during
@@ -22,5 +25,21 @@ export const FILLERS = new Set(
   please, policy, insurance, insurer, plan, product, contract, company, case, cases, happen, happens, still, also
   money, cost, costs, out, up, so, than, then, dont, doesnt, anything, things, kind, kinds, exactly, main
   im, ive, his, her, their, just, now, ago, last, next, week, weeks, month, months, year, years, day, days, time, one, two
-  back, own, other, another, someone, something, take, make, give, go, going, buy, bought, use, used, able, possible, within`),
+  back, own, other, another, someone, something, take, make, give, go, going, buy, bought, use, used, able, possible, within
+  really, actually, ever, even, only, too, very, more, over, off, because, gets, getting, being, per, without`),
+);
+
+/** Nouns, or English stems, that every policy uses and that therefore identify no clause. */
+export const COMMON_NOUNS = new Set(
+  list(`
+  보험금, 사망보험금, 보장, 보상, 지급, 특약, 담보, 손해, 사고, 치료, 병원, 혜택, 지원
+  cover, coverag, benefit, pay, paid, payout, loss, treatment, condition`),
+);
+
+/** Parts of cues that suggest no topic on their own. */
+export const STOP_WORDS = new Set(
+  list(`
+  하-, 했, 해, 되-, 도 되-, 주-, 해 주-, 받-, 가-, 타-, 내-, 없-, 잃-, 나오-, 싶, 않, 수 있, 할 수, 받을 수, 하면, 해도, 가능
+  뭐, 뭘, 무엇, 무슨, 어떤, 어떻게, 어디, 몇, 얼마, 언제, 년, 돈, 보험, 보장, 보상, 보험금, 어린, 법, 살, 약, 병, 차, 집, 질문, 먹-
+  what, how, who, when, not, no, dont, pay, cover, covered, how much, policy, insurance`),
 );

@@ -15,7 +15,14 @@ export const ADVICE_CUES = list(`
   should i + buy/get this/sign up/join/purchase/choose/pick/switch/keep this/keep it/cancel this/cancel it/cancel my/take this/go with/enrol
   you recommend, recommend me, recommend a, recommend this, it recommended, recommendation, worth it, worth buying, worth the, good deal, good value, value for money, rip off, overpriced
   better than, which is better, which one is better, is it better, the best, right for me, good for me, suit me, suitable for me
-  good policy, good insurance, good product, good plan, good choice, good idea, policy good, insurance good, any good, your opinion, do you think, your advice`);
+  good policy, good insurance, good product, good plan, good choice, good idea, policy good, insurance good, any good, your opinion, do you think, your advice
+  가입하면/들면/들어 두면/유지하면 + 이득/손해인/후회할/괜찮을, 가져가는 게/두는 게/사는 게 + 좋-/낫-/나을/나은/나아/맞-
+  여자한테/남자한테/부모님한테/부모님께/아이한테/초년생/직장인/주부 + 괜찮은/좋은가/좋을까/필요한가/적합/어때
+  would you + buy/get/choose/pick, should i get it, should i take it, should we + buy/get this/choose, do i need this, do i really need, good investment, good fit, this right for, this good for, it good for, is this good, is it good`);
+
+/** Phrases that ask for advice only as the whole question: 특약도 가입해야 하나요 asks for a fact. */
+export const BARE_ADVICE_REQUEST =
+  /^(꼭|그냥|계속|지금)?((가입|유지|해지)해야|들어야|사야)(하나|해|되나|돼|할까)요?$|^추천.{0,6}$/;
 
 /** A question with none of these, and no topic, may not be about insurance at all. */
 export const INSURANCE_CUES = list(`

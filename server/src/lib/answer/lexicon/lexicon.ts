@@ -7,13 +7,14 @@ import { TREATMENTS } from './subjects/treatments';
 import { CLAIM_TOPICS } from './topics/claims';
 import { COVER_TOPICS } from './topics/cover';
 import { JOINING_TOPICS } from './topics/joining';
-import { KEEPING_TOPICS } from './topics/keeping';
+import { CONTRACT_END, KEEPING_TOPICS } from './topics/keeping';
 import { PREMIUM_TOPICS } from './topics/premiums';
 
 export const TOPICS: Topic[] = [
   JOINING_TOPICS,
   PREMIUM_TOPICS,
   KEEPING_TOPICS,
+  CONTRACT_END,
   CLAIM_TOPICS,
   COVER_TOPICS,
 ].flat();

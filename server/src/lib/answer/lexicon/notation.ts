@@ -16,8 +16,12 @@ interface TopicText {
   cues: string;
   /** Cues that often mean something else, and count for less. */
   hints?: string;
+  /** Words that only suggest it. `guessTopics` adds them up when no cue matches. */
+  keywords?: string;
   /** Words of the sentence that answers. */
   phrases: string;
+  /** Words of a sentence that states the effect on the user. It is quoted beside the rule. */
+  consequences?: string;
 }
 
 /** A matter that the regulator's standard terms give a clause of its own. */
@@ -27,7 +31,9 @@ export interface Topic {
   terms: string[];
   cues: string[];
   hints: string[];
+  keywords: string[];
   phrases: string[];
+  consequences: string[];
 }
 
 /**
@@ -66,14 +72,25 @@ export function list(text: string): string[] {
     .filter(Boolean);
 }
 
-export function topic({ name, heading, terms, cues, hints = '', phrases }: TopicText): Topic {
+export function defineTopic({
+  name,
+  heading,
+  terms,
+  cues,
+  hints = '',
+  keywords = '',
+  phrases,
+  consequences = '',
+}: TopicText): Topic {
   return {
     name,
     heading,
     terms: list(terms).map(squeeze),
     cues: list(`${terms}, ${cues}`),
     hints: list(hints),
+    keywords: list(keywords),
     phrases: list(phrases).map(squeeze),
+    consequences: list(consequences).map(squeeze),
   };
 }
 

@@ -1,5 +1,7 @@
 import type { Citation } from '@naranhi/core/lib/contract/policy';
+import { closeUpLetters } from '../../policy/wording';
 import { CELL_SEPARATOR } from '../../ports/policyReader';
+import { appendKoreanTerms } from '../document/english';
 import { keyOf, type Entry } from '../document/entries';
 import { withoutMarker } from '../document/markers';
 import type { Passage } from '../document/passages';
@@ -19,35 +21,40 @@ const MAX_ITEM = 130;
 const OMISSION = '…';
 /** Where there is no room for a proviso, the reader still learns that there is one. */
 export const UNQUOTED_PROVISO = `다만, ${OMISSION}`;
-const CLOSING_PROVISO = /\.? (다만|단,|그러나).{30,}$/;
+const CLOSING_PROVISO = /\.? (다만|단,|그러나)(.{30,}|.*(다음|아래).*)$/;
 const NAMING_ASIDE = /\s?\((이하[^()]{1,60}(\([^()]{0,20}\)[^()]{0,40})?|[^()]{0,60}참조\s?)\)/g;
 /** Lead-ins that add nothing to an item that is a sentence itself. */
 const IDLE_LEAD = /다음과 같습니다|^.{0,4}$/;
+/** A summary's badge before a sentence that starts with the same word. */
+const REPEATED_CAPTION = /^([가-힣]{3,10})(?: \/)? \1/;
 const LONG_ASIDE = /\([^()]{30,}\)/g;
 
-/** Quotes the sentence of a passage that holds most of the `sought` terms. */
-export function quote({ clause, passage: found }: Entry, sought: string[]): Quotation {
-  const [firstItem] = found.items;
-  const passage = firstItem?.items.length && IDLE_LEAD.test(found.text) ? firstItem : found;
+/** Quotes the sentence of a passage that holds most of the `searchTerms` terms. */
+export function quoteEntry({ clause, passage: ranked }: Entry, searchTerms: string[]): Quotation {
+  const [firstItem] = ranked.items;
+  const passage = firstItem?.items.length && IDLE_LEAD.test(ranked.text) ? firstItem : ranked;
   const sentences = splitSentences(withoutMarker(passage.text));
   const isWholeRow = passage.form === 'row' && passage.text.length <= MAX_SENTENCE;
-  let at = positionOfBest(sentences, sought);
-  while (at > 0 && isProviso(sentences[at] ?? '')) at--;
-  const sentence = isWholeRow ? passage.text : (sentences[at] ?? '');
-  const next = sentences[at + 1] ?? '';
-  const proviso = !isWholeRow && isProviso(next) ? next : null;
+  const bestIndex = findBestIndex(sentences, searchTerms);
+  let index = bestIndex;
+  while (index > 0 && needsPreviousSentence(sentences[index] ?? '')) index--;
+  const sentence = isWholeRow ? passage.text : (sentences[index] ?? '');
+  const next = sentences[index + 1] ?? '';
+  const proviso = !isWholeRow && (isProviso(next) || index < bestIndex) ? next : null;
 
-  // The lists of a stock table nest too irregularly to trust.
-  const leads = (clause.matter === 'stock' ? [] : leadsOf(passage)).map((lead) =>
-    shorten(lead, sought),
-  );
-  const own = passage.form === 'row' ? readRow(sentence, passage.lead) : sentence;
-  const listed = introducesList(sentence) || passage.form === 'item' ? passage.items : [];
-  const [first, ...rest] = [...leads, shorten(own, sought), ...listItems(listed, sought)];
+  const leads = clause.matter === 'stock' ? findDefiningLead(passage) : leadsOf(passage);
+  const text = passage.form === 'row' ? formatRow(sentence, passage.lead) : sentence;
+  const body = text.replace(REPEATED_CAPTION, '$1');
+  const isListInProviso = proviso !== null && introducesList(proviso) && !introducesList(sentence);
+  const isListInSentence =
+    !isListInProviso && (introducesList(sentence) || passage.form === 'item');
+  const items = formatItems(passage.items, searchTerms);
+  const lines = [...leads, body].map((line) => shorten(line, searchTerms));
 
   return {
-    statement: [first, ...rest.map((line) => `· ${line}`)].join('\n'),
-    proviso: proviso && shorten(proviso, sought),
+    statement: joinAsList([...lines, ...(isListInSentence ? items : [])]),
+    proviso:
+      proviso && joinAsList([shorten(proviso, searchTerms), ...(isListInProviso ? items : [])]),
     citation: {
       heading: clause.heading,
       part: clause.part.name,
@@ -56,10 +63,23 @@ export function quote({ clause, passage: found }: Entry, sought: string[]): Quot
   };
 }
 
-function positionOfBest(texts: string[], sought: string[]): number {
+function needsPreviousSentence(sentence: string): boolean {
+  return isProviso(sentence) || /^(또한|따라서)/.test(sentence);
+}
+
+function joinAsList(lines: string[]): string {
+  return lines.join('\n· ');
+}
+
+/** The lists of a stock table nest too irregularly to trust any other lead-in. */
+function findDefiningLead({ form, lead }: Passage): string[] {
+  return form === 'item' && lead && introducesList(lead.text) ? [withoutMarker(lead.text)] : [];
+}
+
+function findBestIndex(texts: string[], searchTerms: string[]): number {
   const counts = texts
-    .map(keyOf)
-    .map((key) => sought.filter((term) => key.includes(term)).join('').length);
+    .map((text) => keyOf(appendKoreanTerms(text)))
+    .map((key) => searchTerms.filter((term) => key.includes(term)).join('').length);
   return counts.indexOf(counts.reduce((most, count) => Math.max(most, count), 0));
 }
 
@@ -74,42 +94,57 @@ function leadsOf({ text, form, lead }: Passage): string[] {
 }
 
 /** As many items as fit, from the first one that bears on the question if that comes late. */
-function listItems(items: Passage[], sought: string[]): string[] {
-  const lines = items.map(({ text }) =>
-    shorten(withoutMarker(text).replace(CLOSING_PROVISO, ` (${UNQUOTED_PROVISO})`), [], MAX_ITEM),
-  );
-  const shown = new Set([positionOfBest(lines, sought)]);
-  let room = MAX_LIST;
-  for (const [at, line] of lines.entries()) {
-    if ((room -= line.length) >= 0) shown.add(at);
+function formatItems(items: Passage[], searchTerms: string[]): string[] {
+  const lines = items.map(formatItem);
+  const shownIndexes = new Set([findBestIndex(lines, searchTerms)]);
+  let remainingLength = MAX_LIST;
+  for (const [index, line] of lines.entries()) {
+    remainingLength -= line.length;
+    if (remainingLength >= 0) shownIndexes.add(index);
   }
-  const kept = lines.filter((_, at) => shown.has(at));
-  return kept.length < lines.length ? [...kept, OMISSION] : kept;
+  const shown = lines.filter((_, index) => shownIndexes.has(index));
+  return shown.length < lines.length ? [...shown, OMISSION] : shown;
 }
 
-function readRow(row: string, header: Passage | null): string {
-  const cells = row.split(CELL_SEPARATOR).map(withoutMarker);
-  const names = header?.text.split(CELL_SEPARATOR) ?? [];
+/** Marks a proviso or a nested list that is left out. */
+function formatItem({ text, items }: Passage): string {
+  const line = shorten(
+    withoutMarker(text).replace(CLOSING_PROVISO, ` (${UNQUOTED_PROVISO})`),
+    [],
+    MAX_ITEM,
+  );
+  return items.length > 0 && !line.includes(UNQUOTED_PROVISO) ? `${line} ${OMISSION}` : line;
+}
+
+function formatRow(row: string, header: Passage | null): string {
+  const cells = row.split(CELL_SEPARATOR).map(withoutMarker).map(closeUpLetters);
+  const names = header?.text.split(CELL_SEPARATOR).map(closeUpLetters) ?? [];
   const isLabelled =
     names.length === cells.length && names.every((name) => /^\D{1,12}$/.test(name));
   return cells
-    .map((cell, at) => (isLabelled && at > 0 ? `${names[at]}: ${cell}` : cell))
+    .map((cell, index) => (isLabelled && index > 0 ? `${names[index]}: ${cell}` : cell))
     .join(' / ');
 }
 
 /** Drops asides from a long sentence, and at last its middle, but never the verdict at its end. */
-function shorten(sentence: string, sought: string[], limit = MAX_SENTENCE): string {
+function shorten(sentence: string, searchTerms: string[], limit = MAX_SENTENCE): string {
   let text = sentence;
   if (text.length > Math.min(limit, LONG_SENTENCE)) text = text.replace(NAMING_ASIDE, '');
   if (text.length > limit) {
-    const isSought = (aside: string): boolean => sought.some((term) => keyOf(aside).includes(term));
+    const isSought = (aside: string): boolean =>
+      searchTerms.some((term) => keyOf(aside).includes(term));
     text = text.replace(LONG_ASIDE, (aside) => (isSought(aside) ? aside : `(${OMISSION})`));
   }
   if (text.length <= limit) return text;
 
   const third = Math.floor(limit / 3);
   const pieces = text.match(new RegExp(`\\S.{0,${third}}(?=\\s|$)|\\S{1,${third}}`, 'g')) ?? [];
-  const kept = new Set([0, positionOfBest(pieces, sought), pieces.length - 2, pieces.length - 1]);
+  const kept = new Set([
+    0,
+    findBestIndex(pieces, searchTerms),
+    pieces.length - 2,
+    pieces.length - 1,
+  ]);
   return pieces
     .flatMap((piece, at) => (kept.has(at) ? piece : kept.has(at - 1) ? OMISSION : []))
     .join(' ');

@@ -4,6 +4,7 @@ import { holding, type Level, type PolicyIndex } from '../document/policyIndex';
 import { isLoss, type Subject, type Topic } from '../lexicon/notation';
 import { isAboutCover, REDUCTION, WAITING } from '../lexicon/topics/cover';
 import { award, type Points } from './points';
+import type { Query } from './query';
 import { WEIGHTS } from './weights';
 
 /** What a term is worth, by where it was found. */
@@ -19,29 +20,28 @@ const CLASS_HEADING = /^(?:대상이되는)?(.{3,16}?)(?:분류표$|의정의)/;
 const LATER_PHRASE = 0.8;
 const LONG_NOUN = 6;
 
-export function scoreTopic(points: Points, index: PolicyIndex, topic: Topic, share: number): void {
-  const { entries, clauses, parts } = index;
+export function scoreTopic(points: Points, index: PolicyIndex, topic: Topic, factor: number): void {
+  const { entries, parts } = index;
   const heading = isAboutCover(topic) ? WEIGHTS.coverHeading : WEIGHTS.heading;
   for (const rider of new Set(holding(parts, topic.terms)))
-    award(points.parts, rider, share * WEIGHTS.topicInRider);
-  for (const clause of clauses.items) {
-    if (clause.topics.includes(topic)) award(points.clauses, clause, share * heading);
-  }
+    award(points.parts, rider, factor * WEIGHTS.topicInRider);
+  for (const clause of index.clausesByTopic.get(topic) ?? [])
+    award(points.clauses, clause, factor * heading);
 
   for (const entry of new Set(holding(entries, topic.terms))) {
-    award(points.entries, entry, share * WEIGHTS.topicTerm);
+    award(points.entries, entry, factor * WEIGHTS.topicTerm);
   }
   const phrases: Marks<Entry> = new Map();
-  for (const [at, found] of topic.phrases.map(entries.find).entries()) {
-    const worth = rarity(found.length, entries.items.length) * LATER_PHRASE ** (at - 1);
-    for (const entry of found) phrases.set(entry, (phrases.get(entry) ?? 0) + worth);
+  for (const [phraseIndex, found] of topic.phrases.map(entries.find).entries()) {
+    const score = rarity(found.length, entries.items.length) * LATER_PHRASE ** (phraseIndex - 1);
+    for (const entry of found) phrases.set(entry, (phrases.get(entry) ?? 0) + score);
   }
-  for (const [entry, worth] of phrases) {
+  for (const [entry, score] of phrases) {
     const isDelay = entry.effect === 'delays' && (topic === WAITING || topic === REDUCTION);
     award(
       points.entries,
       entry,
-      share * (Math.tanh(worth) * WEIGHTS.topicPhrases + (isDelay ? WEIGHTS.delay : 0)),
+      factor * (Math.tanh(score) * WEIGHTS.topicPhrases + (isDelay ? WEIGHTS.delay : 0)),
     );
   }
 }
@@ -84,11 +84,23 @@ export function scoreSubject(
 }
 
 /** For a noun as the question spells it. A long one is likely the policy's own term. */
-export function scoreNoun(points: Points, index: PolicyIndex, noun: string): void {
-  const found = index.entries.findOnce(noun);
-  const worth = WEIGHTS.nounLetter * Math.min(noun.length, LONG_NOUN) * worthOf(index, found);
-  const mark = <Item>(items: Item[]): Marks<Item> => new Map(items.map((item) => [item, worth]));
-  spread(points, mark(found), mark(index.clauses.findOnce(noun)), mark(index.parts.findOnce(noun)));
+export function scoreNoun(
+  points: Points,
+  index: PolicyIndex,
+  query: Query,
+  noun: string,
+  minWeight = 0,
+): void {
+  const entries = query.entriesByNoun.get(noun) ?? [];
+  const weight = Math.max(minWeight, WEIGHTS.nounLetter * Math.min(noun.length, LONG_NOUN));
+  const score = weight * worthOf(index, entries);
+  const mark = <Item>(items: Item[]): Marks<Item> => new Map(items.map((item) => [item, score]));
+  spread(
+    points,
+    mark(entries),
+    mark(index.clauses.findOnce(noun)),
+    mark(index.parts.findOnce(noun)),
+  );
 }
 
 /** The policy's own names for a subject: 장염 listed in a 주요질병 분류표 is a 주요질병. */

@@ -12,9 +12,14 @@ const BENEFIT_OR_START =
   /[가-힣]{1,15}(보장개시일| ?(진단비|치료비|수술비|입원비|일당|자금|급여금))/g;
 
 /** What most restricts a grant: a rule that names the subject, its delay, or else its exclusions. */
-export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading): Entry | undefined {
+export function findQualifier(
+  grant: Entry,
+  index: PolicyIndex,
+  reading: Reading,
+): Entry | undefined {
   const part = partOf(grant, index);
-  const all = index.restrictions.get(part)?.filter(({ standing }) => standing !== 'fragment') ?? [];
+  const restrictions =
+    index.restrictions.get(part)?.filter(({ standing }) => standing !== 'fragment') ?? [];
 
   // A rider repeats its own name in every clause, so that singles out nothing.
   const names = particulars(reading)
@@ -27,17 +32,28 @@ export function qualifierOf(grant: Entry, index: PolicyIndex, reading: Reading):
   );
 
   // Being paid nothing at first matters more than being paid half.
-  const delays = all
+  const delays = restrictions
     .filter(({ effect }) => effect === 'delays')
     .sort((a, b) => Number(a.key.includes('50')) - Number(b.key.includes('50')));
-  const exclusions = all.filter(({ clause }) => clause.topics.includes(EXCLUSION));
+  const exclusions = restrictions.filter(({ clause }) => clause.topics.includes(EXCLUSION));
 
   return (
     [...delays, ...exclusions].find((entry) => naming.has(entry)) ??
     delays.find((delay) => part.isRider || refersTo(delay, grant)) ??
-    exclusions.find(({ id, standing }) => standing === 'opening' && id > grant.id) ??
-    exclusions.find(({ standing }) => standing === 'opening')
+    findGeneralExclusion(exclusions, grant)
   );
+}
+
+/** A file can hold two main contracts. Exclusions follow their grant's article and precede its tables. */
+function findGeneralExclusion(exclusions: Entry[], grant: Entry): Entry | undefined {
+  const openings = exclusions.filter(
+    ({ standing, passage }) => standing === 'opening' && passage.form !== 'item',
+  );
+  const nearest =
+    grant.clause.kind === 'appendix'
+      ? openings.findLast(({ id }) => id < grant.id)
+      : openings.find(({ id }) => id > grant.id);
+  return nearest ?? openings[0];
 }
 
 export function refersTo({ clause, key }: Entry, grant: Entry): boolean {

@@ -1,6 +1,7 @@
 import type { Entry } from '../document/entries';
 import { holding, type PolicyIndex } from '../document/policyIndex';
 import type { Subject, Topic } from '../lexicon/notation';
+import { LIABILITY } from '../lexicon/subjects/covers';
 import {
   AMOUNT,
   DEFINITION,
@@ -11,33 +12,44 @@ import {
   PROOF,
 } from '../lexicon/topics/cover';
 import type { Reading } from '../question/reading';
+import type { Query } from './query';
 
-const LEAST_OWN_LETTERS = 6;
+const MIN_VERBATIM_LENGTH = 6;
 
 /**
- * Whether the policy has anything to say to a question. Some passage always ranks first, so this
- * is what tells "not found". A wrong one can stop a claim, so doubt counts for answering.
+ * Decides between an answer and "not found", since some passage always ranks first. The first rule
+ * that applies wins. A false "not found" can stop a claim, so the rules favour answering.
  */
-export function dealsWith(index: PolicyIndex, reading: Reading): boolean {
-  const isNamed = (subject: Subject): boolean => names(index, subject);
-  const losses = withRole(reading, 'cause', 'cost', 'outcome');
+export function isAnswerable(index: PolicyIndex, query: Query): boolean {
+  const losses = withRole(query, 'cause', 'cost', 'outcome');
+  const benefits = withRole(query, 'benefit');
+  const contractTopics = query.topics.filter((topic) => !isAboutCover(topic));
+  const likelyTopics = query.likelyTopics.filter((topic) => !isAboutCover(topic));
 
-  if (speaksItsWords(index, reading)) return true;
-  if (!withRole(reading, 'outside').every(({ terms }) => mentions(index, terms))) return false;
-  const isOnTopic =
-    reading.soundsLikeInsurance || losses.some((loss) => loss.role === 'cost' || isNamed(loss));
-  if (!isOnTopic && hasForeignNoun(index, reading)) return false;
-
-  const contractTopics = reading.topics.filter((topic) => !isAboutCover(topic));
+  if (query.numberedClauses.length > 0 || matchesOnePassage(query)) return true;
+  if (isOffTopic(index, query)) return false;
   if (contractTopics.some((topic) => hasTopic(index, topic))) return true;
-  if (!withRole(reading, 'insured').every(isNamed)) return false;
-  if (losses.length > 0) return dealsWithLosses(index, reading);
+  if (losses.some((loss) => isCoveredLiability(index, loss))) return true;
+  if (!withRole(query, 'insured').every((animal) => names(index, animal))) return false;
+  if (query.policyNouns.length > 0) return true;
+  if (!index.isStructured && sharesKeyword(index, query)) return true;
+  if (contractTopics.length === 0 && likelyTopics.some((topic) => hasTopic(index, topic)))
+    return true;
+  if (losses.length > 0) return dealsWithLosses(index, query);
   if (contractTopics.length > 0) return false;
-
-  if (reading.hints.some((hint) => !isAboutCover(hint) && hasTopic(index, hint))) return true;
-  const benefits = withRole(reading, 'benefit');
   if (benefits.length > 0) return benefits.every((benefit) => offers(index, benefit));
-  return reading.topics.some(needsNoSubject) || holdsOwnNouns(index, reading);
+  return query.topics.some(needsNoSubject) || containsMostNouns(index, query);
+}
+
+/** It asks about something that policies don't state, or has no sign of being about insurance. */
+function isOffTopic(index: PolicyIndex, query: Query): boolean {
+  if (!withRole(query, 'outside').every(({ terms }) => mentions(index, terms))) return true;
+  if (query.soundsLikeInsurance || withRole(query, 'benefit').length > 0) return false;
+  const losses = withRole(query, 'cause', 'cost', 'outcome');
+  if (losses.some((loss) => loss.role === 'cost' || isMedical(loss) || names(index, loss)))
+    return false;
+  const requiredNouns = losses.length > 0 ? query.focusNouns : query.unexplained;
+  return !requiredNouns.every((noun) => containsNoun(index, query, noun));
 }
 
 /** Whether a rider's name or a sentence that grants a benefit holds one of the terms. */
@@ -46,14 +58,33 @@ export function grants(index: PolicyIndex, terms: string[]): boolean {
 }
 
 /** The lexicon can misread, but a question in the words of one passage is about that passage. */
-function speaksItsWords(index: PolicyIndex, { nouns }: Reading): boolean {
-  const [first] = nouns;
-  if (!first || nouns.join('').length < LEAST_OWN_LETTERS) return false;
-  return index.entries
-    .findOnce(first)
-    .some(
-      ({ key, clause }) => clause.kind === 'article' && nouns.every((noun) => key.includes(noun)),
-    );
+function matchesOnePassage({ nouns, entriesByNoun }: Query): boolean {
+  const koreanNouns = nouns.filter((noun) => /[가-힣]/.test(noun));
+  if (koreanNouns.join('').length < MIN_VERBATIM_LENGTH) return false;
+  const [candidates = []] = entriesByNoun.values();
+  return candidates.some(
+    ({ key, clause }) => clause.kind === 'article' && nouns.every((noun) => key.includes(noun)),
+  );
+}
+
+/** Whether the policy contains the loss that `query` names or, if it names none, any of its nouns. */
+function sharesKeyword(index: PolicyIndex, query: Query): boolean {
+  const losses = withRole(query, 'cause', 'cost');
+  if (losses.length > 0) return losses.some(({ terms }) => mentions(index, terms));
+  if (query.topics.includes(EXCLUSION)) return index.restrictions.size > 0;
+  const hasTitle = index.clauses.items.some(
+    ({ shortKey }) => shortKey.length > 1 && query.shortKey.includes(shortKey),
+  );
+  return hasTitle || [...query.entriesByNoun.values()].some((entries) => entries.length > 0);
+}
+
+function isMedical({ covers }: Subject): boolean {
+  return covers.includes('실손의료');
+}
+
+/** A liability cover applies whatever was damaged, and whoever or whatever did it. */
+function isCoveredLiability(index: PolicyIndex, { covers }: Subject): boolean {
+  return covers.includes(LIABILITY) && grants(index, covers);
 }
 
 function dealsWithLosses(index: PolicyIndex, reading: Reading): boolean {
@@ -84,29 +115,24 @@ function needsNoSubject(topic: Topic): boolean {
 }
 
 /** Where the lexicon knows no subject, half of the question's nouns have to be in the policy. */
-function holdsOwnNouns(index: PolicyIndex, reading: Reading): boolean {
-  const { unexplained, soundsLikeInsurance, subjects } = reading;
-  if (unexplained.length === 0) return soundsLikeInsurance || subjects.length > 0;
-  const held = unexplained.filter((noun) => holdsNoun(index, noun));
-  return held.length * 2 >= unexplained.length;
+function containsMostNouns(index: PolicyIndex, query: Query): boolean {
+  const { focusNouns, soundsLikeInsurance, subjects, hints } = query;
+  if (focusNouns.length === 0) return soundsLikeInsurance || subjects.length + hints.length > 0;
+  const knownNouns = focusNouns.filter((noun) => containsNoun(index, query, noun));
+  return knownNouns.length * 2 >= focusNouns.length;
 }
 
-function hasForeignNoun(index: PolicyIndex, { unexplained }: Reading): boolean {
-  return !unexplained.every((noun) => holdsNoun(index, noun));
-}
-
-function holdsNoun(index: PolicyIndex, noun: string): boolean {
+function containsNoun(index: PolicyIndex, { entriesByNoun }: Query, noun: string): boolean {
+  const entries = entriesByNoun.get(noun) ?? [];
   return (
     index.parts.findOnce(noun).length + index.clauses.findOnce(noun).length > 0 ||
-    // Two letters turn up by chance in the front matter's addresses and examples.
-    index.entries.findOnce(noun).some(({ clause }) => noun.length > 2 || clause.kind !== 'summary')
+    // Two letters occur by chance in the front matter's addresses and examples.
+    entries.some(({ clause }) => noun.length > 2 || clause.kind !== 'summary')
   );
 }
 
 function hasTopic(index: PolicyIndex, topic: Topic): boolean {
-  return (
-    index.clauses.items.some(({ topics }) => topics.includes(topic)) || mentions(index, topic.terms)
-  );
+  return index.clausesByTopic.has(topic) || mentions(index, topic.terms);
 }
 
 function names(index: PolicyIndex, { terms, related }: Subject): boolean {
@@ -125,8 +151,11 @@ function offers(index: PolicyIndex, { terms, related, covers }: Subject): boolea
   return mentions(index, [...terms, ...related, ...covers], isInGrant);
 }
 
-function isInGrant({ clause: { topics, matter } }: Entry): boolean {
-  return matter === 'cover' && (topics.includes(GRANT) || topics.includes(AMOUNT));
+function isInGrant({ effect, clause: { topics, matter } }: Entry): boolean {
+  const isUnderBenefitName = topics.length === 0 && (effect === 'grants' || effect === 'delays');
+  return (
+    matter === 'cover' && (isUnderBenefitName || topics.includes(GRANT) || topics.includes(AMOUNT))
+  );
 }
 
 /** In a policy whose grants could not be told from its other clauses, any mention counts. */

@@ -16,6 +16,7 @@ export const WEIGHTS = {
   // A subject or noun, in points, times its rarity in the policy, which is at least `commonest`.
   subject: 4.5,
   benefit: 3,
+  policyNoun: 3,
   wording: 2,
   nounLetter: 0.55,
   commonest: 0.3,
@@ -37,6 +38,7 @@ export const WEIGHTS = {
 
   // Points for being what was asked for.
   wholeHeading: 3.5,
+  openingRule: 1,
   grant: 1,
   namedExclusion: 1.8,
   definition: 3,
@@ -45,10 +47,14 @@ export const WEIGHTS = {
   // Points taken off a clause.
   rider: 0.4,
   riderForMore: 0.3,
+  riderForOtherTopic: 1.5,
+  riderForOutcome: 1,
+  riderWithoutSubject: 2,
   repeatedInRider: 1.5,
   summary: 0.9,
   stockTable: 2.5,
   offMatter: 1,
+  procedureForCover: 2.5,
 };
 
 /** Points taken off a passage. */

@@ -21,7 +21,7 @@ const CANCERS = `
   백혈병, 림프종, 혈액암 | 골수암, 임파선암, 골수종, leukemia, leukaemia, lymphoma, blood cancer | 조혈, 고액암, 소아암
   뇌암, 뇌종양 | brain tumor, brain tumour, brain cancer | 중추신경계통, 고액암
   소아암 | childhood cancer | 백혈병
-  전이암, 재진단암, 재발암, 이차성 | 전이, 암 + 재발/퍼지-/번지-, 두 번째 암, metasta, cancer + spread/recur/comes back | 원발부위, 원발암`;
+  전이암, 재진단암, 재발암, 이차성 | 전이, 암 + 재발/퍼지-/번지-, 두 번째 암, metasta, cancer + spread/recur/comes back, 퍼지-/옮- + 임파선/림프절/다른 장기 | 원발부위, 원발암`;
 
 const CANCER_CARE = `
   항암약물, 항암 | 항암제, 항암치료, 화학요법, 키모, chemo | 암의 직접적인 치료
@@ -42,15 +42,15 @@ const ILLNESSES = `
   고혈압 | 혈압, hypertension, blood pressure
   당뇨 | 혈당, 인슐린, diabet, insulin
   고지혈증, 이상지질혈증 | 콜레스테롤, cholesterol
-  감기, 상기도감염 | 몸살, 열이 나-, 고열, common cold, a cold, fever | 호흡기
+  감기, 상기도감염 | 몸살, 열이 나-, 고열, common cold, a cold, fever, 열나- | 호흡기질환, 호흡기계, 호흡계통
   독감, 인플루엔자 | 타미플루, flu, influenza | 감염병
-  폐렴 | pneumonia | 호흡기
+  폐렴 | pneumonia | 호흡기질환, 호흡기계, 호흡계통
   코로나 | covid, corona | 감염병, 전염병
   감염병, 전염병 | 메르스, 사스, 콜레라, 장티푸스, 홍역, 말라리아, 뎅기, infectious, epidemic, pandemic, malaria
   결핵 | tuberculosis | 감염병
   수족구, 수두 | hand foot, chickenpox | 감염병
   에이즈, hiv | 후천성면역결핍, aids
-  천식, 기관지염 | asthma, bronchitis | 환경성질환, 호흡기
+  천식, 기관지염 | asthma, bronchitis | 환경성질환, 호흡기질환, 호흡기계, 호흡계통
   아토피 | atopy, atopic, eczema | 환경성질환, 피부질환, 피부병
   비염, 축농증, 부비동염 | rhinitis, sinusitis | 환경성질환
   알레르기, 아나필락시스 | 알러지, 두드러기, allerg, anaphyla | 환경성질환
@@ -98,9 +98,9 @@ const ILLNESSES = `
 
 const OLD_AGE = `
   치매 | 알츠하이머, 노망, 기억력, 인지장애, dementia, alzheimer | 인지기능
-  경도치매, 경증치매 | 가벼운 치매, 초기 치매, 치매 초기, mild dementia | cdr
+  경도치매, 경증치매, 경도이상치매 | 가벼운 치매, 초기 치매, 치매 초기, mild dementia, 경도인지장애, 건망증, 깜빡깜빡 | cdr
   중증치매, 중등도치매 | 심한 치매, severe dementia | cdr
-  장기요양 | 요양등급, 요양원, 재가급여, 시설급여, 방문요양, 주간보호, long term care, nursing home
+  장기요양 | 요양등급, 요양원, 재가급여, 시설급여, 방문요양, 주간보호, long term care, nursing home, 데이케어, 노치원, 주야간보호, 복지용구, 등급 + 요양/공단, day care centre
   간병인, 간병 | 간호간병, 요양보호사, 돌봐 주-, caregiver, carer, nursing care`;
 
 const BIRTH = `
@@ -110,8 +110,8 @@ const BIRTH = `
   임신중독증, 전자간, 임신성 당뇨 | preeclampsia, gestational | 임신
   불임, 난임, 인공수정, 보조생식술 | 시험관, 체외수정, 난자 냉동, infertil, fertility, ivf
   산후조리 | 조리원, 산후도우미, postpartum care, postnatal care | 산후기
-  선천이상, 선천성, 선천기형, 선천적 | 기형, 태어날 때부터, 타고나-, 구순구개열, 언청이, 다운증후군, 다지증, congenital, birth defect
-  저체중, 미숙아, 조산 | 이른둥이, 인큐베이터, 일찍 태어나-, 작게 태어나-, premature, preterm, incubator, low birth weight
+  선천이상, 선천성, 선천기형, 선천적 | 기형, 태어날 때부터, 타고나-, 구순구개열, 언청이, 다운증후군, 다지증, congenital, birth defect, 설소대, 심장 + 구멍, 사경
+  저체중, 미숙아, 조산, 보육기 | 이른둥이, 인큐베이터, 일찍 태어나-, 작게 태어나-, premature, preterm, incubator, low birth weight, 조기 출산, 칠삭둥이, 니큐, nicu | 주산기
   신생아, 주산기, 출생전후기 | 황달, 갓난, 갓 태어나-, 태어나자마자, newborn, neonatal, jaundice
   양수검사, 기형아검사, 산전검사 | 니프티, prenatal
   유전성, 유전적 | 유전병, 유전 질환, hereditary, genetic disease | 선천`;

@@ -9,24 +9,24 @@ const WORDINGS = `
   여행 | 휴가, 관광, travel, trip, vacation, holiday
   운전 | 차 몰-, 차를 몰-, drive, driving
   배우자 | 남편, 아내, 와이프, 신랑, 집사람, spouse, wife, husband
-  자녀, 어린이 | 아이, 애, 아기, 애기, 아들, 딸, child, kid, baby, son, daughter
+  자녀, 어린이 | 아이, 애, 아기, 애기, 아들, 딸, child, kid, baby, son, daughter, 자식, 손주, 손자, 손녀
   가족, 친족 | 부모, 엄마, 아빠, 어머니, 아버지, 형제, family, parent, relative
   태아 | 뱃속, fetus, unborn
   질병 | 병, 아프-, 질환, illness, disease, sick, ill
   진단 | 걸리-, 판정, diagnos
-  파손, 손상 | 깨지-, 망가지-, 고장, 떨어뜨리-, 부서지-, damage, broken
+  파손, 손상 | 깨지-, 망가지-, 고장, 떨어뜨리-, 부서지-, damage, broken, 박살, 찌그러지-, 빠뜨리-
   학교, 유치원, 어린이집 | school, kindergarten, daycare
   장애인 | 장애 등록, 복지카드, 장애가 있는, registered disab
   단체 | 회사 동료, 직원들, 여럿이, group
   간편심사, 간편가입, 일반심사 | 간편, 유병자, simplified
-  성별, 여아, 남아 | 딸/아들 + 낳-/이면, gender, girl, boy
+  성별, 여아, 남아 | 딸/아들 + 낳-/이면, gender, girl, boy, 남자애, 여자애, 남자아이, 여자아이
   피해자 | 상대방, 다친 사람, victim
   숙박 | 호텔, 숙소, 호텔비, hotel, accommodation
   식사, 식비 | 밥값, 밥, 간식비, meal, food
   교통비, 운임 | 차비, 택시비, 비행기표, 비행기값, 항공료, 항공권, fare, airfare
   의복, 필수품 | 옷, 속옷, 세면도구, 생필품, clothes, toiletries
   재발급 | 다시 만들-, 새로 만들-, 새로 발급, reissue, replace
-  보험기간이 끝, 보험기간 종료, 보험기간이 만료, 받던 중 | 치료 중/입원 중/받는 중/받다가 + 끝나-/만기/만료, 보험/기간 + 끝나-/지나고/만료/만기, after + expire/ends
+  보험기간이 끝, 보험기간 종료, 보험기간이 만료, 받던 중 | 치료 중/입원 중/받는 중/받다가 + 끝나-/만기/만료, 보험/기간 + 끝나-/지나고/만료/만기, after + expire/ends, 만기 + 지나-/후에/뒤에
   1개 또는 1조, 1개당 | 하나당, 한 개당, 개당, 물건당, per item, each item, single item
   1일당, 1일 | 하루, 일당, per day, a day, daily
   연간 | 1년에, 일 년에, 한 해, per year, a year, annual
@@ -54,11 +54,11 @@ const WORDINGS = `
   동반인, 동반자 | 일행, 같이 가-, companion
   보상비율 | 몇 프로, 몇 퍼센트, percent
   이미 납입한 보험료 | 낸 돈, 낸 보험료, 부은 돈, 넣은 돈, premiums paid
-  통원, 외래 | 병원 가-, 병원에 가-
+  통원, 외래 | 병원 가-, 병원에 가-, 정형외과, 내과, 이비인후과, 소아과, 안과 가-
   재해 이외, 해당하지 않는 사유 | 사고 말고, 사고가 아니-, 병으로 + 죽-/사망/돌아가시-, natural causes
   살아있을 때, 종신 | 평생, 죽을 때까지, for life, lifetime
   연금개시 전, 연금개시전 보험기간 | 연금 + 받기 전/시작 전/타기 전/나오기 전, before + annuity/pension
-  보증지급, 연금개시 후 | 연금 + 받다가/받는 중/타다가, after + annuity/pension
+  보증지급, 연금개시 후 | 연금/간병비/돌아가시-/죽- + 받다가/받는 중/타다가, after + annuity/pension
   시간 이상 | 몇 시간, how many hours`;
 
 /** What people ask of an insurer, and a policy rarely says. */
@@ -76,7 +76,8 @@ const OUTSIDE = `
   비자 발급 | 비자, visa
   면세점 | duty free
   비흡연, 건강체, 우량체 | 담배/금연/운동/걸음 + 할인/깎아/싸-, non smoker, nonsmoker
-  블랙박스 할인, 주행거리 할인 | 블랙박스/주행거리 + 할인, dashcam
+  블랙박스 할인, 블랙박스 장착, 영상기록장치 장착 | 블랙박스/블박 + 할인, dashcam
+  주행거리, 운행거리 | 마일리지 특약, 마일리지 할인, 마일리지 환급, 차/운전 + 적게 타-/덜 타-/조금 타-, low mileage
   주유 할인, 세차 | 기름값, 주유, fuel, car wash
   제휴병원, 협력병원 | 병원/의사 + 잘하는/유명한/가까운/근처/예약/소개, 명의 + 병원, nearest + hospital/vet/clinic
   보험료 예시 | 세/살/남자/여자/남성/여성/한 달/월/매달 + 보험료가 얼마/보험료는 얼마/보험료 얼마, 견적, how much is the premium, how much is the monthly premium, premium for a, quote
