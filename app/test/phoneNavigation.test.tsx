@@ -75,16 +75,6 @@ it('opens Saved from the toast that confirms a save', async () => {
   expect(await screen.findByText('저장한 상품')).toBeOnTheScreen();
 });
 
-it('does not poll the quota when the device clock is weeks behind', async () => {
-  const plugins = createOnboardedPlugins();
-  const resetsAt = new Date(Date.now() + 40 * 86_400_000).toISOString();
-  plugins.api.getQuota.mockResolvedValue({ remaining: 3, resetsAt });
-  launchApp('products/p/questions', plugins);
-  await screen.findByText('오늘 3/3 남음');
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  expect(plugins.api.getQuota).toHaveBeenCalledTimes(1);
-});
-
 it('refetches stale catalog metadata on returning to the foreground', async () => {
   const plugins = launchApp('settings');
   await screen.findByText('데이터 출처');

@@ -14,7 +14,9 @@ const MAX_INTERVAL_MS = 24 * 60 * 60 * 1000;
 function getRefetchInterval(quota: Quota | undefined): number | false {
   if (!quota) return false;
   const delayMs = Date.parse(quota.resetsAt) + AFTER_MIDNIGHT_MS - Date.now();
-  return delayMs > 0 ? Math.min(delayMs, MAX_INTERVAL_MS) : RECHECK_MS;
+  // A question in flight holds quota that is refunded if it fails, so zero may be temporary.
+  const maxDelayMs = quota.remaining === 0 ? RECHECK_MS : MAX_INTERVAL_MS;
+  return delayMs > 0 ? Math.min(delayMs, maxDelayMs) : RECHECK_MS;
 }
 
 /** Takes the count that came with a reply, over any older reading still on its way. */

@@ -120,6 +120,6 @@ const useStyles = makeStyles((colors) => ({
   row: { paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: radius.sm },
   inline: { flexDirection: 'row', gap: space.xs },
   own: { backgroundColor: colors.accentFill },
-  age: { width: '19%' },
+  age: { width: '19%', minWidth: 55 },
   cell: { flex: 1 },
 }));
