@@ -76,6 +76,14 @@ test.each([
   ['갱신형', ['medical']],
   ['비갱신형', ['cancer']],
   ['실손의료비갱신형', ['medical']],
+  ['비 갱신형', ['cancer']],
+  ['비갱신형암보험', ['cancer']],
+  ['삼성비갱신암보험', ['cancer']],
+  ['새봄,암보험.', ['cancer']],
+  ['"새봄"/암보험?', ['cancer']],
+  ['?', []],
+  ['삼성화재해상보험', ['driver']],
+  ['삼성생명(주)', ['cancer', 'term']],
   ['sfd2601', ['driver']],
   ['운전', ['driver']],
   ['갑상선암', ['minor']],
@@ -148,6 +156,46 @@ test.each(['S01', 'samsung-life'])('insurerIds=%s selects every product of that 
     { id: 'other', insurerName: '교보생명' },
   ]);
   expect(searchIds(mixedIdIndex, { insurerIds: [id] })).toEqual(['download', 'operator']);
+});
+
+test.each([
+  ['무배당 새봄', '(무)새봄플랜'],
+  ['무배당새봄', '(무)새봄플랜'],
+  ['무새봄', '(무)새봄플랜'],
+  ['(무)새봄', '무배당 새봄플랜'],
+  ['새봄플랜2', '새봄플랜Ⅱ'],
+  ['새봄플랜II', '새봄플랜Ⅱ'],
+  ['새봄플랜Ⅱ', '새봄플랜II'],
+  ['비갱신형', '새봄플랜(비 갱신형)'],
+])('%s matches the name %s', (query, name) => {
+  expect(searchIds(createIndex([{ id: 'named', name }]), { query })).toEqual(['named']);
+});
+
+test('a full name always matches its own product', () => {
+  const nameParts = [
+    '(무)',
+    '무배당',
+    'Ⅱ',
+    '비',
+    '갱신형',
+    '암보험',
+    '3.5',
+    ' ',
+    ',',
+    '/',
+    '!',
+    '(',
+    ')',
+  ];
+  const anyName = fc
+    .array(fc.constantFrom(...nameParts), { maxLength: 6 })
+    .map((parts) => `새봄${parts.join('')}`);
+  fc.assert(
+    fc.property(anyName, (name) => {
+      expect(searchIds(createIndex([{ id: 'named', name }]), { query: name })).toEqual(['named']);
+    }),
+    { numRuns: 500 },
+  );
 });
 
 test('an empty catalog has no matches', () => {

@@ -13,6 +13,10 @@ export function has(set: Bitset, member: number): boolean {
   return (set[member >>> 5]! & (1 << member)) !== 0;
 }
 
+export function isEmpty(set: Bitset): boolean {
+  return set.every((word) => word === 0);
+}
+
 /** Adds the members of `other` to `target`, and returns it. */
 export function addAll(target: Bitset, other: Bitset | undefined): Bitset {
   if (other) for (let word = 0; word < target.length; word++) target[word]! |= other[word]!;

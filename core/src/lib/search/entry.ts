@@ -1,7 +1,7 @@
 import type { Interner } from '../../utils/interner';
-import { cleanLine } from '../../utils/text';
 import type { Product, ProductDetail, ProductSummary } from '../catalog';
 import { packQuotes, type PackedQuotes } from './packedQuotes';
+import { buildSearchText } from './searchText';
 
 /** What search keeps of one product. It never changes, so versions of the index share it. */
 export interface SearchEntry extends Pick<Product, 'basis' | 'referencePremiums'> {
@@ -10,9 +10,6 @@ export interface SearchEntry extends Pick<Product, 'basis' | 'referencePremiums'
   /** The name, code and coverage names in lower case, one to a line. */
   text: string;
 }
-
-/** 암진단비(유사암 제외) names 유사암 only to leave it out. */
-const EXCLUSION = /\([^()]*제외\s*\)/g;
 
 function extractSummary(product: Product, intern: Interner): ProductSummary {
   return {
@@ -40,14 +37,12 @@ function extractSummary(product: Product, intern: Interner): ProductSummary {
 
 /** Most field values repeat across products, so `intern` stores each of them once. */
 export function toSearchEntry(detail: ProductDetail, intern: Interner): SearchEntry {
-  const { product, premiums, coverages } = detail;
-  const coverageNames = coverages.map((coverage) => coverage.name.replace(EXCLUSION, ''));
-  const lines = new Set([product.name, product.productCode ?? '', ...coverageNames]);
+  const { product, premiums } = detail;
   return {
     summary: extractSummary(product, intern),
     basis: intern(product.basis),
     referencePremiums: intern(product.referencePremiums),
     quotes: packQuotes(premiums),
-    text: [...lines].map(cleanLine).join('\n').toLowerCase(),
+    text: buildSearchText(detail),
   };
 }

@@ -3,7 +3,7 @@ import { addAll, groupPositions, type Bitset } from '../../utils/bitset';
 import { findKnownInsurer, typedNames } from '../insurers';
 import type { SearchEntry } from './entry';
 
-interface IndexedInsurer {
+export interface IndexedInsurer {
   /** Current, short and former names, in lower case. */
   names: string[];
   /** The current Korean and English names, one per line. */

@@ -1,5 +1,5 @@
-import { canBeChoseong, combineCharacter, disassemble } from 'es-hangul';
-import { cleanLine, escapeRegExp } from '../../utils/text';
+import { canBeChoseong, combineCharacter } from 'es-hangul';
+import { escapeRegExp } from '../../utils/text';
 
 /** What people type, and what product and benefit names say in its place. */
 const OFFICIAL_TERMS: [everyday: string, official: string[]][] = [
@@ -30,14 +30,6 @@ const OFFICIAL_TERMS: [everyday: string, official: string[]][] = [
 const GAP = '[ ()[\\]·_-]*';
 /** Terms that 비 turns into their opposite. */
 const NEGATABLE = /^(비?)(?:갱신|급여|흡연)/;
-
-export function splitWords(query: string): string[] {
-  // A keyboard joins some consonants as they are typed: ㄱㅂㅅㅁ arrives as ㄱㅄㅁ.
-  const text = cleanLine(query)
-    .toLowerCase()
-    .replace(/[ㄱ-ㅎ]/g, (jamo) => disassemble(jamo));
-  return [...new Set(text.split(' '))].filter(Boolean);
-}
 
 /** The word as typed, then with each everyday term in it made official. */
 export function spellingsOf(word: string): string[] {
