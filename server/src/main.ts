@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import { pino } from 'pino';
 import { readServerSettings } from './lib/settings';
@@ -6,6 +7,8 @@ import { openServerStores } from './plugins/postgres/serverStores';
 import { createServer } from './server';
 import { createAnswerer } from './services/answerer';
 import { listen } from './utils/listen';
+
+const DATABASE_CLOSE_TIMEOUT_MS = 3000;
 
 // V8 otherwise lets the heap grow to four times its live size between collections. Unlike
 // --max-old-space-size, this bounds the garbage without limiting the catalog's size.
@@ -31,14 +34,15 @@ async function main(): Promise<void> {
   await server.start();
   const listening = await listen(server.app, { host: settings.HOST, port: settings.PORT });
   // The listeners stay, since npm passes on a signal that the terminal has already sent.
-  const told = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info({ url: listening.url }, 'listening');
 
-  await told;
+  await stopSignal;
   await listening.close();
-  await server.stop();
-  await stores.close();
+  // Connections to an unreachable database never close, and would keep the process alive.
+  await Promise.race([server.stop().then(stores.close), sleep(DATABASE_CLOSE_TIMEOUT_MS)]);
   logger.info('stopped');
+  process.exit(0);
 }
 
 main().catch((error: unknown) => {

@@ -10,6 +10,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
   function forward(from: Socket, to: Socket) {
     sockets.add(from);
     from.on('data', (data) => state === 'up' && to.write(data));
+    from.on('end', () => state === 'up' && to.end());
     from.on('error', () => from.destroy());
     from.on('close', () => {
       sockets.delete(from);
@@ -17,7 +18,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
     });
   }
 
-  const proxy = createServer((client) => {
+  const proxy = createServer({ allowHalfOpen: true }, (client) => {
     if (state === 'reset') return client.destroy();
     const database = connect(Number(target.port || 5432), target.hostname);
     forward(client, database);

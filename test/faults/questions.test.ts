@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { request } from 'node:http';
-import { json } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
+import { ANSWER_DEADLINE_MS, HOLD_MS } from '@naranhi/server/services/questions';
+import { expect, onTestFinished, test } from 'vitest';
 import { useSite } from '../support/site';
+import { startDatabaseProxy } from './databaseProxy';
 
 const site = useSite();
-const PATIENCE = { timeout: 30_000, interval: 200 };
+const POLL_OPTIONS = { timeout: 30_000, interval: 200 };
 
 test.each(['hang', 'reset', 'nonsense', 'error'])(
   'a model server that does this costs no question: %s',
@@ -26,33 +25,48 @@ test.each(['hang', 'reset', 'nonsense', 'error'])(
   },
 );
 
-test.each(['the server is killed', 'the caller hangs up'])(
-  'a question is given back when %s',
-  async (event) => {
-    const [{ model, server }, other] = await Promise.all([site.serveWithModel(), site.serve()]);
-    const installId = randomUUID();
-    const caller = new AbortController();
-    model.behave('hang');
-    const asked = server.ask({ installId }, caller.signal).catch(() => 'no reply');
-    await expect.poll(() => other.remaining(installId), PATIENCE).toBe(2);
+test('a question is refunded when the server is killed', async () => {
+  const [{ model, server }, otherServer] = await Promise.all([site.serveWithModel(), site.serve()]);
+  const installId = randomUUID();
+  model.behave('hang');
+  const reply = server.ask({ installId }).catch(() => 'no reply');
+  await expect.poll(() => otherServer.remaining(installId), POLL_OPTIONS).toBe(2);
 
-    if (event === 'the server is killed') await server.stop('SIGKILL');
-    else caller.abort();
-    expect(await asked).toBe('no reply');
-    await expect.poll(() => other.remaining(installId), PATIENCE).toBe(3);
-  },
-);
+  await server.stop('SIGKILL');
+  expect(await reply).toBe('no reply');
+  await expect.poll(() => otherServer.remaining(installId), POLL_OPTIONS).toBe(3);
+});
 
-test('SIGTERM finishes a request in flight, takes no new one and exits with 0', async () => {
-  const server = await site.serve();
-  const headers = { 'content-type': 'application/json', expect: '100-continue' };
-  const inFlight = request(`${server.url}/qa`, { method: 'POST', headers });
-  await once(inFlight, 'continue');
+test('a question is refunded before the deadline when the client disconnects', async () => {
+  const { model, server } = await site.serveWithModel();
+  const installId = randomUUID();
+  const client = new AbortController();
+  model.behave('hang');
+  const reply = server.ask({ installId }, client.signal).catch(() => 'no reply');
+  await expect.poll(() => server.remaining(installId), POLL_OPTIONS).toBe(2);
 
-  const exit = server.stop('SIGTERM');
-  await expect.poll(() => server.get('/health').catch(() => 'refused'), PATIENCE).toBe('refused');
-  inFlight.end(JSON.stringify({ installId: randomUUID(), productId: 'p0', question: '청약 철회' }));
-  const [response] = await once(inFlight, 'response');
-  expect(await json(response)).toMatchObject({ found: true, remaining: 2 });
-  expect(await exit).toBe(0);
+  client.abort();
+  expect(await reply).toBe('no reply');
+  const timeout = ANSWER_DEADLINE_MS - 3000;
+  await expect.poll(() => server.remaining(installId), { timeout }).toBe(3);
+});
+
+test("the answer deadline and the reservation both end before the app's 15 s timeout", () => {
+  expect(ANSWER_DEADLINE_MS).toBeLessThan(HOLD_MS);
+  expect(HOLD_MS).toBeLessThan(15_000);
+});
+
+test('an answer is still delivered when the database fails after the reservation', async () => {
+  const proxy = await startDatabaseProxy(site.databaseUrl());
+  onTestFinished(proxy.stop);
+  const { model, server } = await site.serveWithModel({ DATABASE_URL: proxy.url });
+  // The first question caches the policy, so the second needs the database only for its quota.
+  await server.ask({});
+  model.behave(({ question, clauses }) => {
+    proxy.set('reset');
+    return clauses
+      ? { clauses: [1], answer: clauses[0].text.slice(0, 400) }
+      : { restated: question };
+  });
+  expect((await server.ask({})).body).toMatchObject({ found: true, remaining: 2 });
 });

@@ -19,6 +19,12 @@ test('a forged X-Forwarded-For does not dodge the limit', async () => {
   ]);
 });
 
+test('/health is exempt from the limit', async () => {
+  const server = await site.serve({ RATE_LIMIT_PER_MINUTE: '1' });
+  await server.get(SEARCH);
+  expect((await server.get('/health')).status).toBe(200);
+});
+
 test('behind a trusted proxy, only the address that the proxy added counts', async () => {
   const server = await site.serve({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: '127.0.0.1' });
   expect(await statusesFrom(server, ['192.0.2.1', '192.0.2.2', '192.0.2.3, 192.0.2.1'])).toEqual([

@@ -103,10 +103,13 @@ export function useSite() {
     sql: async (statement) => (await sequelize.query(statement))[0],
     importAt,
     serve,
-    async serveWithModel() {
+    async serveWithModel(env = {}) {
       const model = await startModelServer();
       onTestFinished(() => model.stop());
-      return { model, server: await serve({ LLM_BASE_URL: model.url, LLM_MODEL: 'stand-in' }) };
+      return {
+        model,
+        server: await serve({ LLM_BASE_URL: model.url, LLM_MODEL: 'stand-in', ...env }),
+      };
     },
   };
 }

@@ -7,6 +7,8 @@ export function limitRate(perMinute: number): RequestHandler {
   return rateLimit({
     windowMs: 60_000,
     limit: perMinute,
+    // A load balancer must not take a healthy process out of service.
+    skip: (request) => request.path === '/health',
     standardHeaders: 'draft-7',
     legacyHeaders: false,
     // Anyone can send these headers. They count only from TRUSTED_PROXIES, and are no set-up fault.

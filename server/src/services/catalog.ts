@@ -1,6 +1,7 @@
 import type { Meta } from '@naranhi/core/lib/contract/meta';
 import { buildSearchIndex, type SearchIndex } from '@naranhi/core/lib/search/searchIndex';
 import { createInterner } from '@naranhi/core/utils/interner';
+import { cleanLine } from '@naranhi/core/utils/text';
 import { ApiError } from '../lib/apiError';
 import { createCachedProduct, type CachedProduct } from '../lib/cachedProduct';
 import { describeCatalog } from '../lib/catalogMeta';
@@ -42,12 +43,12 @@ async function readView(snapshot: CatalogSnapshot, previous?: CatalogView): Prom
     }
   }
 
-  const entries = [...products.values()].map((product) => product.entry);
-  const summaries = entries.map((entry) => entry.summary);
+  const index = buildSearchIndex([...products.values()].map((product) => product.entry));
+  const summaries = index.entries.map((entry) => entry.summary);
   return {
     version: snapshot.version,
     products,
-    index: buildSearchIndex(entries),
+    index,
     meta: describeCatalog(summaries, snapshot.updatedAt),
   };
 }
@@ -63,7 +64,8 @@ export function createCatalog(reader: CatalogReader): Catalog {
   return {
     current,
     findProduct(id) {
-      const product = current().products.get(id);
+      // The import applies cleanLine to every id, so the id as the operator wrote it also resolves.
+      const product = current().products.get(cleanLine(id));
       if (!product) throw new ApiError('not_found', 'There is no such product.');
       return product;
     },

@@ -45,9 +45,9 @@ function quotaAt(now: Date, used: number): Quota {
 }
 
 export function createQuestions({ catalog, quota, answerer }: Parts): Questions {
-  async function takePlace(claim: QuotaClaim, holdMs: number | null): Promise<number> {
-    const used = await quota.claim(claim, holdMs);
-    if (used !== null) return used;
+  async function claimQuota(claim: QuotaClaim, holdMs: number | null): Promise<number> {
+    const usedCount = await quota.claim(claim, holdMs);
+    if (usedCount !== null) return usedCount;
     throw new ApiError('quota_exceeded', 'No questions are left today. Resets at midnight (KST).');
   }
 
@@ -69,7 +69,7 @@ export function createQuestions({ catalog, quota, answerer }: Parts): Questions 
         requestHash: hashRequest(request),
       };
 
-      await takePlace(claim, HOLD_MS);
+      const reservedCount = await claimQuota(claim, HOLD_MS);
       const answer = await abortable(signal, () => answerer.answer(question, signal)).catch(
         async (cause: unknown) => {
           // If this fails too, the hold lapses by itself.
@@ -78,7 +78,12 @@ export function createQuestions({ catalog, quota, answerer }: Parts): Questions 
           throw new ApiError('answer_failed', 'Answering failed. No question was used.', { cause });
         },
       );
-      return { ...answer, ...quotaAt(now, await takePlace(claim, null)) };
+      const usedCount = await claimQuota(claim, null).catch((error: unknown) => {
+        // A statement that timed out can still commit, so a 503 here could consume the question.
+        if (error instanceof ApiError && error.code === 'unavailable') return reservedCount;
+        throw error;
+      });
+      return { ...answer, ...quotaAt(now, usedCount) };
     },
 
     async quotaOf(installId) {

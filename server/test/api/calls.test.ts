@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { productDetailSchema } from '@naranhi/core/lib/catalog';
 import { metaSchema } from '@naranhi/core/lib/contract/meta';
 import { expect, test } from 'vitest';
@@ -62,6 +63,36 @@ test('a 400 names the field at fault', async () => {
     /installId.*question/,
   );
   expect((await server.get('/products?age=0&gender=M')).status).toBe(200);
+});
+
+test('empty optional parameters count as absent', async () => {
+  const server = await site.serve();
+  const emptyParameters =
+    'coverageTypes=&renewalType=&paymentPeriodYears=&maxPremiumKrw=&insurerIds=&query=' +
+    '&includeDiscontinued=&sort=&cursor=&limit=';
+  const expected = await server.get(SEARCH);
+  expect((await server.get(`${SEARCH}&${emptyParameters}`)).body).toEqual(expected.body);
+});
+
+test('a null requestId and language count as absent', async () => {
+  const server = await site.serve();
+  expect((await server.ask({ requestId: null, language: null })).status).toBe(200);
+});
+
+test('spaces around list values are ignored', async () => {
+  const server = await site.serve();
+  const { body } = await server.get(`${SEARCH}&insurerIds=other, 가온생명`);
+  expect(body.count).toBe(PRODUCT_COUNT);
+});
+
+test('a PDF of several slices is served byte for byte', async () => {
+  const expectedPdf = randomBytes(2.5 * 2 ** 20);
+  await site.sql(
+    `UPDATE policy_documents SET pdf = decode('${expectedPdf.toString('hex')}', 'hex')`,
+  );
+  const server = await site.serve();
+  const response = await fetch(`${server.url}/products/p0/policy`);
+  expect(expectedPdf.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
 
 test('servers that start together on an empty database migrate it once and serve', async () => {

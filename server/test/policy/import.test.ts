@@ -55,7 +55,10 @@ test('a document is fetched once per URL, and read and stored once per content',
   expect(plugins.fetcher.download).toHaveBeenCalledTimes(2);
   expect(plugins.extractor.extract).toHaveBeenCalledTimes(1);
   expect(progress).toHaveBeenLastCalledWith(2, 2);
-  expect(await store.readPdf(ready.version)).toEqual(pdf);
+  expect(await store.readPdfSlice(ready.version, 0, pdf.length)).toEqual({
+    bytes: pdf,
+    totalLength: pdf.length,
+  });
   expect(await store.readChunks(ready.version)).toHaveLength(3);
 });
 

@@ -33,7 +33,10 @@ const routes = createPolicyRoutes({
     if (id === 'locked') return { policy: { status: 'encrypted' } };
     throw new ApiError('not_found', 'There is no such product.');
   },
-  policies: { readPdf: async () => PDF, readChunks: async () => CHUNKS },
+  policies: {
+    readPdfSlice: async () => ({ bytes: PDF, totalLength: PDF.length }),
+    readChunks: async () => CHUNKS,
+  },
 });
 const app = createHttpApp([routes], {
   logger: pino({ enabled: false }),

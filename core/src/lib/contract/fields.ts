@@ -15,12 +15,29 @@ export function integerParam(min: number, max: number): z.ZodType<number, string
     .describe(`A whole number from ${min} to ${max}.`);
 }
 
-export const booleanParam = z.enum(['true', 'false']).transform((value) => value === 'true');
+export const booleanParam = z
+  .stringbool({ truthy: ['true', '1'], falsy: ['false', '0'] })
+  .describe('true or false.');
+
+/** Clients serialise an unset value as an empty string or null, so both count as absent. */
+export function makeOptional<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
+  return z
+    .preprocess((value) => (value === '' || value === null ? undefined : value), schema.optional())
+    .optional();
+}
 
 export function listParam<T extends string>(item: z.ZodType<T, T>): z.ZodType<T[], string> {
   return z
     .string('must be one comma-separated list')
-    .transform((text) => text.split(',').filter(Boolean) as T[])
+    .transform(
+      (text) =>
+        text
+          .split(',')
+          .map((value) => value.trim())
+          .filter(Boolean) as T[],
+    )
     .refine((list) => list.length <= MAX_LIST_LENGTH, `takes at most ${MAX_LIST_LENGTH} values`)
     .pipe(z.array(item))
     .describe(

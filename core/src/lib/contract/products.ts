@@ -13,7 +13,7 @@ import {
   UNDERWRITING_TYPES,
 } from '../catalog';
 import { priceSchema } from '../price';
-import { booleanParam, integerParam, listParam, typedText } from './fields';
+import { booleanParam, integerParam, listParam, makeOptional, typedText } from './fields';
 
 export const PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
@@ -36,20 +36,20 @@ export const searchQuerySchema = z
     age: integerParam(0, MAX_AGE).optional(),
     gender: genderSchema.optional(),
     coverageTypes: listParam(coverageTypeSchema).optional(),
-    renewalType: z.enum([...RENEWAL_TYPES, 'any']).optional(),
-    paymentPeriodYears: integerParam(1, MAX_PAYMENT_YEARS).optional(),
-    maxPremiumKrw: integerParam(0, MAX_BUDGET_KRW).optional(),
+    renewalType: makeOptional(z.enum([...RENEWAL_TYPES, 'any'])),
+    paymentPeriodYears: makeOptional(integerParam(1, MAX_PAYMENT_YEARS)),
+    maxPremiumKrw: makeOptional(integerParam(0, MAX_BUDGET_KRW)),
     insurerIds: listParam(z.string().max(MAX_NAME_LENGTH)).optional(),
     refundTypes: listParam(z.enum(REFUND_TYPES)).optional(),
     underwritingTypes: listParam(z.enum(UNDERWRITING_TYPES)).optional(),
     salesChannels: listParam(z.enum(SALES_CHANNELS)).optional(),
     query: typedText(0, MAX_QUERY_LENGTH).optional(),
-    includeDiscontinued: booleanParam.optional(),
+    includeDiscontinued: makeOptional(booleanParam),
     /** Lets a product pass a filter on a field that it does not disclose. */
-    includeUndisclosed: booleanParam.optional(),
-    sort: z.enum(SORTS).optional(),
+    includeUndisclosed: makeOptional(booleanParam),
+    sort: makeOptional(z.enum(SORTS)),
     cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
-    limit: integerParam(1, MAX_PAGE_SIZE).optional(),
+    limit: makeOptional(integerParam(1, MAX_PAGE_SIZE)),
   })
   .superRefine((query, context) => {
     for (const field of ['age', 'gender'] as const) {

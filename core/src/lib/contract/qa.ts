@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { productIdSchema } from '../catalog';
 import { LANGUAGES } from '../language';
-import { typedText } from './fields';
+import { makeOptional, typedText } from './fields';
 import { citationSchema } from './policy';
 
 export const DAILY_QUESTIONS = 3;
@@ -16,8 +16,8 @@ export const qaRequestSchema = z.object({
   productId: productIdSchema,
   question: questionSchema,
   /** A retry that repeats it is not charged again. */
-  requestId: z.string().min(1).max(100).optional(),
-  language: z.enum(LANGUAGES).optional(),
+  requestId: makeOptional(z.string().min(1).max(100)),
+  language: makeOptional(z.enum(LANGUAGES)),
 });
 export type QaRequest = z.infer<typeof qaRequestSchema>;
 

@@ -23,9 +23,16 @@ export const CELL_SEPARATOR = ' | ';
 /** Raise it when chunking changes: the next import then reads unchanged PDFs again. */
 export const CHUNK_FORMAT = 1;
 
+export interface PdfSlice {
+  bytes: Buffer;
+  /** The whole PDF's length in bytes. */
+  totalLength: number;
+}
+
 /** Documents are addressed by a product's `policy.version`. */
 export interface PolicyReader {
-  readPdf(version: string): Promise<Buffer | null>;
+  /** Reads up to `length` bytes from `offset`. Null if `version` is not stored. */
+  readPdfSlice(version: string, offset: number, length: number): Promise<PdfSlice | null>;
   /** In document order. */
   readChunks(version: string): Promise<PolicyChunk[]>;
 }

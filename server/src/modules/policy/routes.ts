@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import type { PolicyProblem, PolicyState } from '@naranhi/core/lib/catalog';
 import { clausesQuerySchema, type ClauseList } from '@naranhi/core/lib/contract/policy';
 import { productPathSchema } from '@naranhi/core/lib/contract/products';
@@ -6,7 +7,7 @@ import { parseInput } from '../../components/parseInput';
 import { ApiError } from '../../lib/apiError';
 import { listClauses, searchClauses } from '../../lib/policy/clauseSearch';
 import type { PolicyReader } from '../../lib/ports/policyReader';
-import { keepRecentPolicies } from '../../services/recentPolicies';
+import { createPolicyDocuments } from '../../services/policyDocuments';
 
 interface PolicyRouteParts {
   findProduct(id: string): { policy: PolicyState };
@@ -24,7 +25,7 @@ const REASONS: Record<PolicyProblem, string> = {
 };
 
 export function createPolicyRoutes({ findProduct, policies }: PolicyRouteParts): Router {
-  const recent = keepRecentPolicies(policies);
+  const documents = createPolicyDocuments(policies);
 
   function getPolicyVersion(request: Request): string {
     const { policy } = findProduct(parseInput(productPathSchema, request.params).id);
@@ -40,13 +41,19 @@ export function createPolicyRoutes({ findProduct, policies }: PolicyRouteParts):
         response.status(304).set('ETag', etag).end();
         return;
       }
-      const pdf = await recent.readPdf(version);
+      const pdf = await documents.openPdf(version);
       if (!pdf) throw new ApiError('not_found', REASONS.missing);
-      response.set('ETag', etag).type('pdf').send(pdf);
+      response.type('pdf').set({ ETag: etag, 'Content-Length': pdf.totalLength });
+      if (request.method === 'HEAD') {
+        response.end();
+        return;
+      }
+      // On failure pipeline closes the connection, and the client sees a truncated body.
+      await pipeline(pdf.slices, response).catch(() => undefined);
     })
     .get('/products/:id/clauses', async (request, response) => {
       const { query } = parseInput(clausesQuerySchema, request.query);
-      const chunks = await recent.readChunks(getPolicyVersion(request));
+      const chunks = await documents.readChunks(getPolicyVersion(request));
       const clauses = query ? searchClauses(chunks, query) : listClauses(chunks);
       response.json({ clauses } satisfies ClauseList);
     });

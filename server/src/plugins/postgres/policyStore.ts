@@ -1,8 +1,13 @@
-import { DataTypes, type Model, type Sequelize } from 'sequelize';
-import { CHUNK_FORMAT } from '../../lib/ports/policyReader';
+import { DataTypes, QueryTypes, type Model, type Sequelize } from 'sequelize';
+import { CHUNK_FORMAT, type PdfSlice } from '../../lib/ports/policyReader';
 import type { PolicyDocument, PolicyStore } from '../../lib/ports/policyStore';
 
 type PolicyRow = PolicyDocument & { chunkFormat: number };
+
+// The column is stored uncompressed, so PostgreSQL reads only the requested bytes.
+const SELECT_PDF_SLICE = `
+  SELECT substr(pdf, $offset + 1, $length) AS bytes, octet_length(pdf) AS "totalLength"
+  FROM policy_documents WHERE version = $version`;
 
 export function createPolicyStore(sequelize: Sequelize): PolicyStore {
   const documents = sequelize.define<Model<PolicyRow> & PolicyRow>(
@@ -18,8 +23,12 @@ export function createPolicyStore(sequelize: Sequelize): PolicyStore {
   );
 
   return {
-    async readPdf(version) {
-      return (await documents.findByPk(version, { attributes: ['pdf'] }))?.pdf ?? null;
+    readPdfSlice(version, offset, length) {
+      return sequelize.query<PdfSlice>(SELECT_PDF_SLICE, {
+        bind: { version, offset, length },
+        type: QueryTypes.SELECT,
+        plain: true,
+      });
     },
     async readChunks(version) {
       return (await documents.findByPk(version, { attributes: ['chunks'] }))?.chunks ?? [];

@@ -36,7 +36,8 @@ export async function openServerStores(url: string): Promise<ServerStores> {
   return {
     catalog: createCatalogReader(forCatalog),
     policies: {
-      readPdf: (version) => policies.readPdf(version).catch(unavailable),
+      readPdfSlice: (version, offset, length) =>
+        policies.readPdfSlice(version, offset, length).catch(unavailable),
       readChunks: (version) => policies.readChunks(version).catch(unavailable),
     },
     quota: {
