@@ -116,6 +116,7 @@ describe('a bad row is refused by file and row, and changes nothing', () => {
     ['coverageTypes (보장유형) is missing', second({ coverageTypes: [] })],
     ['unknown coverage "pets"', second({ coverageTypes: ['pets'] })],
     ['duplicate id "a"', second({ id: 'a' })],
+    ['id ".." cannot be part of a URL path', second({ id: '..' })],
     ['minAge 61 is above maxAge 60', second({ minAge: 61, maxAge: 60 })],
     ['must be a date', second({ disclosedAt: '2026-02-30' })],
     ['starts with http', second({ disclosureUrl: 'javascript:alert(1)' })],

@@ -7,7 +7,7 @@ import { refuse } from './cells';
 import { COVERAGES, PREMIUMS, PRODUCTS, type ProductCells, type TableName } from './columns';
 import { findTableByName } from './header';
 import { labelOf, RowProblems, type Place } from './rowProblems';
-import { idOf } from './rows';
+import { getProductId } from './rows';
 import { TableSet, type ListedProduct } from './tableSet';
 
 /** Reads the rows of every operator's catalog in one import. */
@@ -73,7 +73,7 @@ export class CatalogCollector implements CatalogSink {
     place: Place,
     file: InputFile,
   ): ListedProduct {
-    const product = { ...place, id: idOf(cells), cells: { ...cells, ...entryAges }, file };
+    const product = { ...place, id: getProductId(cells), cells: { ...cells, ...entryAges }, file };
     const twin = this.products.get(product.id);
     if (twin) {
       const other = `${twin.label}, row ${twin.row}`;

@@ -27,7 +27,9 @@ function insurerOf(cells: ProductCells): Pick<ProductFields, 'insurerId' | 'insu
   return { ...insurer, insurerId: cells.insurerId ?? insurer.insurerId };
 }
 
-export function idOf(cells: ProductCells): string {
+export function getProductId(cells: ProductCells): string {
+  if (cells.id === '.' || cells.id === '..')
+    refuse(`id "${cells.id}" cannot be part of a URL path`);
   if (cells.id) return cells.id;
   const name = cells.name ?? missing(PRODUCTS, 'name');
   return deriveProductId('operator', insurerOf(cells).insurerId, name, cells.productCode ?? '');
@@ -47,7 +49,7 @@ export function toProduct(cells: ProductCells): ProductFields {
   const F = cells.priceIndexF ?? cells.priceIndex?.F ?? null;
   const M = cells.priceIndexM ?? cells.priceIndex?.M ?? null;
   const product: ProductFields = {
-    id: idOf(cells),
+    id: getProductId(cells),
     ...insurerOf(cells),
     name: cells.name ?? missing(PRODUCTS, 'name'),
     productCode: cells.productCode ?? null,
