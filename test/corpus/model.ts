@@ -1,9 +1,6 @@
 import { join } from 'node:path';
 import { citesRightPage, readQuestions, withPolicies } from './questions';
 
-/** Every fifth question, which keeps the mix of kinds and policies. */
-const STEP = 5;
-
 const [dataDir] = process.argv.slice(2);
 const { LLM_BASE_URL, LLM_MODEL } = process.env;
 if (!dataDir || !LLM_BASE_URL || !LLM_MODEL) {
@@ -16,7 +13,7 @@ const counts = new Map<string, number>();
 const seconds: number[] = [];
 
 await withPolicies(dataDir, { LLM_BASE_URL, LLM_MODEL }, async (ask) => {
-  for (const question of questions.filter((_, at) => at % STEP === STEP - 2)) {
+  for (const question of questions) {
     const start = performance.now();
     const reply = await ask(question);
     seconds.push((performance.now() - start) / 1000);
@@ -38,5 +35,5 @@ await withPolicies(dataDir, { LLM_BASE_URL, LLM_MODEL }, async (ask) => {
 seconds.sort((a, b) => a - b);
 console.table(Object.fromEntries([...counts].sort()));
 console.log(
-  `median ${seconds[seconds.length >> 1]!.toFixed(1)} s, slowest ${seconds.at(-1)!.toFixed(1)} s`,
+  `median ${seconds[Math.floor(seconds.length / 2)]!.toFixed(1)} s, slowest ${seconds.at(-1)!.toFixed(1)} s`,
 );

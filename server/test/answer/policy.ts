@@ -131,5 +131,5 @@ export const POLICY: PolicyChunk[] = CLAUSES.map(
 );
 
 export function readerOf(chunks = POLICY) {
-  return { readPdf: async () => null, readChunks: async () => chunks };
+  return { readPdfSlice: async () => null, readChunks: async () => chunks };
 }
