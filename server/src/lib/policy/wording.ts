@@ -33,8 +33,9 @@ export function isEnglish(text: string): boolean {
 }
 
 export function isEnglishSentence(text: string): boolean {
+  if (!text.endsWith('.') && !text.endsWith(':')) return false;
   const body = text.replace(/^제 ?\d+ ?조/, '');
-  return isEnglish(body) && /[.:]$/.test(body) && body.split(' ').length >= MIN_SENTENCE_WORDS;
+  return isEnglish(body) && body.split(' ').length >= MIN_SENTENCE_WORDS;
 }
 
 /** Policies address the reader politely (합니다), and statutes do not (한다). */
@@ -51,7 +52,8 @@ export function detectTone(paragraphs: { text: string }[]): Tone | null {
 }
 
 export function hasOpenBracket(text: string): boolean {
-  return text.split(/[([【]/).length > text.split(/[)\]】]/).length;
+  const openCount = text.match(/[([【]/g)?.length ?? 0;
+  return openCount > 0 && openCount > (text.match(/[)\]】]/g)?.length ?? 0);
 }
 
 /** As an entry of the contents does: 제1조(목적) ······ 12. */
@@ -61,6 +63,7 @@ export function endsWithLeader(text: string): boolean {
 
 /** Some writers set every figure apart from its unit: 제 3 조, 180 일, 2 억원. */
 export function closeUpFigures(text: string): string {
+  if (!/\d |제 \d/.test(text)) return text;
   return text
     .replace(/제 ?(\d+) ?([조항호회])/g, '제$1$2')
     .replace(
