@@ -71,15 +71,15 @@ test('a budget names the period that fits, and offers the products it cannot jud
   await openApp(page);
   const query = { ...CANCER, maxPremiumKrw: 20_000 };
   const { count, hidden } = await fetchSearchPage(page, query);
-  const over = (await fetchAllItems(page, query)).find((item) => item.withinBudget)!;
+  const overBudgetItem = (await fetchAllItems(page, query)).find((item) => item.withinBudget)!;
   await getCheckbox(page, '암').click();
   await getButton(page, /조건 더 보기/).click();
   await getTextbox(page, '월 보험료 한도').fill('20000');
   await submitSearch(page);
 
   await expectResultCount(page, count);
-  const { paymentPeriodYears, monthlyPremiumKrw } = over.withinBudget!;
-  expect((await readAllRows(page)).find(({ id }) => id === over.id)!.text).toContain(
+  const { paymentPeriodYears, monthlyPremiumKrw } = overBudgetItem.withinBudget!;
+  expect((await readAllRows(page)).find(({ id }) => id === overBudgetItem.id)!.text).toContain(
     `${paymentPeriodYears}년납이면 월 ${monthlyPremiumKrw.toLocaleString('en')}원`,
   );
   await expect(getResultList(page)).toContainText(`빠진 상품 ${hidden.undisclosed}개`);

@@ -49,12 +49,13 @@ export function quoteEntry({ clause, passage: ranked }: Entry, searchTerms: stri
   const isListInSentence =
     !isListInProviso && (introducesList(sentence) || passage.form === 'item');
   const items = formatItems(passage.items, searchTerms);
-  const lines = [...leads, body].map((line) => shorten(line, searchTerms));
+  const lines = [...leads, body].map((line) => shortenSentence(line, searchTerms));
 
   return {
     statement: joinAsList([...lines, ...(isListInSentence ? items : [])]),
     proviso:
-      proviso && joinAsList([shorten(proviso, searchTerms), ...(isListInProviso ? items : [])]),
+      proviso &&
+      joinAsList([shortenSentence(proviso, searchTerms), ...(isListInProviso ? items : [])]),
     citation: {
       heading: clause.heading,
       part: clause.part.name,
@@ -108,7 +109,7 @@ function formatItems(items: Passage[], searchTerms: string[]): string[] {
 
 /** Marks a proviso or a nested list that is left out. */
 function formatItem({ text, items }: Passage): string {
-  const line = shorten(
+  const line = shortenSentence(
     withoutMarker(text).replace(CLOSING_PROVISO, ` (${UNQUOTED_PROVISO})`),
     [],
     MAX_ITEM,
@@ -127,7 +128,7 @@ function formatRow(row: string, header: Passage | null): string {
 }
 
 /** Drops asides from a long sentence, and at last its middle, but never the verdict at its end. */
-function shorten(sentence: string, searchTerms: string[], limit = MAX_SENTENCE): string {
+function shortenSentence(sentence: string, searchTerms: string[], limit = MAX_SENTENCE): string {
   let text = sentence;
   if (text.length > Math.min(limit, LONG_SENTENCE)) text = text.replace(NAMING_ASIDE, '');
   if (text.length > limit) {

@@ -5,11 +5,11 @@ import { AMOUNT, DEFINITION, EXCLUSION, GRANT, isAboutCover, LIMIT } from '../le
 import { CONTRACT_END } from '../lexicon/topics/keeping';
 import { isAboutContract, type Reading } from '../question/reading';
 import { scoreNoun, scoreSubject, scoreTopic } from './evidence';
-import { scoreHandicaps } from './handicaps';
+import { applyPenalties } from './penalties';
 import { award, noPoints, pointsOf, type Points } from './points';
 import type { Query } from './query';
 import { grants } from './support';
-import { STANDING_HANDICAPS, WEIGHTS } from './weights';
+import { STANDING_PENALTIES, WEIGHTS } from './weights';
 
 export interface Hit {
   entry: Entry;
@@ -28,7 +28,7 @@ export function rankEntries(index: PolicyIndex, query: Query): Hit[] {
   if (!isAboutContract(query)) scoreRestrictions(points, index, query);
   if ([...query.topics, ...query.hints].includes(DEFINITION))
     scoreDefinitions(points, index, query);
-  scoreHandicaps(points, index, query);
+  applyPenalties(points, index, query);
 
   const prefersGrants = asksIfPaid(query);
   const scores = new Float64Array(index.entries.items.length);
@@ -162,7 +162,7 @@ function scoreForm(entry: Entry, reading: Reading, wantsGrant: boolean): number 
   return (
     (wantsGrant && entry.effect === 'grants' ? WEIGHTS.grant : 0) +
     (hasFigure ? WEIGHTS.figure : 0) -
-    (STANDING_HANDICAPS.get(entry.standing) ?? 0)
+    (STANDING_PENALTIES.get(entry.standing) ?? 0)
   );
 }
 

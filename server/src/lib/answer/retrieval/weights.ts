@@ -58,7 +58,7 @@ export const WEIGHTS = {
 };
 
 /** Points taken off a passage. */
-export const STANDING_HANDICAPS = new Map<Entry['standing'], number>([
+export const STANDING_PENALTIES = new Map<Entry['standing'], number>([
   ['later', 0.3],
   ['dependent', 0.6],
   ['note', 0.9],

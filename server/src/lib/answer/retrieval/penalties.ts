@@ -8,7 +8,7 @@ import type { Query } from './query';
 import { WEIGHTS } from './weights';
 
 /** Where several passages say the same, the main contract's own rule is the one to cite. */
-export function scoreHandicaps(points: Points, index: PolicyIndex, query: Query): void {
+export function applyPenalties(points: Points, index: PolicyIndex, query: Query): void {
   const unnamedRiders = new Set<Part>();
   for (const rider of index.parts.items.filter(({ isRider }) => isRider)) {
     award(points.parts, rider, -getRiderPenalty(rider, index, query));
@@ -72,10 +72,10 @@ function isVariantWithoutSubject(
   { subjects }: Reading,
 ): boolean {
   if (!rider.name.includes('제외')) return false;
-  const carvesOut = (term: string): boolean =>
+  const excludesTerm = (term: string): boolean =>
     rider.name.includes(term) && !rider.key.includes(term);
   return (
-    subjects.some(({ terms }) => terms.some(carvesOut)) &&
+    subjects.some(({ terms }) => terms.some(excludesTerm)) &&
     parts.items.some((other) => other !== rider && other.key === rider.key)
   );
 }
