@@ -37,12 +37,7 @@ export interface PriceRequest {
 export const REFERENCE_AGE = 40;
 
 export type Quote = Omit<PremiumRow, 'productId'>;
-
-function lowest<T>(items: readonly T[], rank: (item: T) => number): T | undefined {
-  let found: T | undefined;
-  for (const item of items) if (found === undefined || rank(item) < rank(found)) found = item;
-  return found;
-}
+type Figure = Pick<ReferencePremium, 'gender' | 'age' | 'paymentPeriodYears'>;
 
 /** The lowest rank is shown: the chosen period, else the shortest, else an unstated one. */
 export function periodRank(years: number | null, chosen: number | null | undefined): number {
@@ -51,15 +46,23 @@ export function periodRank(years: number | null, chosen: number | null | undefin
 }
 
 /** Orders figures by the person's own gender, then the nearest age (younger first), then period. */
-function distance(
-  figure: Pick<ReferencePremium, 'gender' | 'age' | 'paymentPeriodYears'>,
-  request: PriceRequest,
-): number {
+function getDistance(figure: Figure, request: PriceRequest): number {
   const age = request.age ?? REFERENCE_AGE;
   const otherGender = figure.gender && request.gender && figure.gender !== request.gender ? 1 : 0;
   const years = figure.age === null ? 999 : Math.abs(figure.age - age) * 2 + +(figure.age > age);
   const period = periodRank(figure.paymentPeriodYears, request.paymentPeriodYears);
   return otherGender * 1e6 + years * 1e3 + period;
+}
+
+function findNearest<T extends Figure>(
+  figures: readonly T[],
+  request: PriceRequest,
+): T | undefined {
+  let nearest: T | undefined;
+  for (const figure of figures) {
+    if (!nearest || getDistance(figure, request) < getDistance(nearest, request)) nearest = figure;
+  }
+  return nearest;
 }
 
 function asReference(quote: Quote): ReferencePremium {
@@ -80,12 +83,14 @@ export function choosePrice(
   quotes: readonly Quote[],
   request: PriceRequest,
 ): Price {
-  const nearness = (figure: Quote | ReferencePremium): number => distance(figure, request);
   const own = quotes.filter(({ age, gender }) => age === request.age && gender === request.gender);
-  const shown = lowest(own, nearness);
+  const shown = findNearest(own, request);
 
   if (!shown) {
-    const reference = lowest([...quotes.map(asReference), ...product.referencePremiums], nearness);
+    const reference = findNearest(
+      [...quotes.map(asReference), ...product.referencePremiums],
+      request,
+    );
     return {
       monthlyPremiumKrw: null,
       paymentPeriodYears: reference?.paymentPeriodYears ?? null,
@@ -96,9 +101,9 @@ export function choosePrice(
   }
 
   const budget = request.maxPremiumKrw ?? Infinity;
-  const fitting = lowest(
+  const fitting = findNearest(
     own.filter((quote) => quote.monthlyPremiumKrw <= budget),
-    nearness,
+    request,
   );
   return {
     monthlyPremiumKrw: shown.monthlyPremiumKrw,

@@ -1,12 +1,36 @@
 /** A set of small whole numbers, 32 to a word. Sets that meet must have the same capacity. */
 export type Bitset = Int32Array;
 
+const POOL_WORD_COUNT = 2 ** 14;
+let pool = new Int32Array(0);
+let poolOffset = 0;
+
+/** A search needs a dozen sets, and a view on a shared buffer costs far less than a new buffer. */
+function allocateWords(wordCount: number): Bitset {
+  if (poolOffset + wordCount > pool.length) {
+    pool = new Int32Array(Math.max(POOL_WORD_COUNT, wordCount));
+    poolOffset = 0;
+  }
+  poolOffset += wordCount;
+  return pool.subarray(poolOffset - wordCount, poolOffset);
+}
+
 export function emptySet(capacity: number): Bitset {
-  return new Int32Array(Math.ceil(capacity / 32));
+  return allocateWords(Math.ceil(capacity / 32));
+}
+
+export function copySet(set: Bitset): Bitset {
+  const copy = allocateWords(set.length);
+  copy.set(set);
+  return copy;
 }
 
 export function add(set: Bitset, member: number): void {
   set[member >>> 5]! |= 1 << member;
+}
+
+export function removeMember(set: Bitset, member: number): void {
+  set[member >>> 5]! &= ~(1 << member);
 }
 
 export function has(set: Bitset, member: number): boolean {

@@ -16,6 +16,7 @@ interface HttpAppOptions {
 /** The middleware that stands around every route. */
 export function createHttpApp(routers: Router[], options: HttpAppOptions): Express {
   const app = express();
+  app.disable('x-powered-by');
   app.set('trust proxy', options.trustedProxies);
   // Nothing may be cached, so hashing each reply for an ETag would be wasted.
   app.set('etag', false);

@@ -1,4 +1,9 @@
-import type { PremiumRow, ProductDetail, ProductSummary } from '@naranhi/core/lib/catalog';
+import type {
+  PremiumBasis,
+  PremiumRow,
+  ProductDetail,
+  ProductSummary,
+} from '@naranhi/core/lib/catalog';
 import type { SearchPage } from '@naranhi/core/lib/contract/products';
 import type { Price } from '@naranhi/core/lib/price';
 
@@ -16,8 +21,10 @@ export interface ProductJson {
 }
 
 const SUMMARY_START = '{"product":'.length;
-const COMMA = Buffer.from(',');
-const PAGE_START = Buffer.from('{"items":[');
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/** Products share their basis objects, so a catalog has few. */
+const basisJsonCache = new WeakMap<PremiumBasis, string>();
 
 export function serializeProduct(detail: ProductDetail, summary: ProductSummary): ProductJson {
   // Spreading `summary` first fixes the order of the keys.
@@ -38,17 +45,46 @@ export function serializeDetail({ bytes }: ProductJson, premiums: PremiumRow[]):
   return Buffer.concat([bytes.subarray(0, -1), Buffer.from(serializeLastFields({ premiums }))]);
 }
 
+function serializeBasis(basis: PremiumBasis): string {
+  let json = basisJsonCache.get(basis);
+  if (json === undefined) {
+    json = JSON.stringify(basis);
+    basisJsonCache.set(basis, json);
+  }
+  return json;
+}
+
+/** Equivalent to `serializeLastFields(price)`, but reuses the JSON of `price.basis`. */
+function serializePrice(price: Price): string {
+  return (
+    `,"monthlyPremiumKrw":${price.monthlyPremiumKrw}` +
+    `,"paymentPeriodYears":${price.paymentPeriodYears}` +
+    `,"basis":${serializeBasis(price.basis)}` +
+    `,"withinBudget":${price.withinBudget && JSON.stringify(price.withinBudget)}` +
+    `,"reference":${price.reference && JSON.stringify(price.reference)}}`
+  );
+}
+
 /** Returns a `SearchPage` as JSON. */
 export function serializePage(
   items: { json: ProductJson; price: Price }[],
   otherFields: Omit<SearchPage, 'items'>,
 ): Buffer {
-  const fragments: Buffer[] = [PAGE_START];
-  items.forEach(({ json, price }, index) => {
-    if (index > 0) fragments.push(COMMA);
-    fragments.push(json.bytes.subarray(SUMMARY_START, json.summaryEnd));
-    fragments.push(Buffer.from(serializeLastFields(price)));
+  const head = '{"items":[';
+  const tail = `]${serializeLastFields(otherFields)}`;
+  let capacity = (head.length + tail.length) * MAX_UTF8_BYTES_PER_CODE_UNIT;
+  const rows = items.map(({ json, price }, index) => {
+    const suffix = serializePrice(price) + (index < items.length - 1 ? ',' : '');
+    capacity += json.summaryEnd + suffix.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    return { json, suffix };
   });
-  fragments.push(Buffer.from(`]${serializeLastFields(otherFields)}`));
-  return Buffer.concat(fragments);
+
+  const body = Buffer.allocUnsafe(capacity);
+  let offset = body.write(head);
+  for (const { json, suffix } of rows) {
+    offset += json.bytes.copy(body, offset, SUMMARY_START, json.summaryEnd);
+    offset += body.write(suffix, offset);
+  }
+  offset += body.write(tail, offset);
+  return body.subarray(0, offset);
 }

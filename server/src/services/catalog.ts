@@ -6,6 +6,7 @@ import { ApiError } from '../lib/apiError';
 import { createCachedProduct, type CachedProduct } from '../lib/cachedProduct';
 import { describeCatalog } from '../lib/catalogMeta';
 import type { CatalogReader, CatalogSnapshot } from '../lib/ports/catalogReader';
+import type { ProductJson } from '../lib/productJson';
 import { batches } from '../utils/batches';
 
 /** Small enough that requests are served between batches. */
@@ -16,6 +17,8 @@ interface CatalogView {
   version: string;
   products: ReadonlyMap<string, CachedProduct>;
   index: SearchIndex;
+  /** In the order of `index.entries`. */
+  jsonByPosition: readonly ProductJson[];
   meta: Meta;
 }
 
@@ -49,6 +52,7 @@ async function readView(snapshot: CatalogSnapshot, previous?: CatalogView): Prom
     version: snapshot.version,
     products,
     index,
+    jsonByPosition: summaries.map(({ id }) => products.get(id)!.json),
     meta: describeCatalog(summaries, snapshot.updatedAt),
   };
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerOptions } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 
 const DRAIN_LIMIT_MS = 20_000;
@@ -13,9 +13,13 @@ export interface Listening {
 export async function listen(
   handler: RequestListener,
   { host, port }: { host: string; port: number },
+  serverOptions: ServerOptions = {},
 ): Promise<Listening> {
   // The keep-alive outlasts a load balancer's usual 60 s, so that the balancer hangs up first.
-  const server = createServer({ keepAliveTimeout: 65_000, requestTimeout: 30_000 }, handler);
+  const server = createServer(
+    { keepAliveTimeout: 65_000, requestTimeout: 30_000, ...serverOptions },
+    handler,
+  );
   const sockets = new Set<Socket>();
   server.on('connection', (socket) => {
     sockets.add(socket.on('close', () => sockets.delete(socket)));

@@ -6,12 +6,27 @@ import { aProduct, quote } from '../../../test/support/products';
 import { serializeDetail, serializePage, serializeProduct } from '../../src/lib/productJson';
 
 const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^["\\{}[\],:암]*$/));
+// These yield a premium, a reference figure and a period within the budget.
+const anyPriceRequest = fc.constantFrom(
+  { age: 35, gender: 'F' },
+  { age: 60, gender: 'M' },
+  { age: 35, gender: 'F', maxPremiumKrw: 10_000 },
+);
 const anyProduct = fc
-  .record({ id: fc.uuid(), name: anyText, sourceNote: anyText, benefits: fc.array(anyText) })
-  .map((fields) => {
-    const detail = aProduct({ ...fields, quotes: [quote('F', 35, 20, 12_300)] });
+  .record({
+    id: fc.uuid(),
+    name: anyText,
+    sourceNote: anyText,
+    benefits: fc.array(anyText),
+    request: anyPriceRequest,
+  })
+  .map(({ request, ...fields }) => {
+    const detail = aProduct({
+      ...fields,
+      quotes: [quote('F', 35, 20, 12_300), quote('F', 35, 30, 9_800)],
+    });
     const summary = productSummarySchema.parse(detail.product);
-    const price = choosePrice(detail.product, detail.premiums, { age: 35, gender: 'F' });
+    const price = choosePrice(detail.product, detail.premiums, request);
     return { detail, summary, price, json: serializeProduct(detail, summary) };
   });
 

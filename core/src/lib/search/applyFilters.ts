@@ -1,4 +1,4 @@
-import { countBits, type Bitset } from '../../utils/bitset';
+import { copySet, countBits, emptySet, type Bitset } from '../../utils/bitset';
 import type { FilterName, HiddenCounts } from '../contract/products';
 import type { Filter } from './filters';
 
@@ -13,12 +13,14 @@ const ELIGIBILITY: readonly FilterName[] = ['age', 'gender', 'saleStatus'];
 
 /** Finds the matches and counts what each filter hides, in one pass of 32 products a step. */
 export function applyFilters(all: Bitset, filters: Filter[], includeUndisclosed: boolean): Matches {
-  const products = all.slice();
+  const products = copySet(all);
+  const noProducts = emptySet(all.length * 32);
   const tallies = filters.map(({ name, passing, undisclosed }) => ({
     name,
     passing,
-    undisclosed,
+    undisclosed: undisclosed ?? noProducts,
     isEligibility: ELIGIBILITY.includes(name),
+    isQuery: name === 'query',
     failing: 0,
     hides: 0,
   }));
@@ -33,13 +35,13 @@ export function applyFilters(all: Bitset, filters: Filter[], includeUndisclosed:
     let named = 0;
     for (const tally of tallies) {
       const notPassing = all[word]! & ~tally.passing[word]!;
-      const knownToFail = notPassing & ~(tally.undisclosed?.[word] ?? 0);
+      const knownToFail = notPassing & ~tally.undisclosed[word]!;
       tally.failing = includeUndisclosed ? knownToFail : notPassing;
       failTwice |= failOnce & tally.failing;
       failOnce |= tally.failing;
       failOnKnown |= knownToFail;
       if (tally.isEligibility) ineligible |= tally.failing;
-      if (tally.name === 'query') named = tally.passing[word]!;
+      if (tally.isQuery) named = tally.passing[word]!;
     }
     products[word]! &= ~failOnce;
     count += countBits(products[word]!);

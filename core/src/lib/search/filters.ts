@@ -1,4 +1,4 @@
-import { add, addAll, emptySet, type Bitset } from '../../utils/bitset';
+import { add, addAll, copySet, emptySet, type Bitset } from '../../utils/bitset';
 import type { FilterName, SearchQuery } from '../contract/products';
 import { categoryOf, typesSatisfying } from '../taxonomy';
 import type { PremiumColumn } from './premiumColumn';
@@ -34,7 +34,7 @@ export function activeFilters(index: SearchIndex, query: SearchQuery): Filter[] 
 
   // A quote for this very person outweighs the stated entry ages.
   if (age !== undefined)
-    filterBy('age', addAll(premiums.disclosed.slice(), index.byEntryAge.get(age)));
+    filterBy('age', addAll(copySet(premiums.disclosed), index.byEntryAge.get(age)));
   if (gender) filterByFacet('gender', index.byGender, [gender]);
   if (!query.includeDiscontinued) filterByFacet('saleStatus', index.bySaleStatus, ['onSale']);
   if (coverageTypes?.length) {

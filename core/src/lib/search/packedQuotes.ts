@@ -13,6 +13,7 @@ export interface PackedQuotes {
 }
 
 const AGES = MAX_AGE + 1;
+export const PERSON_KEY_COUNT = GENDERS.length * AGES;
 const PERIOD_UNIT = 2 ** 32;
 const PERIODS = 128;
 const PERSON_UNIT = PERIOD_UNIT * PERIODS;
@@ -21,7 +22,7 @@ export function personKey(gender: Gender, age: number): number {
   return GENDERS.indexOf(gender) * AGES + age;
 }
 
-const personOf = (row: number): number => Math.floor(row / PERSON_UNIT);
+export const getPersonKey = (row: number): number => Math.floor(row / PERSON_UNIT);
 /** Zero stands for an unstated period. */
 export const periodOf = (row: number): number => Math.floor(row / PERIOD_UNIT) % PERIODS;
 export const amountOf = (row: number): number => row >>> 0;
@@ -41,7 +42,7 @@ export function packQuotes(quotes: readonly Quote[]): PackedQuotes {
 }
 
 export function unpackQuote({ bases }: PackedQuotes, row: number): Quote {
-  const person = personOf(row);
+  const person = getPersonKey(row);
   return {
     gender: GENDERS[Math.floor(person / AGES)]!,
     age: person % AGES,
@@ -58,7 +59,11 @@ function startOf({ rows }: PackedQuotes, person: number): number {
 export function rowsFor(packed: PackedQuotes, person: number): number[] {
   const { rows } = packed;
   const found: number[] = [];
-  for (let at = startOf(packed, person); at < rows.length && personOf(rows[at]!) === person; at++) {
+  for (
+    let at = startOf(packed, person);
+    at < rows.length && getPersonKey(rows[at]!) === person;
+    at++
+  ) {
     found.push(rows[at]!);
   }
   return found;
@@ -71,7 +76,7 @@ export function quotesNear(packed: PackedQuotes, { age, gender }: PriceRequest):
     for (const either of GENDERS) {
       const at = startOf(packed, personKey(either, age ?? REFERENCE_AGE));
       for (const neighbour of [packed.rows[at - 1], packed.rows[at]]) {
-        if (neighbour !== undefined) rows = rows.concat(rowsFor(packed, personOf(neighbour)));
+        if (neighbour !== undefined) rows = rows.concat(rowsFor(packed, getPersonKey(neighbour)));
       }
     }
   }

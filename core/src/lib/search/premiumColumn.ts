@@ -1,6 +1,6 @@
-import { add, emptySet, type Bitset } from '../../utils/bitset';
+import { add, removeMember, type Bitset } from '../../utils/bitset';
 import type { SearchEntry } from './entry';
-import { amountOf, periodOf, rowsFor } from './packedQuotes';
+import { amountOf, getPersonKey, periodOf, PERSON_KEY_COUNT } from './packedQuotes';
 
 /** Every product's premiums for one age and gender, in product order, laid out for scanning. */
 export interface PremiumColumn {
@@ -12,28 +12,40 @@ export interface PremiumColumn {
   undisclosed: Bitset;
 }
 
-/** With no person, every premium is undisclosed. */
-export function buildPremiumColumn(
+/** Allocates a column of `rowCount` rows, with every product marked undisclosed. */
+export function allocatePremiumColumn(allProducts: Bitset, rowCount: number): PremiumColumn {
+  return {
+    products: new Uint32Array(rowCount),
+    periods: new Uint8Array(rowCount),
+    amounts: new Uint32Array(rowCount),
+    disclosed: new Int32Array(allProducts.length),
+    undisclosed: allProducts.slice(),
+  };
+}
+
+/** Returns one column per person key. */
+export function buildPremiumColumns(
   entries: readonly SearchEntry[],
-  person: number | null,
-): PremiumColumn {
-  const products: number[] = [];
-  const rows: number[] = [];
-  const disclosed = emptySet(entries.length);
-  const undisclosed = emptySet(entries.length);
-  entries.forEach((entry, product) => {
-    const own = person === null ? [] : rowsFor(entry.quotes, person);
-    add(own.length > 0 ? disclosed : undisclosed, product);
-    for (const row of own) {
-      products.push(product);
-      rows.push(row);
+  allProducts: Bitset,
+): PremiumColumn[] {
+  const rowCounts = new Uint32Array(PERSON_KEY_COUNT);
+  for (const { quotes } of entries) {
+    for (const row of quotes.rows) rowCounts[getPersonKey(row)]!++;
+  }
+
+  const columns = Array.from(rowCounts, (rowCount) => allocatePremiumColumn(allProducts, rowCount));
+  const nextRowIndexes = new Uint32Array(PERSON_KEY_COUNT);
+  entries.forEach(({ quotes }, productIndex) => {
+    for (const row of quotes.rows) {
+      const key = getPersonKey(row);
+      const column = columns[key]!;
+      const rowIndex = nextRowIndexes[key]!++;
+      column.products[rowIndex] = productIndex;
+      column.periods[rowIndex] = periodOf(row);
+      column.amounts[rowIndex] = amountOf(row);
+      add(column.disclosed, productIndex);
+      removeMember(column.undisclosed, productIndex);
     }
   });
-  return {
-    products: new Uint32Array(products),
-    periods: new Uint8Array(rows.map(periodOf)),
-    amounts: new Uint32Array(rows.map(amountOf)),
-    disclosed,
-    undisclosed,
-  };
+  return columns;
 }

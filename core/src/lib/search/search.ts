@@ -26,8 +26,10 @@ export const cursorSchema = z.union([
 ]);
 export type Cursor = z.infer<typeof cursorSchema>;
 
-/** The two parts of a `SearchItem`. Only `price` depends on the query. */
+/** `summary` and `price` together make a `SearchItem`. */
 export interface SearchHit {
+  /** The product's index in `SearchIndex.entries`. */
+  position: number;
   summary: ProductSummary;
   price: Price;
 }
@@ -44,8 +46,10 @@ export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor):
   const { sort = DEFAULT_SORT, limit = PAGE_SIZE, includeUndisclosed = false } = query;
   const filters = activeFilters(index, query);
   const { products, count, hidden } = applyFilters(index.all, filters, includeUndisclosed);
+  if (count === 0) return { count, hits: [], next: null, hidden };
 
-  // One more than a page tells whether another follows.
+  // One extra hit shows whether another page follows. The scan also stops at the last match.
+  const scanLimit = Math.min(limit + 1, count);
   const byPremium = sort === 'premiumAsc' || sort === 'premiumDesc';
   const positions = byPremium
     ? pageByPremium(index, products, {
@@ -53,18 +57,18 @@ export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor):
         paymentPeriodYears: query.paymentPeriodYears,
         direction: sort === 'premiumAsc' ? 1 : -1,
         after: cursor?.sort === sort ? cursor : undefined,
-        limit: limit + 1,
+        limit: scanLimit,
       })
     : pageByField(index, products, {
         sort,
         after: cursor?.sort === sort ? cursor : undefined,
-        limit: limit + 1,
+        limit: scanLimit,
       });
 
   const hits = positions.slice(0, limit).map((position): SearchHit => {
     const entry = index.entries[position]!;
     const price = choosePrice(entry, quotesNear(entry.quotes, query), query);
-    return { summary: entry.summary, price };
+    return { position, summary: entry.summary, price };
   });
 
   const last = positions.length > limit ? hits[limit - 1] : undefined;

@@ -5,7 +5,7 @@ import { categoryOf, isCategory, type CoverageType } from '../taxonomy';
 import type { SearchEntry } from './entry';
 import { sortedPositions, type FieldSort } from './order';
 import { personKey } from './packedQuotes';
-import { buildPremiumColumn, type PremiumColumn } from './premiumColumn';
+import { allocatePremiumColumn, buildPremiumColumns, type PremiumColumn } from './premiumColumn';
 import { buildTextIndex, type TextIndex } from './textIndex';
 
 /** For each value of a field, the products that have it. Null gathers the undisclosed. */
@@ -59,8 +59,8 @@ export function buildSearchIndex(unsorted: Iterable<SearchEntry>): SearchIndex {
   const products = entries.map((entry) => entry.summary);
   const all = emptySet(entries.length);
   entries.forEach((_, position) => add(all, position));
-  // Laid out on first use, so that a new catalog is ready sooner and is smaller beside the old one.
-  const columns = new Map<number | null, PremiumColumn>();
+  const columns = buildPremiumColumns(entries, all);
+  const emptyColumn = allocatePremiumColumn(all, 0);
 
   return {
     entries,
@@ -84,10 +84,7 @@ export function buildSearchIndex(unsorted: Iterable<SearchEntry>): SearchIndex {
       disclosedDesc: sortedPositions('disclosedDesc', products),
     },
     premiumsFor({ age, gender }) {
-      const person = gender && age !== undefined ? personKey(gender, age) : null;
-      let column = columns.get(person);
-      if (!column) columns.set(person, (column = buildPremiumColumn(entries, person)));
-      return column;
+      return gender && age !== undefined ? columns[personKey(gender, age)]! : emptyColumn;
     },
   };
 }

@@ -15,6 +15,8 @@ export interface TextIndex {
   /** The products whose text holds a character. A syllable also counts as its first consonant. */
   byCharacter: ReadonlyMap<string, Bitset>;
   insurers: IndexedInsurer[];
+  /** Each entry's `text`, by position, so that a scan does not load the entries. */
+  texts: string[];
 }
 
 export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
@@ -30,5 +32,5 @@ export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
     const displayNames = `${name}\n${findKnownInsurer(name)?.nameEn ?? ''}`.toLowerCase();
     return { names: typedNames(name), displayNames, products };
   });
-  return { byCharacter, insurers };
+  return { byCharacter, insurers, texts: entries.map((entry) => entry.text) };
 }

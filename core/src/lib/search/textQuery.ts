@@ -1,5 +1,6 @@
 import {
   addAll,
+  copySet,
   emptySet,
   has,
   isEmpty,
@@ -46,10 +47,10 @@ function matchProducts(index: SearchIndex, word: string, among: Bitset): Bitset 
       for (const type of types) addAll(found, index.byCoverage.get(type));
     }
 
-    const candidates = among.slice();
+    const candidates = copySet(among);
     for (const character of spelling) keepOnly(candidates, index.text.byCharacter.get(character));
     if (spelling.length > 1) {
-      keepWhere(candidates, (at) => !has(found, at) && pattern.test(index.entries[at]!.text));
+      keepWhere(candidates, (at) => !has(found, at) && pattern.test(index.text.texts[at]!));
     }
     addAll(found, candidates);
   }

@@ -14,13 +14,10 @@ export function createProductRoutes(catalog: Catalog): Router {
       const cursor = query.cursor
         ? decodeCursor(query.cursor, query.sort ?? DEFAULT_SORT)
         : undefined;
-      const { index, products } = catalog.current();
+      const { index, jsonByPosition } = catalog.current();
       const { count, hits, next, hidden } = search(index, query, cursor);
 
-      const items = hits.map(({ summary, price }) => ({
-        json: products.get(summary.id)!.json,
-        price,
-      }));
+      const items = hits.map(({ position, price }) => ({ json: jsonByPosition[position]!, price }));
       const page = serializePage(items, {
         count,
         nextCursor: next && encodeCursor(next),
