@@ -37,29 +37,55 @@ export function has(set: Bitset, member: number): boolean {
   return (set[member >>> 5]! & (1 << member)) !== 0;
 }
 
+/** Returns the smallest member that is at least `start`, or -1 if there is none. */
+export function findNextMember(set: Bitset, start: number): number {
+  let mask = -1 << start;
+  for (let word = start >>> 5; word < set.length; word++) {
+    const bits = set[word]! & mask;
+    if (bits !== 0) return word * 32 + getLowestBitIndex(bits);
+    mask = -1;
+  }
+  return -1;
+}
+
+function getLowestBitIndex(bits: number): number {
+  return 31 - Math.clz32(bits & -bits);
+}
+
 export function isEmpty(set: Bitset): boolean {
   return set.every((word) => word === 0);
 }
 
 /** Adds the members of `other` to `target`, and returns it. */
 export function addAll(target: Bitset, other: Bitset | undefined): Bitset {
-  if (other) for (let word = 0; word < target.length; word++) target[word]! |= other[word]!;
+  if (!other) return target;
+  const wordCount = target.length;
+  for (let word = 0; word < wordCount; word++) target[word]! |= other[word]!;
+  return target;
+}
+
+/** Removes the members of `other` from `target`, and returns it. */
+export function removeAll(target: Bitset, other: Bitset): Bitset {
+  const wordCount = target.length;
+  for (let word = 0; word < wordCount; word++) target[word]! &= ~other[word]!;
   return target;
 }
 
 /** Removes from `target` what `other` lacks, and returns it. */
 export function keepOnly(target: Bitset, other: Bitset | undefined): Bitset {
   if (!other) return target.fill(0);
-  for (let word = 0; word < target.length; word++) target[word]! &= other[word]!;
+  const wordCount = target.length;
+  for (let word = 0; word < wordCount; word++) target[word]! &= other[word]!;
   return target;
 }
 
 /** Removes from `target` the members that fail `test`, and returns it. */
 export function keepWhere(target: Bitset, test: (member: number) => boolean): Bitset {
-  for (let word = 0; word < target.length; word++) {
+  const wordCount = target.length;
+  for (let word = 0; word < wordCount; word++) {
     for (let rest = target[word]!; rest !== 0; rest &= rest - 1) {
       const bit = rest & -rest;
-      if (!test(word * 32 + 31 - Math.clz32(bit))) target[word]! ^= bit;
+      if (!test(word * 32 + getLowestBitIndex(bit))) target[word]! ^= bit;
     }
   }
   return target;

@@ -16,8 +16,8 @@ import type { Price } from '@naranhi/core/lib/price';
  */
 export interface ProductJson {
   bytes: Buffer;
-  /** The byte offset at which the summary fields end. */
-  summaryEnd: number;
+  /** A view on `bytes`: `{<summary fields>`, with no closing brace. */
+  summaryBytes: Buffer;
 }
 
 const SUMMARY_START = '{"product":'.length;
@@ -29,10 +29,9 @@ const basisJsonCache = new WeakMap<PremiumBasis, string>();
 export function serializeProduct(detail: ProductDetail, summary: ProductSummary): ProductJson {
   // Spreading `summary` first fixes the order of the keys.
   const product = { ...summary, ...detail.product };
-  return {
-    bytes: Buffer.from(JSON.stringify({ product, coverages: detail.coverages })),
-    summaryEnd: SUMMARY_START + Buffer.byteLength(JSON.stringify(summary)) - '}'.length,
-  };
+  const bytes = Buffer.from(JSON.stringify({ product, coverages: detail.coverages }));
+  const summaryEnd = SUMMARY_START + Buffer.byteLength(JSON.stringify(summary)) - '}'.length;
+  return { bytes, summaryBytes: bytes.subarray(SUMMARY_START, summaryEnd) };
 }
 
 /** Returns `,"key":value,…}`, which completes an unclosed JSON object. `fields` must not be empty. */
@@ -67,22 +66,23 @@ function serializePrice(price: Price): string {
 
 /** Returns a `SearchPage` as JSON. */
 export function serializePage(
-  items: { json: ProductJson; price: Price }[],
+  items: { summaryBytes: Buffer; price: Price }[],
   otherFields: Omit<SearchPage, 'items'>,
 ): Buffer {
   const head = '{"items":[';
   const tail = `]${serializeLastFields(otherFields)}`;
   let capacity = (head.length + tail.length) * MAX_UTF8_BYTES_PER_CODE_UNIT;
-  const rows = items.map(({ json, price }, index) => {
+  const rows = items.map(({ summaryBytes, price }, index) => {
     const suffix = serializePrice(price) + (index < items.length - 1 ? ',' : '');
-    capacity += json.summaryEnd + suffix.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
-    return { json, suffix };
+    capacity += summaryBytes.length + suffix.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    return { summaryBytes, suffix };
   });
 
   const body = Buffer.allocUnsafe(capacity);
   let offset = body.write(head);
-  for (const { json, suffix } of rows) {
-    offset += json.bytes.copy(body, offset, SUMMARY_START, json.summaryEnd);
+  for (const { summaryBytes, suffix } of rows) {
+    body.set(summaryBytes, offset);
+    offset += summaryBytes.length;
     offset += body.write(suffix, offset);
   }
   offset += body.write(tail, offset);

@@ -6,7 +6,6 @@ import { ApiError } from '../lib/apiError';
 import { createCachedProduct, type CachedProduct } from '../lib/cachedProduct';
 import { describeCatalog } from '../lib/catalogMeta';
 import type { CatalogReader, CatalogSnapshot } from '../lib/ports/catalogReader';
-import type { ProductJson } from '../lib/productJson';
 import { batches } from '../utils/batches';
 
 /** Small enough that requests are served between batches. */
@@ -18,7 +17,7 @@ interface CatalogView {
   products: ReadonlyMap<string, CachedProduct>;
   index: SearchIndex;
   /** In the order of `index.entries`. */
-  jsonByPosition: readonly ProductJson[];
+  summaryBytesByPosition: readonly Buffer[];
   meta: Meta;
 }
 
@@ -52,7 +51,7 @@ async function readView(snapshot: CatalogSnapshot, previous?: CatalogView): Prom
     version: snapshot.version,
     products,
     index,
-    jsonByPosition: summaries.map(({ id }) => products.get(id)!.json),
+    summaryBytesByPosition: summaries.map(({ id }) => products.get(id)!.json.summaryBytes),
     meta: describeCatalog(summaries, snapshot.updatedAt),
   };
 }

@@ -27,7 +27,8 @@ const anyProduct = fc
     });
     const summary = productSummarySchema.parse(detail.product);
     const price = choosePrice(detail.product, detail.premiums, request);
-    return { detail, summary, price, json: serializeProduct(detail, summary) };
+    const json = serializeProduct(detail, summary);
+    return { detail, summary, price, json, summaryBytes: json.summaryBytes };
   });
 
 test('serializeDetail round-trips a product with any text', () => {

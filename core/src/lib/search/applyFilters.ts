@@ -27,14 +27,16 @@ export function applyFilters(all: Bitset, filters: Filter[], includeUndisclosed:
   let count = 0;
   const hidden: HiddenCounts = { byFilter: {}, undisclosed: 0, ownedLookup: 0 };
 
-  for (let word = 0; word < all.length; word++) {
+  const wordCount = all.length;
+  for (let word = 0; word < wordCount; word++) {
+    const members = all[word]!;
     let failOnce = 0;
     let failTwice = 0;
     let failOnKnown = 0;
     let ineligible = 0;
     let named = 0;
     for (const tally of tallies) {
-      const notPassing = all[word]! & ~tally.passing[word]!;
+      const notPassing = members & ~tally.passing[word]!;
       const knownToFail = notPassing & ~tally.undisclosed[word]!;
       tally.failing = includeUndisclosed ? knownToFail : notPassing;
       failTwice |= failOnce & tally.failing;

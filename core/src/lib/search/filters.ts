@@ -9,50 +9,54 @@ export interface Filter {
   name: FilterName;
   passing: Bitset;
   /** The products that do not disclose the field. */
-  undisclosed: Bitset | undefined;
+  undisclosed?: Bitset;
 }
 
-function withinBudget(index: SearchIndex, premiums: PremiumColumn, budget: number): Bitset {
+function findWithinBudget(index: SearchIndex, premiums: PremiumColumn, budget: number): Bitset {
   const { products, amounts } = premiums;
-  const found = emptySet(index.entries.length);
-  for (let row = 0; row < amounts.length; row++) {
-    if (amounts[row]! <= budget) add(found, products[row]!);
+  const rowCount = amounts.length;
+  const matches = emptySet(index.entries.length);
+  for (let row = 0; row < rowCount; row++) {
+    if (amounts[row]! <= budget) add(matches, products[row]!);
   }
-  return found;
+  return matches;
 }
 
-export function activeFilters(index: SearchIndex, query: SearchQuery): Filter[] {
+export function buildFilters(index: SearchIndex, query: SearchQuery): Filter[] {
   const { age, gender, coverageTypes, renewalType, maxPremiumKrw } = query;
   const premiums = index.premiumsFor(query);
   const filters: Filter[] = [];
-  const filterBy = (name: FilterName, passing: Bitset, undisclosed?: Bitset): void => {
-    filters.push({ name, passing, undisclosed });
-  };
-  const filterByFacet = (name: FilterName, facet: Facet, values: string[] = []): void => {
-    if (values.length > 0) filterBy(name, withAnyOf(index, facet, values), facet.get(null));
-  };
 
-  // A quote for this very person outweighs the stated entry ages.
-  if (age !== undefined)
-    filterBy('age', addAll(copySet(premiums.disclosed), index.byEntryAge.get(age)));
-  if (gender) filterByFacet('gender', index.byGender, [gender]);
-  if (!query.includeDiscontinued) filterByFacet('saleStatus', index.bySaleStatus, ['onSale']);
+  const facetSelections: [name: FilterName, facet: Facet, values: string[] | undefined][] = [
+    ['gender', index.byGender, gender ? [gender] : []],
+    ['saleStatus', index.bySaleStatus, query.includeDiscontinued ? [] : ['onSale']],
+    ['renewalType', index.byRenewal, renewalType && renewalType !== 'any' ? [renewalType] : []],
+    ['insurerIds', index.byInsurer, query.insurerIds],
+    ['refundTypes', index.byRefund, query.refundTypes],
+    ['underwritingTypes', index.byUnderwriting, query.underwritingTypes],
+    ['salesChannels', index.byChannel, query.salesChannels],
+  ];
+  for (const [name, facet, values] of facetSelections) {
+    if (!values?.length) continue;
+    filters.push({ name, passing: withAnyOf(index, facet, values), undisclosed: facet.get(null) });
+  }
+
+  if (age !== undefined) {
+    // A quote for this age and gender overrides the stated entry ages.
+    const passing = addAll(copySet(premiums.disclosed), index.byEntryAge.get(age));
+    filters.push({ name: 'age', passing });
+  }
   if (coverageTypes?.length) {
-    filterBy(
-      'coverageTypes',
-      withAnyOf(index, index.byCoverage, coverageTypes.flatMap(typesSatisfying)),
-      withAnyOf(index, index.byBareCategory, coverageTypes.map(categoryOf)),
-    );
+    filters.push({
+      name: 'coverageTypes',
+      passing: withAnyOf(index, index.byCoverage, coverageTypes.flatMap(typesSatisfying)),
+      undisclosed: withAnyOf(index, index.byBareCategory, coverageTypes.map(categoryOf)),
+    });
   }
-  if (renewalType && renewalType !== 'any')
-    filterByFacet('renewalType', index.byRenewal, [renewalType]);
   if (maxPremiumKrw !== undefined) {
-    filterBy('maxPremiumKrw', withinBudget(index, premiums, maxPremiumKrw), premiums.undisclosed);
+    const passing = findWithinBudget(index, premiums, maxPremiumKrw);
+    filters.push({ name: 'maxPremiumKrw', passing, undisclosed: premiums.undisclosed });
   }
-  filterByFacet('insurerIds', index.byInsurer, query.insurerIds);
-  filterByFacet('refundTypes', index.byRefund, query.refundTypes);
-  filterByFacet('underwritingTypes', index.byUnderwriting, query.underwritingTypes);
-  filterByFacet('salesChannels', index.byChannel, query.salesChannels);
-  if (query.query) filterBy('query', matchQuery(index, query.query));
+  if (query.query) filters.push({ name: 'query', passing: matchQuery(index, query.query) });
   return filters;
 }

@@ -3,8 +3,8 @@ import type { ProductSummary } from '../catalog';
 
 export const compareKorean = new Intl.Collator('ko').compare;
 
-/** A place in a sorted list, which stays meaningful when the catalog changes. */
-export interface Place<Key> {
+/** A sort value and its tie-breaker, which stay valid when the catalog changes. */
+export interface SortKey<Key> {
   key: Key;
   id: string;
 }
@@ -26,19 +26,19 @@ export const FIELD_ORDERS = {
 } satisfies Record<string, FieldOrder>;
 export type FieldSort = keyof typeof FIELD_ORDERS;
 
-export function placeOf(sort: FieldSort, product: ProductSummary): Place<string> {
+export function getSortKey(sort: FieldSort, product: ProductSummary): SortKey<string> {
   return { key: FIELD_ORDERS[sort].keyOf(product), id: product.id };
 }
 
-export function comparePlaces(sort: FieldSort, a: Place<string>, b: Place<string>): number {
+export function compareSortKeys(sort: FieldSort, a: SortKey<string>, b: SortKey<string>): number {
   const byKey = a.key === b.key ? 0 : FIELD_ORDERS[sort].compare(a.key, b.key);
   return byKey || compareCodeUnits(a.id, b.id);
 }
 
 /** The products' positions, in the order of `sort`. */
 export function sortedPositions(sort: FieldSort, products: readonly ProductSummary[]): Uint32Array {
-  const places = products.map((product) => placeOf(sort, product));
+  const sortKeys = products.map((product) => getSortKey(sort, product));
   return new Uint32Array(
-    [...places.keys()].sort((a, b) => comparePlaces(sort, places[a]!, places[b]!)),
+    [...sortKeys.keys()].sort((a, b) => compareSortKeys(sort, sortKeys[a]!, sortKeys[b]!)),
   );
 }

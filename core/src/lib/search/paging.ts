@@ -1,22 +1,30 @@
 import { firstPosition } from '../../utils/binarySearch';
-import { has, type Bitset } from '../../utils/bitset';
+import { copySet, findNextMember, has, keepOnly, type Bitset } from '../../utils/bitset';
 import { periodRank } from '../price';
-import { comparePlaces, placeOf, type FieldSort, type Place } from './order';
+import { compareSortKeys, getSortKey, type FieldSort, type SortKey } from './order';
 import type { PremiumColumn } from './premiumColumn';
 import type { SearchIndex } from './searchIndex';
 
-/** The positions of the first `limit` matches after a place, in a field's order. */
+/** The positions of the first `limit` matches that follow `after`, in a field's order. */
 export function pageByField(
   { entries, orders }: SearchIndex,
   matches: Bitset,
-  { sort, after, limit }: { sort: FieldSort; after?: Place<string>; limit: number },
+  { sort, after, limit }: { sort: FieldSort; after?: SortKey<string>; limit: number },
 ): number[] {
   const order = orders[sort];
-  const isAfter = (at: number): boolean =>
-    !after || comparePlaces(sort, placeOf(sort, entries[order[at]!]!.summary), after) > 0;
+  const productCount = order.length;
+  const startIndex = after
+    ? firstPosition(productCount, (index) => {
+        const { summary } = entries[order[index]!]!;
+        return compareSortKeys(sort, getSortKey(sort, summary), after) > 0;
+      })
+    : 0;
   const page: number[] = [];
-  for (let at = firstPosition(order.length, isAfter); at < order.length; at++) {
-    if (has(matches, order[at]!) && page.push(order[at]!) === limit) break;
+  for (let index = startIndex; index < productCount; index++) {
+    const position = order[index]!;
+    if (!has(matches, position)) continue;
+    page.push(position);
+    if (page.length === limit) break;
   }
   return page;
 }
@@ -25,8 +33,8 @@ interface PremiumPage {
   premiums: PremiumColumn;
   paymentPeriodYears?: number;
   direction: 1 | -1;
-  /** A null key is a place among the undisclosed. */
-  after?: Place<number | null>;
+  /** A null key resumes among the undisclosed premiums. */
+  after?: SortKey<number | null>;
   limit: number;
 }
 
@@ -41,42 +49,62 @@ export function pageByPremium(
     ? firstPosition(entries.length, (at) => entries[at]!.summary.id > after.id)
     : 0;
   const pastDisclosed = after?.key === null;
-  const page = pastDisclosed ? [] : firstDisclosed(matches, request, laterId);
-  for (let at = pastDisclosed ? laterId : 0; at < entries.length && page.length < limit; at++) {
-    if (has(matches, at) && has(premiums.undisclosed, at)) page.push(at);
+  const page = pastDisclosed ? [] : selectDisclosedPage(matches, request, laterId);
+  if (page.length === limit) return page;
+
+  const undisclosedMatches = keepOnly(copySet(matches), premiums.undisclosed);
+  let position = findNextMember(undisclosedMatches, pastDisclosed ? laterId : 0);
+  while (position !== -1 && page.length < limit) {
+    page.push(position);
+    position = findNextMember(undisclosedMatches, position + 1);
   }
   return page;
 }
 
-/** One scan that keeps only a page's worth, so that no request sorts the whole catalog. */
-function firstDisclosed(matches: Bitset, request: PremiumPage, laterId: number): number[] {
-  const { premiums, paymentPeriodYears, direction, after, limit } = request;
-  const { products, periods, amounts } = premiums;
-  const rank = (row: number): number => periodRank(periods[row]! || null, paymentPeriodYears);
-  const floor = after?.key == null ? -Infinity : after.key * direction;
-  let ceiling = Infinity;
+/** Returns the row whose premium is shown for the product that `row` belongs to. */
+function findShownRow({ premiums, paymentPeriodYears }: PremiumPage, row: number): number {
+  const { products, periods } = premiums;
+  const product = products[row];
+  let firstRow = row;
+  while (firstRow > 0 && products[firstRow - 1] === product) firstRow--;
+
+  let shownRow = firstRow;
+  let minRank = Infinity;
+  for (let index = firstRow; index < products.length && products[index] === product; index++) {
+    const rank = periodRank(periods[index]! || null, paymentPeriodYears);
+    if (rank >= minRank) continue;
+    minRank = rank;
+    shownRow = index;
+  }
+  return shownRow;
+}
+
+/** A top-k selection in one scan, so that no request sorts the whole catalog. */
+function selectDisclosedPage(matches: Bitset, request: PremiumPage, laterId: number): number[] {
+  const { premiums, direction, after, limit } = request;
+  const { products, amounts } = premiums;
+  const rowCount = products.length;
+  const minKey = after?.key == null ? -Infinity : after.key * direction;
+  let maxKey = Infinity;
   const keys: number[] = [];
   const page: number[] = [];
 
-  for (let row = 0; row < products.length; row++) {
+  for (let row = 0; row < rowCount; row++) {
+    const key = amounts[row]! * direction;
+    if (key >= maxKey || key < minKey) continue;
     const product = products[row]!;
-    if (!has(matches, product)) continue;
-    let shown = row;
-    while (row + 1 < products.length && products[row + 1] === product) {
-      if (rank(++row) < rank(shown)) shown = row;
-    }
+    if (key === minKey && product < laterId) continue;
+    if (!has(matches, product) || findShownRow(request, row) !== row) continue;
 
-    const key = amounts[shown]! * direction;
-    if (key >= ceiling || key < floor || (key === floor && product < laterId)) continue;
-    // Products arrive in id order, so a newcomer goes after those with the same premium.
-    let at = Math.min(page.length, limit - 1);
-    for (; at > 0 && keys[at - 1]! > key; at--) {
-      keys[at] = keys[at - 1]!;
-      page[at] = page[at - 1]!;
+    // Rows are in id order, so inserting after equal keys breaks ties by id.
+    let index = Math.min(page.length, limit - 1);
+    for (; index > 0 && keys[index - 1]! > key; index--) {
+      keys[index] = keys[index - 1]!;
+      page[index] = page[index - 1]!;
     }
-    keys[at] = key;
-    page[at] = product;
-    if (page.length === limit) ceiling = keys[limit - 1]!;
+    keys[index] = key;
+    page[index] = product;
+    if (page.length === limit) maxKey = keys[limit - 1]!;
   }
   return page;
 }

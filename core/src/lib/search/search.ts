@@ -3,8 +3,8 @@ import type { ProductSummary } from '../catalog';
 import { PAGE_SIZE, type HiddenCounts, type SearchQuery, type Sort } from '../contract/products';
 import { choosePrice, type Price } from '../price';
 import { applyFilters } from './applyFilters';
-import { activeFilters } from './filters';
-import { FIELD_ORDERS, placeOf, type FieldSort } from './order';
+import { buildFilters } from './filters';
+import { FIELD_ORDERS, getSortKey, type FieldSort } from './order';
 import { quotesNear } from './packedQuotes';
 import { pageByField, pageByPremium } from './paging';
 import type { SearchIndex } from './searchIndex';
@@ -44,7 +44,7 @@ export interface SearchResult {
 /** One page of the products that match. `cursor` must come from a search with the same sort. */
 export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor): SearchResult {
   const { sort = DEFAULT_SORT, limit = PAGE_SIZE, includeUndisclosed = false } = query;
-  const filters = activeFilters(index, query);
+  const filters = buildFilters(index, query);
   const { products, count, hidden } = applyFilters(index.all, filters, includeUndisclosed);
   if (count === 0) return { count, hits: [], next: null, hidden };
 
@@ -74,6 +74,6 @@ export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor):
   const last = positions.length > limit ? hits[limit - 1] : undefined;
   let next: Cursor | null = null;
   if (last && byPremium) next = { sort, key: last.price.monthlyPremiumKrw, id: last.summary.id };
-  else if (last && !byPremium) next = { sort, ...placeOf(sort, last.summary) };
+  else if (last && !byPremium) next = { sort, ...getSortKey(sort, last.summary) };
   return { count, hits, next, hidden };
 }

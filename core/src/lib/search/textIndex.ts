@@ -14,9 +14,27 @@ export interface IndexedInsurer {
 export interface TextIndex {
   /** The products whose text holds a character. A syllable also counts as its first consonant. */
   byCharacter: ReadonlyMap<string, Bitset>;
+  /** The products whose name has a frequent token. These matches need no scan of `texts`. */
+  byNameToken: ReadonlyMap<string, Bitset>;
   insurers: IndexedInsurer[];
   /** Each entry's `text`, by position, so that a scan does not load the entries. */
   texts: string[];
+}
+
+const TOKEN = /[\p{L}\p{N}]+/gu;
+/** A rarer token is cheap to scan for, and a bitset for each would use too much memory. */
+const MIN_TOKEN_FREQUENCY = 0.005;
+
+function groupByNameToken(entries: readonly SearchEntry[]): Map<string, Bitset> {
+  const tokenLists = entries.map(({ text }) => text.split('\n', 1)[0]!.match(TOKEN) ?? []);
+  const tokenCounts = new Map<string, number>();
+  for (const tokens of tokenLists) {
+    for (const token of tokens) tokenCounts.set(token, (tokenCounts.get(token) ?? 0) + 1);
+  }
+  const minCount = entries.length * MIN_TOKEN_FREQUENCY;
+  return groupPositions(tokenLists, (tokens) =>
+    tokens.filter((token) => tokenCounts.get(token)! >= minCount),
+  );
 }
 
 export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
@@ -32,5 +50,10 @@ export function buildTextIndex(entries: readonly SearchEntry[]): TextIndex {
     const displayNames = `${name}\n${findKnownInsurer(name)?.nameEn ?? ''}`.toLowerCase();
     return { names: typedNames(name), displayNames, products };
   });
-  return { byCharacter, insurers, texts: entries.map((entry) => entry.text) };
+  return {
+    byCharacter,
+    byNameToken: groupByNameToken(entries),
+    insurers,
+    texts: entries.map((entry) => entry.text),
+  };
 }

@@ -2,10 +2,10 @@ import {
   addAll,
   copySet,
   emptySet,
-  has,
   isEmpty,
   keepOnly,
   keepWhere,
+  removeAll,
   type Bitset,
 } from '../../utils/bitset';
 import { fold } from '../../utils/text';
@@ -47,10 +47,12 @@ function matchProducts(index: SearchIndex, word: string, among: Bitset): Bitset 
       for (const type of types) addAll(found, index.byCoverage.get(type));
     }
 
-    const candidates = copySet(among);
+    addAll(found, index.text.byNameToken.get(spelling));
+
+    const candidates = removeAll(copySet(among), found);
     for (const character of spelling) keepOnly(candidates, index.text.byCharacter.get(character));
     if (spelling.length > 1) {
-      keepWhere(candidates, (at) => !has(found, at) && pattern.test(index.text.texts[at]!));
+      keepWhere(candidates, (position) => pattern.test(index.text.texts[position]!));
     }
     addAll(found, candidates);
   }

@@ -14,10 +14,13 @@ export function createProductRoutes(catalog: Catalog): Router {
       const cursor = query.cursor
         ? decodeCursor(query.cursor, query.sort ?? DEFAULT_SORT)
         : undefined;
-      const { index, jsonByPosition } = catalog.current();
+      const { index, summaryBytesByPosition } = catalog.current();
       const { count, hits, next, hidden } = search(index, query, cursor);
 
-      const items = hits.map(({ position, price }) => ({ json: jsonByPosition[position]!, price }));
+      const items = hits.map(({ position, price }) => ({
+        summaryBytes: summaryBytesByPosition[position]!,
+        price,
+      }));
       const page = serializePage(items, {
         count,
         nextCursor: next && encodeCursor(next),
