@@ -1,6 +1,6 @@
 import { add, addAll, copySet, emptySet, type Bitset } from '../../utils/bitset';
 import type { FilterName, SearchQuery } from '../contract/products';
-import { categoryOf, typesSatisfying } from '../taxonomy';
+import { categoryOf } from '../taxonomy';
 import type { PremiumColumn } from './premiumColumn';
 import { withAnyOf, type Facet, type SearchIndex } from './searchIndex';
 import { matchQuery } from './textQuery';
@@ -49,7 +49,7 @@ export function buildFilters(index: SearchIndex, query: SearchQuery): Filter[] {
   if (coverageTypes?.length) {
     filters.push({
       name: 'coverageTypes',
-      passing: withAnyOf(index, index.byCoverage, coverageTypes.flatMap(typesSatisfying)),
+      passing: withAnyOf(index, index.byCoverage, coverageTypes),
       undisclosed: withAnyOf(index, index.byBareCategory, coverageTypes.map(categoryOf)),
     });
   }

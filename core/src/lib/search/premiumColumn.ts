@@ -1,4 +1,7 @@
+import { firstPosition } from '../../utils/binarySearch';
 import { add, removeMember, type Bitset } from '../../utils/bitset';
+import type { Gender } from '../catalog';
+import type { Quote } from '../price';
 import type { SearchEntry } from './entry';
 import { amountOf, getPersonKey, periodOf, PERSON_KEY_COUNT } from './packedQuotes';
 
@@ -48,4 +51,25 @@ export function buildPremiumColumns(
     }
   });
   return columns;
+}
+
+/** Returns one product's rows as quotes. `gender` and `age` must be those of the column. */
+export function readColumnQuotes(
+  { products, periods, amounts }: PremiumColumn,
+  productIndex: number,
+  gender: Gender,
+  age: number,
+): Quote[] {
+  const rowCount = products.length;
+  const firstRow = firstPosition(rowCount, (row) => products[row]! >= productIndex);
+  const quotes: Quote[] = [];
+  for (let row = firstRow; row < rowCount && products[row] === productIndex; row++) {
+    quotes.push({
+      gender,
+      age,
+      paymentPeriodYears: periods[row] || null,
+      monthlyPremiumKrw: amounts[row]!,
+    });
+  }
+  return quotes;
 }

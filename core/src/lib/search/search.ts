@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { ProductSummary } from '../catalog';
 import { PAGE_SIZE, type HiddenCounts, type SearchQuery, type Sort } from '../contract/products';
-import { choosePrice, type Price } from '../price';
+import { choosePrice, type Price, type Quote } from '../price';
 import { applyFilters } from './applyFilters';
 import { buildFilters } from './filters';
 import { FIELD_ORDERS, getSortKey, type FieldSort } from './order';
 import { quotesNear } from './packedQuotes';
 import { pageByField, pageByPremium } from './paging';
+import { readColumnQuotes } from './premiumColumn';
 import type { SearchIndex } from './searchIndex';
 
 export const DEFAULT_SORT: Sort = 'insurerAsc';
@@ -41,6 +42,17 @@ export interface SearchResult {
   hidden: HiddenCounts;
 }
 
+function findCandidateQuotes(index: SearchIndex, position: number, query: SearchQuery): Quote[] {
+  const { quotes } = index.entries[position]!;
+  const { age, gender } = query;
+  // The column is contiguous and so faster to read, but has no per-row basis and no other age.
+  if (gender && age !== undefined && !quotes.bases) {
+    const exactQuotes = readColumnQuotes(index.premiumsFor(query), position, gender, age);
+    if (exactQuotes.length > 0) return exactQuotes;
+  }
+  return quotesNear(quotes, query);
+}
+
 /** One page of the products that match. `cursor` must come from a search with the same sort. */
 export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor): SearchResult {
   const { sort = DEFAULT_SORT, limit = PAGE_SIZE, includeUndisclosed = false } = query;
@@ -67,7 +79,7 @@ export function search(index: SearchIndex, query: SearchQuery, cursor?: Cursor):
 
   const hits = positions.slice(0, limit).map((position): SearchHit => {
     const entry = index.entries[position]!;
-    const price = choosePrice(entry, quotesNear(entry.quotes, query), query);
+    const price = choosePrice(entry, findCandidateQuotes(index, position, query), query);
     return { position, summary: entry.summary, price };
   });
 

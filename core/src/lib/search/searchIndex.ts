@@ -1,7 +1,13 @@
 import { add, addAll, emptySet, groupPositions, type Bitset } from '../../utils/bitset';
 import { compareCodeUnits } from '../../utils/text';
 import { MAX_AGE, type Gender, type ProductSummary } from '../catalog';
-import { categoryOf, isCategory, type CoverageType } from '../taxonomy';
+import {
+  categoryOf,
+  COVERAGE_TYPES,
+  isCategory,
+  typesSatisfying,
+  type CoverageType,
+} from '../taxonomy';
 import type { SearchEntry } from './entry';
 import { sortedPositions, type FieldSort } from './order';
 import { personKey } from './packedQuotes';
@@ -19,6 +25,7 @@ export interface SearchIndex {
   byEntryAge: Facet<number>;
   byGender: Facet;
   bySaleStatus: Facet;
+  /** By requested coverage, the products that satisfy it. */
   byCoverage: Facet;
   /** By category, the products that name none of its specific coverages. */
   byBareCategory: Facet;
@@ -42,6 +49,17 @@ function entryAges({ minAge, maxAge }: ProductSummary): number[] {
 function bareCategories({ coverageTypes }: ProductSummary): CoverageType[] {
   const detailed = coverageTypes.filter((type) => !isCategory(type)).map(categoryOf);
   return coverageTypes.filter((type) => isCategory(type) && !detailed.includes(type));
+}
+
+function groupByRequestedCoverage(products: ProductSummary[]): Facet {
+  const byDisclosedType = groupPositions(products, (product) => product.coverageTypes);
+  const facet = new Map<string, Bitset>();
+  for (const requestedType of COVERAGE_TYPES) {
+    const matches = emptySet(products.length);
+    for (const type of typesSatisfying(requestedType)) addAll(matches, byDisclosedType.get(type));
+    facet.set(requestedType, matches);
+  }
+  return facet;
 }
 
 /** An operator's catalog and a download can assign different ids to one insurer; each selects both. */
@@ -68,7 +86,7 @@ export function buildSearchIndex(unsorted: Iterable<SearchEntry>): SearchIndex {
     byEntryAge: groupPositions(products, entryAges),
     byGender: groupPositions(products, (product) => product.genders),
     bySaleStatus: groupPositions(products, (product) => [product.saleStatus]),
-    byCoverage: groupPositions(products, (product) => product.coverageTypes),
+    byCoverage: groupByRequestedCoverage(products),
     byBareCategory: groupPositions(products, bareCategories),
     byRenewal: groupPositions(products, (product) => [product.renewalType]),
     byInsurer: groupByInsurer(products),

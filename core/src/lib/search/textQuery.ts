@@ -10,7 +10,7 @@ import {
 } from '../../utils/bitset';
 import { fold } from '../../utils/text';
 import { findKnownInsurer } from '../insurers';
-import { COVERAGE_NAMES, COVERAGE_TYPES, isCategory, typesSatisfying } from '../taxonomy';
+import { COVERAGE_NAMES, COVERAGE_TYPES, isCategory } from '../taxonomy';
 import type { SearchIndex } from './searchIndex';
 import { splitQueryWords } from './searchText';
 import type { IndexedInsurer } from './textIndex';
@@ -19,7 +19,7 @@ import { spellingsOf, wordPattern } from './wordPattern';
 const COVERAGES = COVERAGE_TYPES.map((type) => {
   const { ko, en, short, words } = COVERAGE_NAMES[type];
   return {
-    types: typesSatisfying(type),
+    type,
     words: new Set([ko, en, ...Object.values(short ?? {}), ...words].map(fold)),
     // Part of a category's name says too little: 운전 must not find all of 사고·운전.
     nameLines: isCategory(type) ? '' : `${ko}\n${en}`.toLowerCase(),
@@ -42,9 +42,9 @@ function matchProducts(index: SearchIndex, word: string, among: Bitset): Bitset 
   const found = emptySet(index.entries.length);
   for (const spelling of spellingsOf(word)) {
     const pattern = wordPattern(spelling);
-    for (const { types, words, nameLines } of COVERAGES) {
+    for (const { type, words, nameLines } of COVERAGES) {
       if (!words.has(spelling) && !isInNames(pattern, nameLines)) continue;
-      for (const type of types) addAll(found, index.byCoverage.get(type));
+      addAll(found, index.byCoverage.get(type));
     }
 
     addAll(found, index.text.byNameToken.get(spelling));
