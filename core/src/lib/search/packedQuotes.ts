@@ -22,7 +22,7 @@ export function personKey(gender: Gender, age: number): number {
   return GENDERS.indexOf(gender) * AGES + age;
 }
 
-export const getPersonKey = (row: number): number => Math.floor(row / PERSON_UNIT);
+export const unpackPersonKey = (row: number): number => Math.floor(row / PERSON_UNIT);
 /** Zero stands for an unstated period. */
 export const periodOf = (row: number): number => Math.floor(row / PERIOD_UNIT) % PERIODS;
 export const amountOf = (row: number): number => row >>> 0;
@@ -42,7 +42,7 @@ export function packQuotes(quotes: readonly Quote[]): PackedQuotes {
 }
 
 export function unpackQuote({ bases }: PackedQuotes, row: number): Quote {
-  const person = getPersonKey(row);
+  const person = unpackPersonKey(row);
   return {
     gender: GENDERS[Math.floor(person / AGES)]!,
     age: person % AGES,
@@ -56,12 +56,12 @@ function startOf({ rows }: PackedQuotes, person: number): number {
   return firstPosition(rows.length, (position) => rows[position]! >= person * PERSON_UNIT);
 }
 
-export function rowsFor(packed: PackedQuotes, person: number): number[] {
+function findPersonRows(packed: PackedQuotes, person: number): number[] {
   const { rows } = packed;
   const found: number[] = [];
   for (
     let at = startOf(packed, person);
-    at < rows.length && getPersonKey(rows[at]!) === person;
+    at < rows.length && unpackPersonKey(rows[at]!) === person;
     at++
   ) {
     found.push(rows[at]!);
@@ -71,12 +71,13 @@ export function rowsFor(packed: PackedQuotes, person: number): number[] {
 
 /** All that `choosePrice` could pick: the person's own quotes, else those of the ages beside theirs. */
 export function quotesNear(packed: PackedQuotes, { age, gender }: PriceRequest): Quote[] {
-  let rows = gender && age != null ? rowsFor(packed, personKey(gender, age)) : [];
+  let rows = gender && age != null ? findPersonRows(packed, personKey(gender, age)) : [];
   if (rows.length === 0) {
     for (const either of GENDERS) {
       const at = startOf(packed, personKey(either, age ?? REFERENCE_AGE));
       for (const neighbour of [packed.rows[at - 1], packed.rows[at]]) {
-        if (neighbour !== undefined) rows = rows.concat(rowsFor(packed, getPersonKey(neighbour)));
+        if (neighbour !== undefined)
+          rows = rows.concat(findPersonRows(packed, unpackPersonKey(neighbour)));
       }
     }
   }

@@ -3,7 +3,7 @@ import { add, removeMember, type Bitset } from '../../utils/bitset';
 import type { Gender } from '../catalog';
 import type { Quote } from '../price';
 import type { SearchEntry } from './entry';
-import { amountOf, getPersonKey, periodOf, PERSON_KEY_COUNT } from './packedQuotes';
+import { amountOf, unpackPersonKey, periodOf, PERSON_KEY_COUNT } from './packedQuotes';
 
 /** Every product's premiums for one age and gender, in product order, laid out for scanning. */
 export interface PremiumColumn {
@@ -33,14 +33,14 @@ export function buildPremiumColumns(
 ): PremiumColumn[] {
   const rowCounts = new Uint32Array(PERSON_KEY_COUNT);
   for (const { quotes } of entries) {
-    for (const row of quotes.rows) rowCounts[getPersonKey(row)]!++;
+    for (const row of quotes.rows) rowCounts[unpackPersonKey(row)]!++;
   }
 
   const columns = Array.from(rowCounts, (rowCount) => allocatePremiumColumn(allProducts, rowCount));
   const nextRowIndexes = new Uint32Array(PERSON_KEY_COUNT);
   entries.forEach(({ quotes }, productIndex) => {
     for (const row of quotes.rows) {
-      const key = getPersonKey(row);
+      const key = unpackPersonKey(row);
       const column = columns[key]!;
       const rowIndex = nextRowIndexes[key]!++;
       column.products[rowIndex] = productIndex;
